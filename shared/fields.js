@@ -1,0 +1,113 @@
+// zod builders shared by forms and routes. Each accepts typed text as well as
+// its own output, and reports error codes that the app translates.
+import { z } from 'zod';
+import { parseRand } from './money.js';
+import { parseDecimal } from './numbers.js';
+
+export const MAX_PHOTOS_PER_RECORD = 12;
+export const MAX_NOTES_LENGTH = 10000;
+const MAX_AMOUNT_CENTS = 10_000_000_00;
+
+const isBlank = value =>
+  value === undefined ||
+  value === null ||
+  (typeof value === 'string' && value.trim() === '');
+
+const reportAs = errorCode => ({
+  error: issue => (isBlank(issue.input) ? 'required' : errorCode),
+});
+
+/** Runs `parseText` (returning `{value}` or `{errorCode}`) on string input. */
+export const parsedField = (parseText, schema) =>
+  z.preprocess((input, context) => {
+    if (typeof input !== 'string' || isBlank(input)) {
+      return input;
+    }
+    const { value, errorCode } = parseText(input);
+    if (errorCode) {
+      context.addIssue({ code: 'custom', message: errorCode });
+      return z.NEVER;
+    }
+    return value;
+  }, schema);
+
+/** Maps a missing or blank value to null. */
+export const optionalField = schema =>
+  z
+    .preprocess(value => (isBlank(value) ? null : value), schema.nullable())
+    .default(null);
+
+export const textField = maxLength =>
+  z
+    .string(reportAs('invalid_text'))
+    // PostgreSQL cannot store NUL in text.
+    .overwrite(text => text.replaceAll('\0', '').trim())
+    .min(1, 'required')
+    .max(maxLength, `too_long:${maxLength}`);
+
+export const notesField = () => optionalField(textField(MAX_NOTES_LENGTH));
+
+export const emailField = () =>
+  textField(254).toLowerCase().pipe(z.email('invalid_email'));
+
+export const idField = () => z.uuid(reportAs('invalid_choice')).toLowerCase();
+
+export const enumField = values => z.enum(values, reportAs('invalid_choice'));
+
+export const booleanField = (defaultValue = false) =>
+  z.boolean('invalid_choice').default(defaultValue);
+
+const isSupportedYear = text => text >= '1900' && text < '2200';
+
+export const dateField = () =>
+  z.iso.date(reportAs('invalid_date')).refine(isSupportedYear, 'invalid_date');
+
+export const timeField = () =>
+  z.iso.time({ precision: -1, ...reportAs('invalid_time') });
+
+export const instantField = () =>
+  z.iso
+    .datetime({ offset: true, ...reportAs('invalid_date') })
+    .refine(isSupportedYear, 'invalid_date')
+    .transform(text => new Date(text).toISOString());
+
+const boundNumber = ({ min, max }) =>
+  z
+    .number(reportAs('invalid_number'))
+    .min(min, `too_small:${min}`)
+    .max(max, `too_large:${max}`);
+
+/** `unitPattern` matches a suffix that users may type, such as /kg$/i. */
+export const decimalField = ({ min, max, unitPattern = '' }) =>
+  parsedField(
+    text => parseDecimal(text.trim().replace(unitPattern, '')),
+    boundNumber({ min, max }),
+  );
+
+export const integerField = ({ min, max }) =>
+  parsedField(
+    text => parseDecimal(text, { preferGrouping: true }),
+    boundNumber({ min, max }).int('not_integer'),
+  );
+
+/** A string is typed rand; a number is integer cents. Outputs cents. */
+export const moneyField = ({ allowNegative = false } = {}) =>
+  parsedField(
+    parseRand,
+    z
+      .int(reportAs('invalid_amount'))
+      .refine(cents => allowNegative || cents >= 0, 'negative_amount')
+      .refine(cents => Math.abs(cents) <= MAX_AMOUNT_CENTS, 'amount_too_large'),
+  );
+
+export const listField = (itemSchema, maxLength) =>
+  z
+    .array(itemSchema, 'invalid_choice')
+    .max(maxLength, `too_many:${maxLength}`)
+    .default([]);
+
+export const idListField = maxLength =>
+  listField(idField(), maxLength).transform(ids => [...new Set(ids)]);
+
+export const photoKeysField = (maxLength = MAX_PHOTOS_PER_RECORD) =>
+  idListField(maxLength);
