@@ -1,0 +1,65 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const integerSetting = (min, max) => z.coerce.number().int().min(min).max(max);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: integerSetting(2, 200).default(10),
+  TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// URL',
+  }),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
+  MEDIA_DIRECTORY: z.string(),
+  PUBLIC_URL: z.url({
+    protocol: /^https?$/,
+    error: 'must be an http:// or https:// URL',
+  }),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: integerSetting(0, 65535).default(3000),
+  TRUST_PROXY: z.string().default('loopback'),
+  BCRYPT_COST: integerSetting(4, 16).default(12),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+});
+
+export class ConfigError extends Error {}
+
+/** Throws one ConfigError that names every missing or invalid variable. */
+export const loadConfig = env => {
+  const nonEmptyEntries = Object.entries(env).filter(
+    ([, value]) => value !== '',
+  );
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(nonEmptyEntries),
+    { error: issue => (issue.input === undefined ? 'is required' : undefined) },
+  );
+  if (error) {
+    const lines = error.issues.map(
+      issue => `  ${issue.path[0]}: ${issue.message}`,
+    );
+    throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    databasePoolSize: data.DATABASE_POOL_SIZE,
+    tokenSecret: data.TOKEN_SECRET,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    mediaDirectory: path.resolve(data.MEDIA_DIRECTORY),
+    publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
+    host: data.HOST,
+    port: data.PORT,
+    // Express reads a number as a hop count and a string as a list of subnets.
+    trustProxy: /^\d+$/.test(data.TRUST_PROXY)
+      ? Number(data.TRUST_PROXY)
+      : data.TRUST_PROXY,
+    bcryptCost: data.BCRYPT_COST,
+    logLevel: data.LOG_LEVEL,
+  };
+};

@@ -1,0 +1,126 @@
+import { camelCase } from 'change-case';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const BEGIN_STATEMENTS = {
+  'read committed': 'BEGIN',
+  'repeatable read': 'BEGIN ISOLATION LEVEL REPEATABLE READ',
+};
+
+const createTypeParsers = () => {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, text => text);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+  return types;
+};
+
+const propertyNames = new Map();
+
+const getPropertyName = columnName => {
+  if (!propertyNames.has(columnName)) {
+    propertyNames.set(
+      columnName,
+      camelCase(columnName, { mergeAmbiguousCharacters: true }),
+    );
+  }
+  return propertyNames.get(columnName);
+};
+
+const createQueryMethods = client => {
+  const query = async (text, values = []) => {
+    const result = await client.query({ text, values, rowMode: 'array' });
+    const keys = result.fields.map(field => getPropertyName(field.name));
+    return result.rows.map(columns => {
+      const row = {};
+      keys.forEach((key, index) => {
+        row[key] = columns[index];
+      });
+      return row;
+    });
+  };
+  const queryOne = async (text, values) =>
+    (await query(text, values))[0] ?? null;
+  return { query, queryOne };
+};
+
+/** A pg pool that logs a dropped connection instead of crashing the process. */
+export const createPool = ({ databaseUrl, logger, ...poolOptions }) => {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'hoofspoor',
+    ...poolOptions,
+  });
+  const logError = err => logger.warn({ err }, 'database connection lost');
+  pool.on('error', logError);
+  // The pool only listens for errors on idle clients.
+  pool.on('acquire', client => client.on('error', logError));
+  pool.on('release', (_error, client) => client.off('error', logError));
+  return pool;
+};
+
+export const createDatabase = ({ config, logger }) => {
+  const pool = createPool({
+    databaseUrl: config.databaseUrl,
+    logger,
+    max: config.databasePoolSize,
+    types: createTypeParsers(),
+  });
+
+  // The write is already durable, so a failing callback must not fail it.
+  const runCommitCallback = async callback => {
+    try {
+      await callback();
+    } catch (err) {
+      logger.error({ err }, 'afterCommit callback failed');
+    }
+  };
+
+  const runTransaction = async (
+    operation,
+    { isolation = 'read committed' } = {},
+  ) => {
+    const client = await pool.connect();
+    const commitCallbacks = [];
+    let result;
+    try {
+      await client.query(BEGIN_STATEMENTS[isolation]);
+      result = await operation({
+        ...createQueryMethods(client),
+        afterCommit: callback => {
+          commitCallbacks.push(callback);
+        },
+      });
+      // COMMIT of an aborted transaction succeeds with the tag ROLLBACK.
+      const { command } = await client.query('COMMIT');
+      if (command !== 'COMMIT') {
+        throw new Error('transaction was aborted by a caught query error');
+      }
+    } catch (error) {
+      await client.query('ROLLBACK').then(
+        () => client.release(),
+        rollbackError => client.release(rollbackError),
+      );
+      throw error;
+    }
+    client.release();
+    for (const callback of commitCallbacks) {
+      await runCommitCallback(callback);
+    }
+    return result;
+  };
+
+  return {
+    ...createQueryMethods(pool),
+    runTransaction,
+    /** Outside a transaction each statement has committed: runs at once. */
+    afterCommit: runCommitCallback,
+    close: () => pool.end(),
+  };
+};

@@ -1,0 +1,1 @@
+export const pingDatabase = database => database.query('SELECT 1');
