@@ -4,6 +4,14 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 export const KMH_PER_MS = 3.6;
 
+/** Receivers report (0, 0) when they have no position. */
+export const isValidPosition = ({ lat, lng }) =>
+  Number.isFinite(lat) &&
+  Number.isFinite(lng) &&
+  Math.abs(lat) <= 90 &&
+  Math.abs(lng) <= 180 &&
+  (lat !== 0 || lng !== 0);
+
 /** Returns the haversine distance between two `{lat, lng}` positions. */
 export const measureDistanceM = (from, to) => {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
@@ -16,6 +24,9 @@ export const measureDistanceM = (from, to) => {
       lngSine;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 };
+
+export const measureSpeedMs = (from, to) =>
+  measureDistanceM(from, to) / ((to.t - from.t) / 1000);
 
 export const measureLineM = positions => {
   let lengthM = 0;

@@ -1,0 +1,65 @@
+import { createDriftFilter } from './driftFilter.js';
+import { isValidPosition } from './geometry.js';
+import { createOutlierFilter } from './outlierFilter.js';
+
+export const MAX_ACCURACY_M = 30;
+const MAX_ALTITUDE_M = 9000;
+const MAX_REPORTED_SPEED_MS = 25;
+
+// Android reports a missing reading as 0, and iOS an invalid one as negative.
+const normalizeFix = fix => ({
+  t: Math.round(fix.t),
+  lat: fix.lat,
+  lng: fix.lng,
+  altM: fix.altM && Math.abs(fix.altM) <= MAX_ALTITUDE_M ? fix.altM : null,
+  speedMs:
+    fix.speedMs > 0 && fix.speedMs <= MAX_REPORTED_SPEED_MS
+      ? fix.speedMs
+      : null,
+  accuracyM: fix.accuracyM || null,
+  accelMag: fix.accelMag ?? null,
+  stridesPerMin: fix.stridesPerMin ?? null,
+});
+
+export const isUsableFix = fix => {
+  const accuracyM = fix.accuracyM ?? 0;
+  return (
+    Number.isFinite(fix.t) &&
+    isValidPosition(fix) &&
+    accuracyM >= 0 &&
+    accuracyM <= MAX_ACCURACY_M
+  );
+};
+
+/**
+ * Filters the fixes of one unpaused segment that began at `startT`, in
+ * constant time and memory per fix. `onPoint` receives each kept point.
+ * `onDiscontinuity(t)` means that the next point does not join the previous.
+ */
+export const createFixFilter = ({ startT, onPoint, onDiscontinuity }) => {
+  let lastT = startT - 1;
+  let driftFilter = createDriftFilter({ onPoint });
+  const outlierFilter = createOutlierFilter({
+    onFix: fix => driftFilter.addFix(fix),
+    onDiscontinuity: t => {
+      driftFilter.flush();
+      driftFilter = createDriftFilter({ onPoint });
+      onDiscontinuity(t);
+    },
+  });
+
+  return {
+    addFix: rawFix => {
+      const fix = normalizeFix(rawFix);
+      if (isUsableFix(rawFix) && fix.t > lastT) {
+        lastT = fix.t;
+        outlierFilter.addFix(fix);
+      }
+    },
+    flush: () => {
+      outlierFilter.flush();
+      driftFilter.flush();
+    },
+    getSpeedMs: outlierFilter.getSpeedMs,
+  };
+};
