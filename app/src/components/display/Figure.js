@@ -1,0 +1,42 @@
+import { typography } from '../../constants/theme.js';
+import { AppText } from '../layout/AppText.js';
+import { Stack } from '../layout/Stack.js';
+
+const VALUE_VARIANTS = {
+  small: 'figureSmall',
+  regular: 'figure',
+  large: 'display',
+};
+
+export const Figure = ({
+  label,
+  value,
+  unit,
+  size = 'regular',
+  tone,
+  isCentered = false,
+  style,
+  testID,
+}) => (
+  <Stack gap="xxs" accessible style={style} testID={testID}>
+    <AppText variant="caption" tone="secondary" isCentered={isCentered}>
+      {label}
+    </AppText>
+    <AppText
+      variant={VALUE_VARIANTS[size]}
+      tone={tone}
+      isCentered={isCentered}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {value}
+      {unit ? (
+        <AppText
+          variant="detail"
+          tone="secondary"
+          style={{ lineHeight: typography[VALUE_VARIANTS[size]].lineHeight }}
+        >{` ${unit}`}</AppText>
+      ) : null}
+    </AppText>
+  </Stack>
+);

@@ -1,0 +1,42 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme.js';
+import { AppText } from '../layout/AppText.js';
+import { Card } from '../layout/Card.js';
+import { Divider } from '../layout/Divider.js';
+import { Stack } from '../layout/Stack.js';
+
+export const ListGroup = ({ title, style, testID, children }) => {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Stack gap="sm" style={style} testID={testID}>
+      {title ? (
+        <AppText
+          variant="label"
+          tone="secondary"
+          isHeading
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <Card isPadded={false} gap="none">
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider style={styles.divider} />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+  // The negative margin makes the dividers around a row that renders nothing coincide.
+  divider: { marginHorizontal: spacing.lg, marginBottom: -1 },
+});

@@ -1,0 +1,42 @@
+import { useEffect, useId } from 'react';
+import { useOverlayStore } from './overlayStore.js';
+
+/** iOS ignores a request to present a view controller while another is being dismissed. */
+export const SHEET_DISMISSAL_MS = 120;
+
+let lastDismissalTime = -Infinity;
+
+const addSheet = sheetId =>
+  useOverlayStore.setState(({ sheetIds }) => ({
+    sheetIds: [...sheetIds, sheetId],
+  }));
+
+const removeSheet = sheetId => {
+  lastDismissalTime = Date.now();
+  useOverlayStore.setState(({ sheetIds }) => ({
+    sheetIds: sheetIds.filter(id => id !== sheetId),
+  }));
+};
+
+/** Registers the calling sheet, after any sheet that has just closed is dismissed. */
+export const useSheetPresentation = () => {
+  const sheetId = useId();
+  const isPresented = useOverlayStore(state =>
+    state.sheetIds.includes(sheetId),
+  );
+
+  useEffect(() => {
+    let timeoutId;
+    if (Date.now() - lastDismissalTime < SHEET_DISMISSAL_MS) {
+      timeoutId = setTimeout(() => addSheet(sheetId), SHEET_DISMISSAL_MS);
+    } else {
+      addSheet(sheetId);
+    }
+    return () => {
+      clearTimeout(timeoutId);
+      removeSheet(sheetId);
+    };
+  }, [sheetId]);
+
+  return { sheetId, isPresented };
+};

@@ -1,0 +1,42 @@
+import { Sheet } from '../feedback/Sheet.js';
+import { Form } from './Form.js';
+import { SubmitButton } from './SubmitButton.js';
+import { confirmDiscard, useHasUnsavedChanges } from './unsavedChanges.js';
+
+export const FormSheet = ({
+  form,
+  submitLabel,
+  submitVariant = 'dark',
+  onClose,
+  footer,
+  children,
+  ...sheetProps
+}) => {
+  const hasUnsavedChanges = useHasUnsavedChanges(form);
+
+  const requestClose = async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      form.reset();
+      onClose();
+    }
+  };
+
+  return (
+    <Sheet
+      onClose={requestClose}
+      footer={
+        <>
+          <SubmitButton
+            form={form}
+            label={submitLabel}
+            variant={submitVariant}
+          />
+          {footer}
+        </>
+      }
+      {...sheetProps}
+    >
+      <Form form={form}>{children}</Form>
+    </Sheet>
+  );
+};

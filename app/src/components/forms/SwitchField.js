@@ -1,0 +1,21 @@
+import { SwitchRow } from '../controls/SwitchRow.js';
+import { Card } from '../layout/Card.js';
+import { FieldFrame } from './FieldFrame.js';
+import { useFormField } from './useFormField.js';
+
+export const SwitchField = ({ name, label, hint, style, ...rowProps }) => {
+  const { value, onChange } = useFormField(name);
+  return (
+    <FieldFrame name={name} style={style}>
+      <Card isPadded={false}>
+        <SwitchRow
+          title={label}
+          subtitle={hint}
+          value={value}
+          onChange={onChange}
+          {...rowProps}
+        />
+      </Card>
+    </FieldFrame>
+  );
+};
