@@ -68,6 +68,7 @@ export { NumberField } from './forms/NumberField.js';
 export { PasswordField } from './forms/PasswordField.js';
 export { SegmentedField } from './forms/SegmentedField.js';
 export { SelectField } from './forms/SelectField.js';
+export { StepHeader } from './forms/StepHeader.js';
 export { SubmitButton } from './forms/SubmitButton.js';
 export { SwitchField } from './forms/SwitchField.js';
 export { TextField } from './forms/TextField.js';
@@ -76,4 +77,19 @@ export { matchesSearch } from './forms/matchesSearch.js';
 export { useFormField } from './forms/useFormField.js';
 export { useSchemaForm } from './forms/useSchemaForm.js';
 
+export { AgendaDay } from './agenda/AgendaDay.js';
+export { AgendaRow } from './agenda/AgendaRow.js';
+export { PeriodPager } from './agenda/PeriodPager.js';
+export { WeekStrip } from './agenda/WeekStrip.js';
+
+export { BarChart } from './charts/BarChart.js';
+export { BarLabels } from './charts/BarLabels.js';
+export { ChartGrid } from './charts/ChartGrid.js';
+export { ChartReadout } from './charts/ChartReadout.js';
+export { ChartYAxis } from './charts/ChartYAxis.js';
+export { Legend } from './charts/Legend.js';
+export { LineChart } from './charts/LineChart.js';
 export { ProgressBar } from './charts/ProgressBar.js';
+export { ScoreRing } from './charts/ScoreRing.js';
+export { ScrubArea } from './charts/ScrubArea.js';
+export { ZoneBars } from './charts/ZoneBars.js';

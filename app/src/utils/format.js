@@ -37,6 +37,8 @@ const appendUnit = (amount, unit) => `${amount} ${i18n.t(`units.${unit}`)}`;
 
 export const formatDate = value => formatPattern(value, 'd MMM yyyy');
 
+export const formatDayNumber = value => formatPattern(value, 'd');
+
 export const formatDayMonth = value => formatPattern(value, 'd MMM');
 
 export const formatShortDate = value =>

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { radii, spacing, toneColors } from '../../constants/theme.js';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 import { useSurface } from '../layout/Surface.js';
-import { clampProgress } from './clampProgress.js';
+import { clampProgress, useProgress } from './useProgress.js';
 
 const MARK_SIZE = 16;
 const MARK_LABEL_WIDTH = 56;
@@ -20,21 +19,15 @@ export const ProgressBar = ({
   style,
   testID,
 }) => {
-  const { t } = useTranslation();
   const surface = useSurface();
-  const fraction = clampProgress(progress);
+  const { fraction, accessibilityProps } = useProgress(progress, label);
   const getPosition = mark => ({
     left: `${clampProgress(mark.progress) * 100}%`,
   });
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label ?? t('labels.progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(fraction * 100)}
+      {...accessibilityProps}
       style={[marks.length > 0 && styles.withMarks, style]}
       testID={testID}
     >

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme.js';
+import { AppText } from '../layout/AppText.js';
+
+/** Tick labels at their `yScale` offsets. The column is as wide as its longest label. */
+export const ChartYAxis = ({ ticks, yScale, height, formatTick }) => (
+  <View aria-hidden style={{ height }}>
+    {ticks.map(tick => (
+      <View key={tick} style={[styles.tick, { top: yScale(tick) }]}>
+        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+          {formatTick(tick)}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  // The margins cancel the height, so each tick is centred on its own `top`.
+  tick: {
+    height: spacing.xxl,
+    marginVertical: -spacing.xxl / 2,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme.js';
+import { ColorDot } from '../display/ColorDot.js';
+import { AppText } from '../layout/AppText.js';
+import { Row } from '../layout/Row.js';
+
+export const Legend = ({ items, style, testID }) => (
+  <Row gap="lg" isWrapping style={[styles.legend, style]} testID={testID}>
+    {items.map(item => (
+      <Row key={item.label} gap="xs">
+        <ColorDot color={item.color} style={styles.dot} />
+        <AppText variant="caption" tone="secondary">
+          {item.label}
+        </AppText>
+        {item.value ? <AppText variant="badge">{item.value}</AppText> : null}
+      </Row>
+    ))}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  legend: { rowGap: spacing.xs },
+  dot: { marginRight: spacing.xxs },
+});
