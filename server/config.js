@@ -1,7 +1,24 @@
 import path from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 const integerSetting = (min, max) => z.coerce.number().int().min(min).max(max);
+
+const isHopCount = text => /^\d+$/.test(text);
+
+const isSubnet = text =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(text) ||
+  ipaddr.isValid(text) ||
+  ipaddr.isValidCIDR(text);
+
+// Express reads a number as a hop count and a string as a list of subnets.
+const trustProxySetting = z
+  .string()
+  .refine(
+    text => isHopCount(text) || text.split(/\s*,\s*/).every(isSubnet),
+    'must be a hop count or a comma-separated list of subnets',
+  )
+  .transform(text => (isHopCount(text) ? Number(text) : text));
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -21,7 +38,7 @@ const environmentSchema = z.object({
   }),
   HOST: z.string().default('127.0.0.1'),
   PORT: integerSetting(0, 65535).default(3000),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: trustProxySetting.default('loopback'),
   BCRYPT_COST: integerSetting(4, 16).default(12),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -55,10 +72,7 @@ export const loadConfig = env => {
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
     host: data.HOST,
     port: data.PORT,
-    // Express reads a number as a hop count and a string as a list of subnets.
-    trustProxy: /^\d+$/.test(data.TRUST_PROXY)
-      ? Number(data.TRUST_PROXY)
-      : data.TRUST_PROXY,
+    trustProxy: data.TRUST_PROXY,
     bcryptCost: data.BCRYPT_COST,
     logLevel: data.LOG_LEVEL,
   };

@@ -1,5 +1,7 @@
 import { accountsFeature } from './routes/accounts.js';
 import { healthCheckFeature } from './routes/healthCheck.js';
+import { passwordsFeature } from './routes/passwords.js';
+import { sessionsFeature } from './routes/sessions.js';
 
 /**
  * Every key of a feature is optional:
@@ -15,4 +17,6 @@ export const features = [
   // Routes are matched in this order.
   healthCheckFeature,
   accountsFeature,
+  sessionsFeature,
+  passwordsFeature,
 ];

@@ -7,6 +7,11 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 const runServer = async () => {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
+  // pg-boss's scheduler leaves some queries unawaited, and they reject when
+  // the database connection drops.
+  process.on('unhandledRejection', err =>
+    logger.error({ err }, 'unhandled rejection'),
+  );
   const server = await startServer({ config, logger });
 
   const shutDown = async signal => {

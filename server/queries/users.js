@@ -25,6 +25,12 @@ export const findUser = (database, userId, now) =>
     userId,
   ]);
 
+export const findUserByEmail = (database, email, now) =>
+  database.queryOne(`SELECT ${USER_COLUMNS} FROM users WHERE email = $2`, [
+    now,
+    email,
+  ]);
+
 export const findCredentials = (database, email) =>
   database.queryOne(
     'SELECT id AS user_id, password_hash FROM users WHERE email = $1',

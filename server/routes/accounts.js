@@ -1,69 +1,90 @@
-import { signInSchema, signUpSchema } from '@hoofspoor/shared/accounts.js';
+import { signUpSchema, verifyEmailSchema } from '@hoofspoor/shared/accounts.js';
 import { ApiError, parseInput } from '../errors.js';
-import { deleteSession } from '../queries/sessions.js';
+import { deleteExpiredRowsJob } from '../jobs/deleteExpiredRows.js';
+import { insertUser } from '../queries/users.js';
+import { getMailLanguage } from '../services/accountCodeMessages.js';
 import {
-  findCredentials,
-  insertUser,
-  lockUserByCredentials,
-} from '../queries/users.js';
+  redeemAccountCode,
+  requestAccountCode,
+  sendAccountCodeJob,
+  VERIFY_EMAIL,
+} from '../services/accountCodes.js';
+import {
+  ACCOUNT_RATE_LIMITS,
+  getNetworkKey,
+} from '../services/accountRateLimits.js';
+import { markEmailVerified } from '../services/emailVerification.js';
 
-// 400, because the app reads 401 as "the session has ended".
-const createCredentialsError = () =>
-  new ApiError(400, 'invalid_credentials', 'email or password is incorrect.');
-
-const registerPublicRoutes = (router, context) => {
-  const { database, now, passwords, sessions } = context;
-
-  router.post('/api/accounts', async (request, response) => {
-    const { password, ...profile } = parseInput(signUpSchema, request.body);
-    const passwordHash = await passwords.hashPassword(password);
-    const session = await database.runTransaction(async transaction => {
-      const account = { ...profile, passwordHash };
-      const user = await insertUser(transaction, account, now());
-      if (!user) {
-        throw new ApiError(
-          409,
-          'email_taken',
-          'email already has an account.',
-          {
-            fields: { email: 'email_taken' },
-          },
-        );
-      }
-      return { token: await sessions.issueToken(transaction, user.id), user };
-    });
-    response.status(201).json(session);
+const createEmailTakenError = () =>
+  new ApiError(409, 'email_taken', 'email already has an account.', {
+    fields: { email: 'email_taken' },
   });
 
-  router.post('/api/sessions', async (request, response) => {
-    const { email, password } = parseInput(signInSchema, request.body);
-    const credentials = await findCredentials(database, email);
-    if (
-      !(await passwords.verifyPassword(password, credentials?.passwordHash))
-    ) {
-      throw createCredentialsError();
-    }
+const buildCodeRequest = (request, { email }) => ({
+  email,
+  purpose: VERIFY_EMAIL,
+  language: getMailLanguage(request),
+});
+
+const registerPublicRoutes = (router, context) => {
+  const { database, now, passwords, rateLimits, sessions } = context;
+
+  router.post('/api/accounts', async (request, response) => {
+    const { email, displayName, password } = parseInput(
+      signUpSchema,
+      request.body,
+    );
+    await rateLimits.consume(
+      ACCOUNT_RATE_LIMITS.signUpPerNetwork,
+      getNetworkKey(request),
+    );
+    const passwordHash = await passwords.hashPassword(password);
     const session = await database.runTransaction(async transaction => {
-      const user = await lockUserByCredentials(transaction, credentials, now());
+      const account = { email, displayName, passwordHash };
+      const user = await insertUser(transaction, account, now());
       if (!user) {
-        throw createCredentialsError();
+        throw createEmailTakenError();
       }
+      await requestAccountCode(
+        transaction,
+        buildCodeRequest(request, user),
+        context,
+      );
       return { token: await sessions.issueToken(transaction, user.id), user };
     });
     response.status(201).json(session);
   });
 };
 
-const registerRoutes = (router, { database, realtime }) => {
+const registerRoutes = (router, context) => {
   router.get('/api/account', (request, response) => {
     response.json({ user: request.user });
   });
 
-  router.delete('/api/sessions/current', async (request, response) => {
-    await deleteSession(database, request.sessionId);
-    realtime.disconnectSessions([request.sessionId]);
+  router.post('/api/email-verification-codes', async (request, response) => {
+    const codeRequest = buildCodeRequest(request, request.user);
+    await requestAccountCode(context.database, codeRequest, context);
     response.status(204).end();
+  });
+
+  router.post('/api/email-verifications', async (request, response) => {
+    const { code } = parseInput(verifyEmailSchema, request.body);
+    // A retry after a lost response succeeds although the code is spent.
+    if (request.user.isEmailVerified) {
+      response.json({ user: request.user });
+      return;
+    }
+    const user = await redeemAccountCode(
+      context,
+      { email: request.user.email, purpose: VERIFY_EMAIL, code },
+      (transaction, userId) => markEmailVerified(transaction, userId, context),
+    );
+    response.json({ user });
   });
 };
 
-export const accountsFeature = { registerPublicRoutes, registerRoutes };
+export const accountsFeature = {
+  registerPublicRoutes,
+  registerRoutes,
+  jobs: [sendAccountCodeJob, deleteExpiredRowsJob],
+};

@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import { createPool } from '../database.js';
+import { lockJobSetup } from '../queries/jobs.js';
 
 const POLL_INTERVAL_MS = 2000;
 const CRON_TIME_ZONE = 'Africa/Johannesburg';
@@ -68,7 +69,7 @@ const createWorker = (boss, context, { name, run }) => {
 
 /** Jobs run at least once, so `run` must tolerate a repeat. */
 export const createJobs = (context, definitions) => {
-  const { config, logger } = context;
+  const { config, database, logger } = context;
   const pool = createPool({ databaseUrl: config.databaseUrl, logger, max: 1 });
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
@@ -77,15 +78,23 @@ export const createJobs = (context, definitions) => {
   boss.on('error', err => logger.warn({ err }, 'job scheduler error'));
   const workers = new Map();
 
-  const start = async () => {
-    await boss.start();
-    for (const definition of definitions) {
-      const { name, cron } = definition;
+  const createQueues = async () => {
+    for (const { name, cron } of definitions) {
       await boss.createQueue(name, RETRY_OPTIONS);
       if (cron) {
         await boss.schedule(name, cron, {}, { tz: CRON_TIME_ZONE });
       }
-      workers.set(name, createWorker(boss, context, definition));
+    }
+  };
+
+  const start = async () => {
+    await database.runTransaction(async transaction => {
+      await lockJobSetup(transaction);
+      await boss.start();
+      await createQueues();
+    });
+    for (const definition of definitions) {
+      workers.set(definition.name, createWorker(boss, context, definition));
     }
   };
 
