@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { waitUntil } from './waitUntil.js';
+
+export const SERVER_ENTRY = fileURLToPath(
+  new URL('../../server/index.js', import.meta.url),
+);
+
+/** Runs the production entry in a child process that ends with the test. */
+export const startServerProcess = async (testContext, env) => {
+  const child = spawn(process.execPath, [SERVER_ENTRY], {
+    env: { ...process.env, ...env, LOG_LEVEL: 'info' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitPromise = once(child, 'exit').then(([exitCode]) => exitCode);
+  const kill = signal => {
+    child.kill(signal);
+    return exitPromise;
+  };
+  testContext.after(() => kill('SIGKILL'));
+
+  const logEntries = [];
+  createInterface(child.stdout).on('line', line =>
+    logEntries.push(JSON.parse(line)),
+  );
+  const waitForLogEntry = message =>
+    waitUntil(() => logEntries.find(entry => entry.msg === message), {
+      timeoutMs: 60_000,
+    });
+
+  const { url } = await waitForLogEntry('server listening');
+  return { url, kill, waitForLogEntry };
+};
