@@ -27,7 +27,11 @@ const convertDatabaseError = (error, constraintErrors) => {
 /** Converts the 4xx errors that Express and its middleware raise. */
 const convertHttpError = ({ status }) => {
   if (status === 413) {
-    return new ApiError(413, 'body_too_large', 'The body exceeds the limit.');
+    return new ApiError(
+      413,
+      'payload_too_large',
+      'The body exceeds the limit.',
+    );
   }
   if (status === 404) {
     return new ApiError(404, 'not_found', 'The resource does not exist.');

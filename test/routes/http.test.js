@@ -71,7 +71,7 @@ test('a large response is compressed', async () => {
 
 test('a body over 256 KB is refused', async () => {
   const response = await user.api.post('/api/fixture/echo/a', OVERSIZED_BODY);
-  assert.deepEqual(getRefusal(response), [413, 'body_too_large']);
+  assert.deepEqual(getRefusal(response), [413, 'payload_too_large']);
 });
 
 test('bodyLimits raises the limit for its path', async () => {
