@@ -24,7 +24,8 @@ export const ScrubArea = ({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const gesture = usePanGesture({
-    runOnJS: true,
+    // The callbacks set React state, so they run on the JavaScript thread.
+    disableReanimated: true,
     activeOffsetX: [-4, 4],
     failOffsetY: [-10, 10],
     onBegin: event => {
