@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const repositoryRoot = path.resolve(__dirname, '..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // shared/ and the hoisted node_modules are outside the app workspace.
+  watchFolders: [repositoryRoot],
+});
