@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en-ZA">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>Hoofspoor</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./phone/phone.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./phone/main.js"></script>
+  </body>
+</html>
