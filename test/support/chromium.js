@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findChromium = () => {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+};
+
+export const getLaunchOptions = () => ({
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-gpu',
+    '--disable-lcd-text',
+    '--disable-quic',
+    '--disable-sync',
+    '--font-render-hinting=none',
+  ],
+});
