@@ -1,0 +1,35 @@
+import { seedAccounts } from './accounts.js';
+
+/**
+ * Seeders run in this order. Each receives {accounts, context, database} and
+ * the properties of the objects that earlier seeders returned, and writes
+ * through the real API with `accounts.<tier>.api`.
+ */
+const SEEDERS = [];
+
+const runSeeders = async server => {
+  const demo = {
+    accounts: await seedAccounts(server),
+    context: server.context,
+    database: server.context.database,
+  };
+  for (const runSeeder of SEEDERS) {
+    Object.assign(demo, await runSeeder(demo));
+  }
+  return demo;
+};
+
+/** Seeds a database that has no users. Returns null for any other. */
+export const seedDemoData = async server => {
+  const { database } = server.context;
+  if (await database.queryOne('SELECT 1 FROM users LIMIT 1')) {
+    return null;
+  }
+  try {
+    return await runSeeders(server);
+  } catch (error) {
+    // Remove the partial data, so that the next start seeds again.
+    await database.query('TRUNCATE users CASCADE');
+    throw error;
+  }
+};

@@ -1,0 +1,51 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { loadConfig } from '../../server/config.js';
+import { startServer } from '../../server/startServer.js';
+import { OUTPUT_DIRECTORY } from '../paths.js';
+import { ensureDatabase, getDatabaseUrl } from './databases.js';
+import { createLocalPurchaseVerifier } from './localPurchaseVerifier.js';
+import { startMailCatcher } from './mailCatcher.js';
+
+const DATA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'dev');
+
+/** The secret is generated once, so that sessions survive a restart. */
+const loadTokenSecret = () => {
+  const secretPath = path.join(DATA_DIRECTORY, 'token-secret');
+  if (!existsSync(secretPath)) {
+    mkdirSync(DATA_DIRECTORY, { recursive: true });
+    writeFileSync(secretPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
+  return readFileSync(secretPath, 'utf8');
+};
+
+/** Starts the real server with a mail catcher and a local purchase verifier. */
+export const startDevServer = async ({ port, publicUrl }) => {
+  const databaseUrl = getDatabaseUrl();
+  await ensureDatabase(databaseUrl);
+  const mailbox = await startMailCatcher();
+  const server = await startServer({
+    config: loadConfig({
+      DATABASE_URL: databaseUrl,
+      TOKEN_SECRET: loadTokenSecret(),
+      SMTP_URL: mailbox.url,
+      MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
+      MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
+      PUBLIC_URL: publicUrl,
+      HOST: process.env.API_HOST,
+      PORT: port,
+      BCRYPT_COST: 4,
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    }),
+    purchaseVerifier: createLocalPurchaseVerifier(),
+  });
+  return {
+    ...server,
+    mailbox,
+    stop: async () => {
+      await server.stop();
+      await mailbox.stop();
+    },
+  };
+};
