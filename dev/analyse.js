@@ -1,9 +1,8 @@
 // Usage: npm run analyse -- FILE
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { countTrackPoints } from '@hoofspoor/shared/track/buildTrack.js';
-import { decodeTrack, encodeTrack } from '@hoofspoor/shared/track/codec.js';
-import { summarizeTrack } from '@hoofspoor/shared/track/summary.js';
+import { describeGpx } from './analysis/describeGpx.js';
+import { describeTrack } from './analysis/describeTrack.js';
 import { readReplay } from './analysis/readReplay.js';
 
 const analyseFile = filePath => {
@@ -15,9 +14,9 @@ const analyseFile = filePath => {
     resolve(process.env.INIT_CWD ?? '.', filePath),
     'utf8',
   );
-  // The app computes a ride's figures from the stored, quantized track.
-  const track = decodeTrack(encodeTrack(readReplay(text)));
-  return { points: countTrackPoints(track), ...summarizeTrack(track) };
+  return /\.jsonl$/i.test(filePath)
+    ? describeTrack(readReplay(text))
+    : describeGpx(text);
 };
 
 try {

@@ -5,11 +5,12 @@ import { createFixFilter } from './fixFilter.js';
 
 export const MAX_TRACK_POINTS = 150000;
 
-const filterSegment = ({ startT, endT, fixes }) => {
+const filterSegment = ({ startT, endT, fixes, isDriftFree }) => {
   let segment = { startT, endT, points: [] };
   const segments = [segment];
   const filter = createFixFilter({
     startT,
+    isDriftFree,
     onPoint: point => segment.points.push(point),
     onDiscontinuity: t => {
       // A single position before a jump is a stale fix that was repeated.
@@ -47,6 +48,6 @@ const downsampleTrack = track => {
   };
 };
 
-/** Builds a track from unfiltered `[{startT, endT, fixes}]`. */
+/** Builds a track from unfiltered `[{startT, endT, fixes, isDriftFree?}]`. */
 export const buildTrack = rawSegments =>
   downsampleTrack({ segments: rawSegments.flatMap(filterSegment) });

@@ -5,6 +5,7 @@ import { createOutlierFilter } from './outlierFilter.js';
 export const MAX_ACCURACY_M = 30;
 const MAX_ALTITUDE_M = 9000;
 const MAX_REPORTED_SPEED_MS = 25;
+const MAX_STRIDES_PER_MIN = 200;
 
 // Android reports a missing reading as 0, and iOS an invalid one as negative.
 const normalizeFix = fix => ({
@@ -18,7 +19,10 @@ const normalizeFix = fix => ({
       : null,
   accuracyM: fix.accuracyM || null,
   accelMag: fix.accelMag ?? null,
-  stridesPerMin: fix.stridesPerMin ?? null,
+  stridesPerMin:
+    fix.stridesPerMin > 0 && fix.stridesPerMin <= MAX_STRIDES_PER_MIN
+      ? fix.stridesPerMin
+      : null,
 });
 
 export const isUsableFix = fix => {
@@ -35,15 +39,25 @@ export const isUsableFix = fix => {
  * Filters the fixes of one unpaused segment that began at `startT`, in
  * constant time and memory per fix. `onPoint` receives each kept point.
  * `onDiscontinuity(t)` means that the next point does not join the previous.
+ * `isDriftFree` means that the source already omits stationary fixes.
  */
-export const createFixFilter = ({ startT, onPoint, onDiscontinuity }) => {
+export const createFixFilter = ({
+  startT,
+  onPoint,
+  onDiscontinuity,
+  isDriftFree = false,
+}) => {
+  const createDriftStage = () =>
+    isDriftFree
+      ? { addFix: onPoint, flush: () => {} }
+      : createDriftFilter({ onPoint });
   let lastT = startT - 1;
-  let driftFilter = createDriftFilter({ onPoint });
+  let driftFilter = createDriftStage();
   const outlierFilter = createOutlierFilter({
     onFix: fix => driftFilter.addFix(fix),
     onDiscontinuity: t => {
       driftFilter.flush();
-      driftFilter = createDriftFilter({ onPoint });
+      driftFilter = createDriftStage();
       onDiscontinuity(t);
     },
   });

@@ -1,9 +1,9 @@
 import { greatest } from 'd3-array';
+import { GAIT_SPEEDS_KMH } from './gaits.js';
 
 const MIN_BOUNCE_HZ = 1.1;
 const MAX_BOUNCE_HZ = 3.7;
 const MAX_NOISE_BAND_HZ = 6;
-const MIN_SPEED_KMH = 1.5;
 const MIN_PEAK_AMPLITUDE = 0.1;
 const MIN_PEAK_TO_NOISE_RATIO = 4;
 const SECOND_HARMONIC_WEIGHT = 0.5;
@@ -21,7 +21,7 @@ const GAIT_MODELS = [
     gait: 'trot',
     bouncesPerStride: 2,
     stridesPerMin: [58, 68, 92, 115],
-    speedKmh: [4, 7.5, 20, 28],
+    speedKmh: [5, 8.5, 20, 28],
   },
   {
     gait: 'canter',
@@ -83,7 +83,7 @@ const findPeaks = ({ amplitudes, binWidthHz }) => {
  * canter overlap in speed, so every peak is scored against every gait.
  */
 export const findStrideRate = (spectrum, speedKmh) => {
-  if (speedKmh < MIN_SPEED_KMH) {
+  if (speedKmh < GAIT_SPEEDS_KMH.halt.max) {
     return null;
   }
   const candidates = findPeaks(spectrum)

@@ -1,11 +1,12 @@
 import { mean } from 'd3-array';
 import FFT from 'fft.js';
+import { KMH_PER_MS } from './geometry.js';
 import { findStrideRate } from './strideRate.js';
 
 const SAMPLE_RATE_HZ = 32;
 const SAMPLE_INTERVAL_MS = 1000 / SAMPLE_RATE_HZ;
 const WINDOW_SIZE = 256;
-const WINDOW_MS = WINDOW_SIZE * SAMPLE_INTERVAL_MS;
+export const TEMPO_WINDOW_MS = WINDOW_SIZE * SAMPLE_INTERVAL_MS;
 // Zero padding halves the bin width, so a peak never falls far between bins.
 const FFT_SIZE = 2 * WINDOW_SIZE;
 const BIN_WIDTH_HZ = SAMPLE_RATE_HZ / FFT_SIZE;
@@ -82,7 +83,7 @@ export const createTempoEstimator = () => {
   /** Averages speed over the same window as the rhythm that it qualifies. */
   const updateWindowSpeed = (t, speedMs) => {
     speedReadings = speedReadings.filter(
-      reading => Math.abs(t - reading.t) < WINDOW_MS,
+      reading => Math.abs(t - reading.t) < TEMPO_WINDOW_MS,
     );
     speedReadings.push({ t, speedMs });
     return mean(speedReadings, reading => reading.speedMs) ?? 0;
@@ -98,7 +99,7 @@ export const createTempoEstimator = () => {
       stridesPerMin:
         resampledCount < WINDOW_SIZE
           ? null
-          : findStrideRate(computeSpectrum(), windowSpeedMs * 3.6),
+          : findStrideRate(computeSpectrum(), windowSpeedMs * KMH_PER_MS),
     };
   };
 
@@ -109,6 +110,3 @@ export const createTempoEstimator = () => {
 
   return { addSample, readMotion, reset };
 };
-
-export const computeStrideLengthM = (speedMs, stridesPerMin) =>
-  (speedMs * 60) / stridesPerMin;
