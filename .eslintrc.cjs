@@ -12,6 +12,7 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-sensors',
   'react-native-share',
   'react-native-sound',

@@ -22,22 +22,22 @@ const loadTokenSecret = () => {
 
 /** Starts the real server with a mail catcher and a local purchase verifier. */
 export const startDevServer = async ({ port, publicUrl }) => {
-  const databaseUrl = getDatabaseUrl();
-  await ensureDatabase(databaseUrl);
   const mailbox = await startMailCatcher();
+  const config = loadConfig({
+    DATABASE_URL: getDatabaseUrl(),
+    TOKEN_SECRET: loadTokenSecret(),
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
+    PUBLIC_URL: publicUrl,
+    HOST: process.env.API_HOST,
+    PORT: port,
+    BCRYPT_COST: 4,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  });
+  await ensureDatabase(config.databaseUrl);
   const server = await startServer({
-    config: loadConfig({
-      DATABASE_URL: databaseUrl,
-      TOKEN_SECRET: loadTokenSecret(),
-      SMTP_URL: mailbox.url,
-      MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
-      MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
-      PUBLIC_URL: publicUrl,
-      HOST: process.env.API_HOST,
-      PORT: port,
-      BCRYPT_COST: 4,
-      LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
-    }),
+    config,
     purchaseVerifier: createLocalPurchaseVerifier(),
   });
   return {

@@ -1,3 +1,5 @@
+import { ConfigError } from '../../server/config.js';
+
 const DATABASE_URL_HINT =
   'set DATABASE_URL, for example postgres://user:password@localhost:5432/hoofspoor_dev';
 
@@ -6,6 +8,9 @@ const ACCESS_DENIED_CODES = ['28000', '28P01', '42501'];
 
 /** Returns the message for a setup problem, or null for any other error. */
 export const describeStartupError = error => {
+  if (error instanceof ConfigError) {
+    return error.message;
+  }
   // A host with an IPv4 and an IPv6 address fails with an AggregateError.
   const { code, syscall, message } = error.errors?.[0] ?? error;
   if (syscall === 'connect' || syscall === 'getaddrinfo') {

@@ -9,6 +9,11 @@ const PURCHASE_OUTCOMES = [
   ['refused', 'Refused'],
 ];
 
+const TEXT_SCALES = [
+  [1, '100%'],
+  [1.3, '130%'],
+];
+
 export const DeviceSection = ({ controls }) => {
   const { isAirplaneMode, clockOffsetMs } = useStore(controls.deviceStore);
 
@@ -37,6 +42,12 @@ export const DeviceSection = ({ controls }) => {
           The phone’s clock is {formatDistanceStrict(0, clockOffsetMs)} ahead.
         </p>
       )}
+      <ChoiceField
+        controls={controls}
+        label="Text size"
+        stateKey="textScale"
+        options={TEXT_SCALES}
+      />
       <ChoiceField
         controls={controls}
         label="Next purchase"

@@ -55,6 +55,13 @@ const createServices = sensorFeed => ({
   push: createLocalPush(),
 });
 
+/** Sets the values that phone.css reads. */
+const updateSystemDisplay = () => {
+  const { dataset, style } = document.documentElement;
+  dataset.time = lightFormat(new Date(), 'HH:mm');
+  style.setProperty('--text-scale', deviceStore.getState().textScale);
+};
+
 const runTick = async sensorFeed => {
   const state = deviceStore.getState();
   const hasRunningTask = Object.keys(state.backgroundTasks).length > 0;
@@ -62,7 +69,7 @@ const runTick = async sensorFeed => {
     await sensorFeed.fastForward(TICK_INTERVAL_MS * (state.playbackRate - 1));
   }
   setTimeout(runTick, TICK_INTERVAL_MS, sensorFeed);
-  document.documentElement.dataset.time = lightFormat(new Date(), 'HH:mm');
+  updateSystemDisplay();
   sensorFeed.emitEvents();
   deliverDueAlerts();
 };

@@ -11,6 +11,7 @@ export const INITIAL_DEVICE_STATE = {
   keychainSecret: null,
   isAirplaneMode: false,
   clockOffsetMs: 0,
+  textScale: 1,
   permissions: {
     location: 'undetermined',
     notifications: 'undetermined',

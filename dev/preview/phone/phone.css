@@ -27,6 +27,11 @@ textarea {
   outline: none;
 }
 
+/* Approximates the system text size. Every root Text has dir="auto". */
+[dir='auto']:not([dir='auto'] *) {
+  zoom: var(--text-scale);
+}
+
 .has-system-bars {
   --inset-top: 47px;
   --inset-bottom: 34px;

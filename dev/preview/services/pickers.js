@@ -1,3 +1,4 @@
+import { ServiceError } from '../../../app/src/services/native/serviceError.js';
 import { getPermission } from '../phone/deviceStore.js';
 
 const CAMERA_ERROR_CODES = {
@@ -24,7 +25,7 @@ export const photoPicker = {
     const code =
       source === 'camera' && CAMERA_ERROR_CODES[getPermission('camera')];
     if (code) {
-      throw Object.assign(new Error(`pickPhotos failed: ${code}`), { code });
+      throw new ServiceError(code, `pickPhotos failed: ${code}`);
     }
     const selectedFiles = await openFileChooser({
       accept: 'image/*',

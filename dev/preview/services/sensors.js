@@ -1,3 +1,4 @@
+import { ServiceError } from '../../../app/src/services/native/serviceError.js';
 import {
   deviceStore,
   getPermission,
@@ -17,7 +18,9 @@ export const createLocation = sensorFeed => ({
       } else if (status === 'approximate') {
         onFix({ ...fix, accuracyM: APPROXIMATE_ACCURACY_M });
       } else {
-        onError?.(new Error(`location permission is "${status}"`));
+        const code =
+          status === 'disabled' ? 'location_unavailable' : 'location_denied';
+        onError(new ServiceError(code, `location permission is "${status}"`));
       }
     }),
   openSettings: async () =>
@@ -27,7 +30,7 @@ export const createLocation = sensorFeed => ({
 export const createMotion = sensorFeed => ({
   watchSamples: (onSample, onError) => {
     if (getPermission('motion') === 'unavailable') {
-      onError?.(new Error('accelerometer is unavailable'));
+      onError(new ServiceError('motion_unavailable', 'no accelerometer'));
       return () => {};
     }
     return sensorFeed.subscribeToSamples(onSample);

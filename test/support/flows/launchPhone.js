@@ -51,6 +51,7 @@ const createDeviceState = ({
   route = null,
   startTime,
   isAirplaneMode = false,
+  textScale = 1,
 }) => ({
   keychainSecret: user
     ? JSON.stringify({ token: user.token, user: user.user })
@@ -59,6 +60,7 @@ const createDeviceState = ({
   clockOffsetMs: startTime ? new Date(startTime) - Date.now() : 0,
   route,
   isAirplaneMode,
+  textScale,
 });
 
 /** Opens the app in a new browser context, which has its own storage. */

@@ -40,7 +40,9 @@ export const createPhoneDriver = page => {
   const pickValue = async (label, value) => {
     const field =
       typeof label === 'string'
-        ? page.getByRole('button', { name: label })
+        ? page
+            .getByRole('button')
+            .and(page.locator(`[aria-label^=${JSON.stringify(label)} i]`))
         : label;
     await field.click();
     const picker = page.getByTestId('date-time-picker');
