@@ -2,9 +2,15 @@ import { accountsFeature } from './routes/accounts.js';
 import { healthCheckFeature } from './routes/healthCheck.js';
 import { passwordsFeature } from './routes/passwords.js';
 import { sessionsFeature } from './routes/sessions.js';
+import { horsesFeature } from './routes/horses.js';
+import { photosFeature } from './routes/photos.js';
+import { profilesFeature } from './routes/profiles.js';
+import { syncFeature } from './routes/sync.js';
 
 /**
  * Every key of a feature is optional:
+ * - resources: synced record types, see sync/resourceRoutes.js
+ * - scopeQueries: SQL that selects a sync scope per row for the user id in $1
  * - registerRoutes(router, context): routes that require a session
  * - registerPublicRoutes(router, context): routes that do not
  * - bodyLimits: {pathPrefix: size} for JSON bodies above the default limit
@@ -19,4 +25,9 @@ export const features = [
   accountsFeature,
   sessionsFeature,
   passwordsFeature,
+  profilesFeature,
+  photosFeature,
+  horsesFeature,
+  // Last, because a resource's /:id route also matches fixed paths beside it.
+  syncFeature,
 ];

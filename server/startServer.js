@@ -12,6 +12,7 @@ import { createPasswords } from './services/passwords.js';
 import { createRateLimits } from './services/rateLimits.js';
 import { createRealtime } from './services/realtime.js';
 import { createSessions } from './services/sessions.js';
+import { createVisibleRecords } from './sync/visibleRecords.js';
 
 const DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
@@ -19,6 +20,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 const createContext = options => {
   const context = { ...options };
   context.database = createDatabase(context);
+  context.records = createVisibleRecords(context);
   context.passwords = createPasswords(context);
   context.sessions = createSessions(context);
   context.rateLimits = createRateLimits(context);

@@ -1,0 +1,51 @@
+/** Reserves unknown keys for the user. Returns those of `keys` that are the user's. */
+export const reservePhotos = async (transaction, userId, keys) => {
+  if (keys.length === 0) {
+    return [];
+  }
+  const rows = await transaction.query(
+    `INSERT INTO photos (id, uploader_id) SELECT unnest($2::uuid[]), $1
+     ON CONFLICT (id) DO UPDATE SET unlinked_since = NULL WHERE photos.uploader_id = $1
+     RETURNING id`,
+    [userId, keys],
+  );
+  return rows.map(row => row.id);
+};
+
+export const findOwnPhoto = (database, userId, id) =>
+  database.queryOne(
+    'SELECT id, is_uploaded FROM photos WHERE id = $1 AND uploader_id = $2',
+    [id, userId],
+  );
+
+export const markPhotoUploaded = (database, id) =>
+  database.query('UPDATE photos SET is_uploaded = true WHERE id = $1', [id]);
+
+export const isPhotoVisible = async (database, scopesSql, userId, id) => {
+  const row = await database.queryOne(
+    `SELECT 1 FROM photo_links JOIN sync_entries USING (record_type, record_id)
+     WHERE photo_id = $2 AND NOT is_removed AND scope = ANY (ARRAY(${scopesSql})) LIMIT 1`,
+    [userId, id],
+  );
+  return row !== null;
+};
+
+/** Deletes the photos that no record has listed since before `cutoff`. */
+export const deleteUnlinkedPhotos = async (database, { now, cutoff }) => {
+  await database.query(
+    `UPDATE photos SET unlinked_since = CASE WHEN unlinked_since IS NULL THEN $1::timestamptz END
+     WHERE (unlinked_since IS NULL) <> EXISTS (SELECT 1 FROM photo_links WHERE photo_id = photos.id)`,
+    [now],
+  );
+  await database.query('DELETE FROM photos WHERE unlinked_since < $1', [
+    cutoff,
+  ]);
+};
+
+export const listUnknownPhotoIds = async (database, ids) => {
+  const rows = await database.query(
+    'SELECT unnest($1::uuid[]) AS id EXCEPT SELECT id FROM photos WHERE id = ANY ($1)',
+    [ids],
+  );
+  return rows.map(row => row.id);
+};

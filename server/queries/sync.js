@@ -1,0 +1,65 @@
+// `scopesSql` selects one `scope` per row for the user id in $1.
+
+export const listScopes = async (database, scopesSql, userId) => {
+  const rows = await database.query(
+    `SELECT scope FROM (${scopesSql}) scopes (scope) ORDER BY scope`,
+    [userId],
+  );
+  return rows.map(row => row.scope);
+};
+
+/** Reads the row itself, so it also sees this transaction's uncommitted writes. */
+export const isRowVisible = async (
+  database,
+  scopesSql,
+  { userId, table, id },
+) => {
+  const row = await database.queryOne(
+    `SELECT 1 FROM ${table.name} candidate
+     WHERE id = $2 AND get_sync_scopes(candidate) && ARRAY(${scopesSql})`,
+    [userId, id],
+  );
+  return row !== null;
+};
+
+export const listVisibleIds = async (
+  database,
+  scopesSql,
+  { userId, typeName, afterId, limit },
+) => {
+  const rows = await database.query(
+    `SELECT DISTINCT entries.record_id
+     FROM (${scopesSql}) scopes (scope), LATERAL (
+       SELECT record_id FROM sync_entries
+       WHERE scope = scopes.scope AND record_type = $2 AND record_id > $3 AND NOT is_removed
+       ORDER BY record_id LIMIT $4
+     ) entries
+     ORDER BY entries.record_id LIMIT $4`,
+    [userId, typeName, afterId, limit],
+  );
+  return rows.map(row => row.recordId);
+};
+
+export const listSyncEntries = (database, { scopes, since, until, limit }) =>
+  database.query(
+    `SELECT entries.* FROM unnest($1::text[]) scopes (scope), LATERAL (
+       SELECT * FROM sync_entries
+       WHERE scope = scopes.scope AND version > $2 AND version <= $3
+       ORDER BY version LIMIT $4
+     ) entries
+     ORDER BY entries.version LIMIT $4`,
+    [scopes, since, until, limit],
+  );
+
+/** True for any record that has ever existed, including a deleted one. */
+export const hasSyncEntry = async (database, typeName, id) =>
+  (await database.queryOne(
+    'SELECT 1 FROM sync_entries WHERE record_id = $1 AND record_type = $2 LIMIT 1',
+    [id, typeName],
+  )) !== null;
+
+/** Serialises transactions on a row that may not exist yet. */
+export const lockRecordId = (transaction, id) =>
+  transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    id,
+  ]);

@@ -1,0 +1,33 @@
+import { horseType } from '@hoofspoor/shared/horses.js';
+import {
+  requireHorseCapacity,
+  requireHorsePermission,
+} from '../access/horses.js';
+import { HORSE_SCOPES_QUERY, horseTable } from '../queries/horses.js';
+
+const horseResource = {
+  type: horseType,
+  table: horseTable,
+
+  async prepareCreate({ transaction, user }) {
+    await requireHorseCapacity(transaction, user);
+    return { ownerId: user.id };
+  },
+
+  async prepareUpdate(request) {
+    await requireHorsePermission(request, request.id, 'editProfile');
+  },
+
+  async prepareDelete(request) {
+    await requireHorsePermission(request, request.id, 'delete');
+  },
+
+  // A read-only horse may become writable in the deleted one's stead.
+  afterDelete: ({ transaction, user }) =>
+    horseTable.resyncRows(transaction, 'ownerId', user.id),
+};
+
+export const horsesFeature = {
+  resources: [horseResource],
+  scopeQueries: [HORSE_SCOPES_QUERY],
+};

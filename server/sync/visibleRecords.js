@@ -1,0 +1,67 @@
+import { ApiError } from '../errors.js';
+import { isRowVisible, listScopes, listVisibleIds } from '../queries/sync.js';
+
+const OWN_SCOPE_QUERY = "SELECT 'user:' || $1::uuid";
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
+
+export const createNotFoundError = () =>
+  new ApiError(
+    404,
+    'not_found',
+    'The record does not exist or is not visible.',
+  );
+
+/** Reads synced records on behalf of a user. This is `context.records`. */
+export const createVisibleRecords = ({ features, now }) => {
+  const resources = features.flatMap(feature => feature.resources ?? []);
+  const scopesSql = [
+    OWN_SCOPE_QUERY,
+    ...features.flatMap(feature => feature.scopeQueries ?? []),
+  ]
+    .map(query => `(${query})`)
+    .join(' UNION ');
+
+  const loadRecords = (database, userId, table, ids) =>
+    table.loadRecords(database, ids, { id: userId, requestTime: now() });
+
+  const findRecord = async (database, userId, table, id) => {
+    if (!(await isRowVisible(database, scopesSql, { userId, table, id }))) {
+      return null;
+    }
+    const [record = null] = await loadRecords(database, userId, table, [id]);
+    return record;
+  };
+
+  const requireRecord = async (database, userId, table, id) => {
+    const record = await findRecord(database, userId, table, id);
+    if (!record) {
+      throw createNotFoundError();
+    }
+    return record;
+  };
+
+  const listRecords = async (
+    database,
+    userId,
+    { type, table },
+    { afterId = LOWEST_ID, limit },
+  ) => {
+    const ids = await listVisibleIds(database, scopesSql, {
+      userId,
+      typeName: type.name,
+      afterId,
+      limit,
+    });
+    return loadRecords(database, userId, table, ids);
+  };
+
+  return {
+    resources,
+    scopesSql,
+    listScopes: (database, userId) => listScopes(database, scopesSql, userId),
+    loadRecords,
+    findRecord,
+    requireRecord,
+    listRecords,
+  };
+};

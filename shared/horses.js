@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { DAY_MS, toSastDate } from './dates.js';
+import {
+  dateField,
+  enumField,
+  notesField,
+  optionalField,
+  parsedField,
+  photoKeysField,
+  textField,
+} from './fields.js';
+import { defineRecordType } from './recordType.js';
+import { FREE_HORSE_LIMIT, hasFeature } from './tiers.js';
+
+export const HORSE_SEXES = ['mare', 'gelding', 'stallion'];
+
+const MIN_HANDS = 5;
+const MAX_HANDS = 21;
+// The digit after the separator counts inches, and a hand has four.
+const HANDS_PATTERN = /^(\d{1,2})(?:[.,]([0-3]))?\s*(?:hh?|hands?|hande)?$/i;
+
+const parseHands = text => {
+  const match = HANDS_PATTERN.exec(text.trim());
+  return match
+    ? { value: Number(`${match[1]}.${match[2] ?? 0}`) }
+    : { errorCode: 'invalid_hands' };
+};
+
+const isValidHeight = hands =>
+  hands >= MIN_HANDS && hands <= MAX_HANDS && HANDS_PATTERN.test(String(hands));
+
+// One day of tolerance covers phones in time zones ahead of South Africa.
+const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
+
+export const horseType = defineRecordType({
+  name: 'horses',
+  schema: z.object({
+    name: textField(40),
+    sex: enumField(HORSE_SEXES),
+    breed: optionalField(textField(60)),
+    colour: optionalField(textField(40)),
+    birthDate: optionalField(
+      dateField().refine(isPastDate, 'future_birth_date'),
+    ),
+    heightHands: optionalField(
+      parsedField(
+        parseHands,
+        z.number('invalid_hands').refine(isValidHeight, 'invalid_hands'),
+      ),
+    ),
+    sire: optionalField(textField(60)),
+    dam: optionalField(textField(60)),
+    passportNumber: optionalField(textField(40)),
+    microchipNumber: optionalField(textField(40)),
+    notes: notesField(),
+    photoKeys: photoKeysField(),
+  }),
+  indexes: { byName: horse => [horse.name.normalize('NFD').toLowerCase()] },
+});
+
+const ROLES_BY_PERMISSION = {
+  view: ['owner', 'co_owner', 'rider', 'stable'],
+  addCare: ['owner', 'co_owner', 'rider', 'stable'],
+  addRide: ['owner', 'co_owner', 'rider'],
+  editAnyCare: ['owner', 'co_owner', 'stable'],
+  editProfile: ['owner', 'co_owner'],
+  share: ['owner'],
+  revoke: ['owner'],
+  transfer: ['owner'],
+  delete: ['owner'],
+};
+
+const READ_ONLY_PERMISSIONS = ['view', 'revoke', 'transfer', 'delete'];
+
+export const hasRolePermission = (role, permission) =>
+  ROLES_BY_PERMISSION[permission].includes(role);
+
+/** `horse` carries the viewer's `role` and the `isReadOnly` downgrade flag. */
+export const hasHorsePermission = (horse, permission) =>
+  hasRolePermission(horse.role, permission) &&
+  (!horse.isReadOnly || READ_ONLY_PERMISSIONS.includes(permission));
+
+export const canOwnAnotherHorse = (tier, ownedHorseCount) =>
+  hasFeature(tier, 'unlimitedHorses') || ownedHorseCount < FREE_HORSE_LIMIT;

@@ -1,0 +1,15 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+/** Creates a record through the API and returns it. */
+export const postRecord = async (user, typeName, values) => {
+  const { status, body } = await user.api.post(`/api/${typeName}`, {
+    id: randomUUID(),
+    ...values,
+  });
+  assert.equal(status, 201, JSON.stringify(body));
+  return body.record;
+};
+
+export const postHorse = (user, values) =>
+  postRecord(user, 'horses', { name: 'Storm', sex: 'gelding', ...values });
