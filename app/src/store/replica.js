@@ -1,0 +1,58 @@
+import { Mutex } from 'async-mutex';
+import { buildStateStatements, loadRecordStates } from './recordStates.js';
+import { buildSettingStatement, readSetting } from './settings.js';
+
+const getIndexSignature = ({ indexes, indexVersion }) =>
+  `${indexVersion}:${Object.keys(indexes)}`;
+
+/** The phone's copy of the server's records. Every change goes through here. */
+export const createReplica = ({ database, recordTypes, notifyChange }) => {
+  const typesByName = new Map(
+    recordTypes.map(recordType => [recordType.name, recordType]),
+  );
+  const mutex = new Mutex();
+
+  /** Stores `states` and runs `statements` in one transaction. */
+  const commitStates = async (states, statements) => {
+    await database.executeBatch([
+      ...states.flatMap(state =>
+        buildStateStatements(typesByName.get(state.type), state),
+      ),
+      ...statements,
+    ]);
+    notifyChange(...new Set(states.map(state => state.type)));
+  };
+
+  const rebuildOutdatedIndexes = async () => {
+    const signatures = (await readSetting(database, 'indexSignatures')) ?? {};
+    const outdatedTypes = recordTypes.filter(
+      recordType =>
+        signatures[recordType.name] !== getIndexSignature(recordType),
+    );
+    if (outdatedTypes.length === 0) {
+      return;
+    }
+    const references = await database.query(
+      `SELECT type, id FROM records WHERE type IN (${outdatedTypes.map(() => '?')})`,
+      outdatedTypes.map(recordType => recordType.name),
+    );
+    const { states } = await loadRecordStates(database, references);
+    const currentSignatures = Object.fromEntries(
+      recordTypes.map(recordType => [
+        recordType.name,
+        getIndexSignature(recordType),
+      ]),
+    );
+    await commitStates(states, [
+      buildSettingStatement('indexSignatures', currentSignatures),
+    ]);
+  };
+
+  return {
+    database,
+    commitStates,
+    rebuildOutdatedIndexes,
+    /** Serialises read-modify-write steps; the driver's batches cannot read. */
+    runExclusive: step => mutex.runExclusive(step),
+  };
+};
