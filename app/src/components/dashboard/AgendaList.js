@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { groups } from 'd3-array';
+import { useHorses } from '../../hooks/useHorses.js';
+import { useToday } from '../../hooks/useToday.js';
+import { AgendaDay, AgendaRow } from '../index.js';
+
+/** Renders the sorted items of `useAgenda`, grouped by day. */
+export const AgendaList = ({ items, hasMonth }) => {
+  const navigation = useNavigation();
+  const { horsesById } = useHorses();
+  const today = useToday();
+
+  return groups(items, item => item.date).map(([date, dayItems]) => (
+    <AgendaDay key={date} date={date} hasMonth={hasMonth}>
+      {dayItems.map(item => (
+        <AgendaRow
+          key={item.id}
+          kind={item.kind}
+          title={item.title}
+          subtitle={[
+            horsesById.get(item.horseId)?.name,
+            item.time,
+            item.subtitle,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          badge={item.badge}
+          isDone={item.isDone}
+          isToday={date === today}
+          onPress={() => navigation.navigate(item.screen, item.params)}
+        />
+      ))}
+    </AgendaDay>
+  ));
+};

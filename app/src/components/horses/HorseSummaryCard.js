@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { getAgeYears } from '../../utils/horseDetails.js';
+import { Card, FigureRow } from '../index.js';
+
+export const HorseSummaryCard = ({ horse }) => {
+  const { t } = useTranslation('horses');
+  const ageYears = horse.birthDate ? getAgeYears(horse.birthDate) : null;
+  const figures = [
+    { label: t('fields.sex'), value: t(`sexes.${horse.sex}`) },
+    ageYears !== null && {
+      label: t('age'),
+      value: String(ageYears),
+      unit: t('yearUnit', { count: ageYears }),
+    },
+    horse.heightHands !== null && {
+      label: t('fields.heightHands'),
+      value: horse.heightHands.toFixed(1),
+      unit: t('units.hh'),
+    },
+  ];
+  return (
+    <Card isDark>
+      <FigureRow figures={figures.filter(Boolean)} />
+    </Card>
+  );
+};

@@ -1,0 +1,6 @@
+import { usePhotoUri } from '../../hooks/usePhotos.js';
+import { Avatar } from '../index.js';
+
+export const PhotoAvatar = ({ photoKey, ...avatarProps }) => (
+  <Avatar uri={usePhotoUri(photoKey).uri} {...avatarProps} />
+);

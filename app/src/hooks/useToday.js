@@ -1,0 +1,16 @@
+import { getLocalToday, MINUTE_MS } from '@hoofspoor/shared/dates.js';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const subscribeToClock = listener => {
+  const timer = setInterval(listener, MINUTE_MS);
+  const unsubscribeFocus = focusManager.subscribe(listener);
+  return () => {
+    clearInterval(timer);
+    unsubscribeFocus();
+  };
+};
+
+/** The phone's date, which moves on when the app stays open past midnight. */
+export const useToday = () =>
+  useSyncExternalStore(subscribeToClock, getLocalToday);

@@ -1,0 +1,26 @@
+import { dashboardFeature } from '../screens/dashboard/index.js';
+import { horsesFeature } from '../screens/horses/index.js';
+import { syncFeature } from '../screens/sync/index.js';
+import { youFeature } from '../screens/you/index.js';
+
+/**
+ * A manifest has a `name` (its i18next namespace), `translations`, and any of:
+ * - recordTypes: synced types to index on the phone
+ * - storeModules: local-only state, see store/accountStore.js
+ * - screens, fullScreens (no tab bar), signedOutScreens: {RouteName: Component}
+ * - extensions: {slot: [contribution]}, see docs/architecture.md
+ */
+export const features = [
+  // Store modules are migrated and created in this order.
+  syncFeature,
+  dashboardFeature,
+  youFeature,
+  horsesFeature,
+];
+
+export const listContributions = key =>
+  features.flatMap(feature => feature[key] ?? []);
+
+/** Returns `[routeName, Component]` pairs. */
+export const listScreens = key =>
+  features.flatMap(feature => Object.entries(feature[key] ?? {}));

@@ -1,0 +1,114 @@
+import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AgendaList } from '../../components/dashboard/AgendaList.js';
+import { WeekGrid } from '../../components/dashboard/WeekGrid.js';
+import { WeekTotalsCard } from '../../components/dashboard/WeekTotalsCard.js';
+import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
+import {
+  EmptyState,
+  PeriodPager,
+  Screen,
+  Section,
+} from '../../components/index.js';
+import { useAgenda } from '../../hooks/useAgenda.js';
+import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatDateRange } from '../../utils/format.js';
+
+const NO_FILTER = { date: null, horseId: null };
+const WEEK_NAME_KEYS = { [-1]: 'lastWeek', 0: 'thisWeek', 1: 'nextWeek' };
+
+const matchesFilter = (item, { date, horseId }) =>
+  (!date || item.date === date) && (!horseId || item.horseId === horseId);
+
+export const DashboardScreen = ({ navigation }) => {
+  const { t } = useTranslation('dashboard');
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const weekStart = addDaysToDate(getWeekStart(useToday()), weekOffset * 7);
+  const weekEnd = addDaysToDate(weekStart, 6);
+  const { horses, isLoading: areHorsesLoading } = useHorses();
+  const { items, isLoading } = useAgenda(
+    'dashboard.agenda',
+    weekStart,
+    weekEnd,
+  );
+  const addHorse = useAddHorse();
+  const refresh = useRefresh();
+  const visibleItems = items.filter(item => matchesFilter(item, filter));
+  const isFiltered = Boolean(filter.date || filter.horseId);
+
+  const showWeek = offset => {
+    setWeekOffset(offset);
+    setFilter({ ...filter, date: null });
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={<ExtensionSlot slot="dashboard.actions" />}
+      onRefresh={refresh}
+    >
+      <ExtensionSlot slot="dashboard.alerts" />
+      <PeriodPager
+        title={formatDateRange(weekStart, weekEnd)}
+        subtitle={
+          weekOffset in WEEK_NAME_KEYS
+            ? t(WEEK_NAME_KEYS[weekOffset])
+            : undefined
+        }
+        previousLabel={t('showPreviousWeek')}
+        nextLabel={t('showNextWeek')}
+        onPrevious={() => showWeek(weekOffset - 1)}
+        onNext={() => showWeek(weekOffset + 1)}
+        onToday={weekOffset === 0 ? undefined : () => showWeek(0)}
+      />
+      <WeekGrid
+        weekStart={weekStart}
+        horses={horses}
+        items={items}
+        filter={filter}
+        onFilterChange={setFilter}
+      />
+      {horses.length === 0 && !areHorsesLoading ? (
+        <EmptyState
+          isCompact
+          icon={ChessKnight}
+          title={t('noHorses.title')}
+          message={t('noHorses.message')}
+          actionLabel={t('horses:addFirst')}
+          onAction={addHorse}
+        />
+      ) : null}
+      {horses.length > 0 ? (
+        <WeekTotalsCard
+          items={items.filter(item =>
+            matchesFilter(item, { horseId: filter.horseId }),
+          )}
+        />
+      ) : null}
+      <ExtensionSlot slot="dashboard.shortcuts" />
+      {(horses.length > 0 || items.length > 0) && !isLoading ? (
+        <Section
+          title={t('agenda')}
+          actionLabel={isFiltered ? t('clearFilter') : undefined}
+          onAction={() => setFilter(NO_FILTER)}
+        >
+          <AgendaList items={visibleItems} />
+          {visibleItems.length === 0 ? (
+            <EmptyState
+              isCompact
+              title={t('noItems.title')}
+              message={t('noItems.message')}
+              actionLabel={t('noItems.action')}
+              onAction={() => navigation.navigate('RideTab')}
+            />
+          ) : null}
+        </Section>
+      ) : null}
+    </Screen>
+  );
+};

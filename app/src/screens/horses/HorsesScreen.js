@@ -1,0 +1,73 @@
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HorseRow } from '../../components/horses/HorseRow.js';
+import {
+  EmptyState,
+  ListScreen,
+  PillButton,
+  SearchInput,
+} from '../../components/index.js';
+import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { matchesSearch } from '../../utils/search.js';
+
+const MIN_SEARCHABLE_COUNT = 8;
+
+export const HorsesScreen = ({ navigation }) => {
+  const { t } = useTranslation('horses');
+  const [searchText, setSearchText] = useState('');
+  const { horses, isLoading } = useHorses();
+  const addHorse = useAddHorse();
+  const refresh = useRefresh();
+  const hasHorses = horses.length > 0;
+  const hasSearch = horses.length >= MIN_SEARCHABLE_COUNT || searchText !== '';
+
+  return (
+    <ListScreen
+      title={t('title')}
+      toolbar={
+        hasSearch ? (
+          <SearchInput
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t('search')}
+          />
+        ) : null
+      }
+      data={horses.filter(horse => matchesSearch(horse.name, searchText))}
+      renderItem={({ item }) => (
+        <HorseRow
+          horse={item}
+          onPress={() =>
+            navigation.navigate('HorseProfile', { horseId: item.id })
+          }
+        />
+      )}
+      isLoading={isLoading}
+      onRefresh={refresh}
+      emptyState={
+        hasHorses ? (
+          <EmptyState
+            title={t('noMatch.title')}
+            message={t('noMatch.message')}
+          />
+        ) : (
+          <EmptyState
+            icon={ChessKnight}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            actionLabel={t('addFirst')}
+            onAction={addHorse}
+          />
+        )
+      }
+      footer={
+        hasHorses ? (
+          <PillButton icon={Plus} label={t('add')} onPress={addHorse} />
+        ) : null
+      }
+    />
+  );
+};
