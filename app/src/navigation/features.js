@@ -1,3 +1,4 @@
+import { accountsFeature } from '../screens/accounts/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
 import { syncFeature } from '../screens/sync/index.js';
@@ -12,6 +13,7 @@ import { youFeature } from '../screens/you/index.js';
  */
 export const features = [
   // Store modules are migrated and created in this order.
+  accountsFeature,
   syncFeature,
   dashboardFeature,
   youFeature,
