@@ -18,6 +18,8 @@ const MIN_TIMED_POINT_RATIO = 0.9;
 const MAX_POINT_GAP_MS = 6 * HOUR_MS;
 const INTERVAL_SAMPLE_SIZE = 500;
 const MIN_REGULAR_INTERVAL_RATIO = 0.6;
+// More than this means a route that was spliced or reversed in an editor.
+const MAX_BACKWARD_STEP_RATIO = 0.02;
 const MAX_RIDE_DAYS = 7;
 // Covers a device that writes South African time as if it were UTC.
 const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
@@ -82,7 +84,14 @@ const measureOverspeedMs = ({ fixes }) => {
   return overspeedMs;
 };
 
+const countBackwardSteps = ({ fixes }) =>
+  fixes.filter((fix, index) => index > 0 && fix.t < fixes[index - 1].t).length;
+
 const findTimingError = (segments, nowMs) => {
+  const fixCount = sum(segments, ({ fixes }) => fixes.length);
+  if (sum(segments, countBackwardSteps) > MAX_BACKWARD_STEP_RATIO * fixCount) {
+    return 'gpx_unordered_times';
+  }
   const { endT } = segments[segments.length - 1];
   if (segments[0].startT > nowMs + MAX_CLOCK_SKEW_MS) {
     return 'gpx_future_times';

@@ -133,6 +133,11 @@ const TRAIL_ONLY_FILES = [
     writeLines(createLine({ startT: START_T + 60 * DAY_MS })),
     'gpx_future_times',
   ],
+  [
+    'a track with a reversed section',
+    writeLines([...createLine(), ...createLine().reverse()]),
+    'gpx_unordered_times',
+  ],
   ['a drive', writeLines(createLine({ speedMs: 33 })), 'gpx_too_fast'],
   [
     'a device archive',
