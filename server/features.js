@@ -5,6 +5,7 @@ import { sessionsFeature } from './routes/sessions.js';
 import { horsesFeature } from './routes/horses.js';
 import { photosFeature } from './routes/photos.js';
 import { profilesFeature } from './routes/profiles.js';
+import { groupsFeature } from './routes/groups.js';
 import { syncFeature } from './routes/sync.js';
 
 /**
@@ -28,6 +29,7 @@ export const features = [
   profilesFeature,
   photosFeature,
   horsesFeature,
+  groupsFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

@@ -1,5 +1,6 @@
 import { accountsFeature } from '../screens/accounts/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
+import { groupsFeature } from '../screens/groups/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
@@ -18,6 +19,7 @@ export const features = [
   dashboardFeature,
   youFeature,
   horsesFeature,
+  groupsFeature,
 ];
 
 export const listContributions = key =>

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { booleanField, enumField, idField, textField } from './fields.js';
+import { defineRecordType } from './recordType.js';
+
+export const GROUP_KINDS = ['friends', 'yard', 'coaching'];
+export const MAX_GROUP_NAME_LENGTH = 80;
+const MAX_ANNOUNCEMENT_LENGTH = 4000;
+
+// Excludes both characters of each look-alike set: 0 O, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
+export const INVITE_CODE_ALPHABET = 'ACDEFHJKMNPQRTWXY3479';
+export const INVITE_CODE_LENGTH = 8;
+
+export const formatInviteCode = code => `${code.slice(0, 4)} ${code.slice(4)}`;
+
+export const joinGroupSchema = z.object({
+  inviteCode: textField(40)
+    .overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())
+    .regex(
+      new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
+      'invalid_invite_code',
+    ),
+});
+
+const toSortKey = name => name.normalize('NFD').toLowerCase();
+
+/** Records carry the viewer's `isAdmin` and `joinedAt`; `inviteCode` may be null. */
+export const groupType = defineRecordType({
+  name: 'groups',
+  schema: z.object({
+    name: textField(MAX_GROUP_NAME_LENGTH),
+    kind: enumField(GROUP_KINDS),
+  }),
+  indexes: { byName: group => [toSortKey(group.name)] },
+});
+
+/** Records carry `groupId`, `userId` and `displayName`. */
+export const groupMemberType = defineRecordType({
+  name: 'group-members',
+  schema: z.object({ isAdmin: booleanField(), isOnBoard: booleanField() }),
+  indexes: {
+    byGroup: member => [member.groupId, toSortKey(member.displayName)],
+    byUser: member => [member.userId, member.groupId],
+  },
+});
+
+export const announcementType = defineRecordType({
+  name: 'announcements',
+  schema: z.object({
+    groupId: idField(),
+    body: textField(MAX_ANNOUNCEMENT_LENGTH),
+  }),
+  indexes: {
+    byGroup: announcement => [announcement.groupId, announcement.createdAt],
+  },
+});
