@@ -51,12 +51,14 @@ export const listSyncEntries = (database, { scopes, since, until, limit }) =>
     [scopes, since, until, limit],
   );
 
-/** True for any record that has ever existed, including a deleted one. */
-export const hasSyncEntry = async (database, typeName, id) =>
-  (await database.queryOne(
-    'SELECT 1 FROM sync_entries WHERE record_id = $1 AND record_type = $2 LIMIT 1',
+export const isRecordDeleted = async (database, typeName, id) => {
+  const { isDeleted } = await database.queryOne(
+    `SELECT coalesce(bool_and(is_removed), false) AS is_deleted
+     FROM sync_entries WHERE record_id = $1 AND record_type = $2`,
     [id, typeName],
-  )) !== null;
+  );
+  return isDeleted;
+};
 
 /** Serialises transactions on a row that may not exist yet. */
 export const lockRecordId = (transaction, id) =>

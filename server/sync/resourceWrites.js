@@ -1,6 +1,6 @@
 import { parseInput } from '../errors.js';
 import { reservePhotos } from '../queries/photos.js';
-import { hasSyncEntry, lockRecordId } from '../queries/sync.js';
+import { isRecordDeleted, lockRecordId } from '../queries/sync.js';
 import { mergeEdit } from './mergeEdit.js';
 
 // `request` is {transaction, context, user, id, body, write}; hooks receive it too.
@@ -60,12 +60,12 @@ export const createRecord = async (resource, request) => {
   const { transaction, id, body } = request;
   await lockRecordId(transaction, id);
   // A repeated request changes nothing, and never revives a deleted record.
+  if (await isRecordDeleted(transaction, type.name, id)) {
+    return { record: null };
+  }
   if (await table.lockRow(transaction, id)) {
     const { record } = await lockRecord(resource, request);
     return { record };
-  }
-  if (await hasSyncEntry(transaction, type.name, id)) {
-    return { record: null };
   }
   const values = await omitForeignPhotos(
     request,

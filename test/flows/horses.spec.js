@@ -1,10 +1,5 @@
 import { expect, test } from '../support/flows.js';
-import { postHorse } from '../support/records.js';
-
-const listHorseNames = async user =>
-  (await user.api.get('/api/horses')).body.records
-    .map(horse => horse.name)
-    .sort();
+import { listHorseNames, postHorse } from '../support/records.js';
 
 const fillHorseForm = async (page, name) => {
   await page.getByLabel('Name', { exact: true }).fill(name);

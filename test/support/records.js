@@ -13,3 +13,9 @@ export const postRecord = async (user, typeName, values) => {
 
 export const postHorse = (user, values) =>
   postRecord(user, 'horses', { name: 'Storm', sex: 'gelding', ...values });
+
+export const listRecords = async (user, typeName) =>
+  (await user.api.get(`/api/${typeName}?limit=500`)).body.records;
+
+export const listHorseNames = async user =>
+  (await listRecords(user, 'horses')).map(horse => horse.name).sort();
