@@ -95,9 +95,9 @@ const lightSurface = {
   tint: {
     neutral: 'rgba(26, 26, 26, 0.06)',
     accent: 'rgba(39, 77, 211, 0.08)',
-    success: 'rgba(16, 185, 129, 0.13)',
-    warning: 'rgba(245, 158, 11, 0.16)',
-    danger: 'rgba(239, 68, 68, 0.1)',
+    success: '#DCF5EA',
+    warning: '#FEEFD0',
+    danger: '#FDE6E6',
   },
 };
 

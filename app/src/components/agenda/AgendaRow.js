@@ -10,9 +10,10 @@ import {
   spacing,
   toneColors,
 } from '../../constants/theme.js';
+import { Badge } from '../display/Badge.js';
 import { RowFrame } from '../display/RowFrame.js';
 import { RowText } from '../display/RowText.js';
-import { RowValue } from '../display/RowValue.js';
+import { getBadgeProps, RowValue } from '../display/RowValue.js';
 import { useSurface } from '../layout/Surface.js';
 
 export const AgendaRow = ({
@@ -31,7 +32,7 @@ export const AgendaRow = ({
 }) => {
   const { t } = useTranslation();
   const surface = useSurface();
-  const hasChevron = Boolean(onPress) && !isDone && !trailing && !badge;
+  const hasChevron = Boolean(onPress) && !isDone && !trailing;
 
   return (
     <RowFrame
@@ -57,8 +58,12 @@ export const AgendaRow = ({
         subtitle={subtitle}
         variant="row"
         tone={isDone ? 'secondary' : 'primary'}
-      />
-      <RowValue value={value} badge={badge} />
+      >
+        {badge ? (
+          <Badge {...getBadgeProps(badge)} style={styles.badge} />
+        ) : null}
+      </RowText>
+      <RowValue value={value} />
       {isDone && (
         <View role="img" aria-label={t('actions.done')}>
           <Check size={18} color={surface.text.secondary} strokeWidth={2.6} />
@@ -81,5 +86,6 @@ const styles = StyleSheet.create({
     marginLeft: -spacing.xs,
     borderRadius: radii.pill,
   },
+  badge: { marginTop: spacing.xs },
   doneBar: { opacity: opacities.disabled },
 });

@@ -9,11 +9,10 @@ import { BarLabels } from './BarLabels.js';
 import { BarPlot } from './BarPlot.js';
 import { getSeriesValue, listBarSegments } from './barSegments.js';
 import { ChartFrame } from './ChartFrame.js';
+import { listYTicks, Y_TICK_COUNT } from './chartTicks.js';
 import { ChartYAxis } from './ChartYAxis.js';
 import { Legend } from './Legend.js';
 import { ScrubArea } from './ScrubArea.js';
-
-const Y_TICK_COUNT = 3;
 
 export const BarChart = ({
   title,
@@ -36,7 +35,10 @@ export const BarChart = ({
   const yScale = scaleLinear(yDomain, [height - 1, spacing.sm]).nice(
     Y_TICK_COUNT,
   );
-  const yTicks = yScale.ticks(Y_TICK_COUNT);
+  const yTicks = listYTicks(
+    yScale,
+    segments.map(({ low, high }) => high - low),
+  );
 
   const selectGroup = index =>
     setSelectedIndex(Math.min(groups.length - 1, Math.max(0, index)));

@@ -41,7 +41,10 @@ const LineChartBody = ({
 }) => {
   const [width, setWidth] = useState(0);
   const [uncontrolledX, setUncontrolledX] = useState(null);
-  const drawnPoints = useMemo(() => downsamplePoints(points), [points]);
+  const drawnPoints = useMemo(
+    () => downsamplePoints(points, shape),
+    [points, shape],
+  );
   const { xScale, yScale, yTicks } = useLineScales({
     points: drawnPoints,
     width,
@@ -59,6 +62,12 @@ const LineChartBody = ({
     hasCursorValue && formatY(cursor.y),
     cursor && formatX(cursor.x),
   ];
+
+  // The readout is exact, but the dot follows the downsampled line.
+  const getDotTop = () => {
+    const drawnPoint = findCursorPoint(drawnPoints, cursor.x, shape);
+    return yScale(isPointDefined(drawnPoint) ? drawnPoint.y : cursor.y);
+  };
 
   const moveCursor = ({ x }) => {
     setUncontrolledX(x);
@@ -102,7 +111,7 @@ const LineChartBody = ({
           {cursor && (
             <ChartCursor
               left={xScale(cursor.x)}
-              top={hasCursorValue ? yScale(cursor.y) : null}
+              top={hasCursorValue ? getDotTop() : null}
               color={color}
             />
           )}

@@ -45,7 +45,8 @@ export const ScrubArea = ({
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // iOS derives no adjustable trait from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label ?? t('labels.chart')}
           aria-valuemin={0}
           aria-valuemax={100}

@@ -1,41 +1,47 @@
-import { bisector, greatest, groups, least, sort } from 'd3-array';
+import { bisector, greatest, groups, least, medianIndex, sort } from 'd3-array';
 
 // A point is {x, y}. Points ascend by x, and a null y is a gap.
 
 const MAX_CURSOR_STEP_COUNT = 20;
-const BUCKET_COUNT = 80;
-export const MAX_DRAWN_POINT_COUNT = 3 * BUCKET_COUNT + 1;
+const BUCKET_COUNT = 120;
 
 const xBisector = bisector(point => point.x);
 
 export const isPointDefined = point => Number.isFinite(point.y);
 
-const selectBucketPoints = bucket => {
+const listExtremes = definedPoints => [
+  least(definedPoints, point => point.y),
+  greatest(definedPoints, point => point.y),
+];
+
+const selectBucketPoints = (bucket, shape) => {
   const definedPoints = bucket.filter(isPointDefined);
   if (definedPoints.length === 0) {
     return [bucket[0]];
   }
-  return [
-    least(definedPoints, point => point.y),
-    greatest(definedPoints, point => point.y),
-    definedPoints.at(-1),
-  ];
+  if (shape === 'smooth') {
+    return [definedPoints[medianIndex(definedPoints, point => point.y)]];
+  }
+  return [...listExtremes(definedPoints), definedPoints.at(-1)];
 };
 
-/** Returns at most MAX_DRAWN_POINT_COUNT points, keeping extremes and visible gaps. */
-export const downsamplePoints = points => {
-  if (points.length <= MAX_DRAWN_POINT_COUNT) {
+/** Keeps up to three points per bucket, plus both ends and both extremes. */
+export const downsamplePoints = (points, shape) => {
+  if (points.length <= BUCKET_COUNT) {
     return points;
   }
   const firstX = points[0].x;
   const bucketWidth = (points.at(-1).x - firstX) / BUCKET_COUNT;
   const buckets = groups(points, point =>
-    Math.min(BUCKET_COUNT - 1, Math.floor((point.x - firstX) / bucketWidth)),
+    Math.floor((point.x - firstX) / bucketWidth),
   );
-  const selectedPoints = buckets.flatMap(([, bucket]) =>
-    selectBucketPoints(bucket),
-  );
-  return sort(new Set([points[0], ...selectedPoints]), point => point.x);
+  const selectedPoints = [
+    points[0],
+    points.at(-1),
+    ...listExtremes(points.filter(isPointDefined)),
+    ...buckets.flatMap(([, bucket]) => selectBucketPoints(bucket, shape)),
+  ];
+  return sort(new Set(selectedPoints.filter(Boolean)), point => point.x);
 };
 
 /** Returns the point under the cursor: the nearest one, or on a step line the value held at `x`. */

@@ -1,6 +1,8 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme.js';
 import { Row } from '../layout/Row.js';
+import { ScrollAreaContext } from '../layout/ScrollArea.js';
 import { useSurface } from '../layout/Surface.js';
 
 /** The filled, rounded container of every input. `button` sits at its end. */
@@ -12,8 +14,20 @@ export const InputBox = ({
   children,
 }) => {
   const surface = useSurface();
+  const scrollArea = useContext(ScrollAreaContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    scrollArea?.setFocusedView(viewRef.current);
+    return () => scrollArea?.setFocusedView(null);
+  }, [isFocused, scrollArea]);
+
   return (
     <Row
+      ref={viewRef}
       style={[
         styles.box,
         { backgroundColor: surface.fill },

@@ -22,7 +22,7 @@ export const SwitchRow = ({
     style={style}
     trailing={
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -20,7 +20,7 @@ export const ListRow = ({
   badge,
   trailing,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing,
+  hasChevron = Boolean(onPress) && !trailing && !(value && badge),
   isLocked = false,
   isDestructive = false,
   isCard = false,

@@ -3,14 +3,15 @@ import { AppText } from '../layout/AppText.js';
 import { Stack } from '../layout/Stack.js';
 import { Badge } from './Badge.js';
 
-/** A row's value and badge. `badge` is a label or Badge props. */
+/** A row's `badge` is a label or Badge props. */
+export const getBadgeProps = badge =>
+  typeof badge === 'object' ? badge : { label: badge, tone: 'accent' };
+
 export const RowValue = ({ value, badge }) => {
   const hasValue = Boolean(value) || value === 0;
   if (!hasValue && !badge) {
     return null;
   }
-  const badgeProps =
-    typeof badge === 'object' ? badge : { label: badge, tone: 'accent' };
   return (
     <Stack gap="xs" align="flex-end" style={styles.column}>
       {hasValue && (
@@ -18,7 +19,7 @@ export const RowValue = ({ value, badge }) => {
           {value}
         </AppText>
       )}
-      {badge ? <Badge {...badgeProps} /> : null}
+      {badge ? <Badge {...getBadgeProps(badge)} /> : null}
     </Stack>
   );
 };

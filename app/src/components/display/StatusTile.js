@@ -19,9 +19,9 @@ export const StatusTile = ({
   ...cardProps
 }) => (
   <Card gap="sm" style={[styles.tile, style]} {...cardProps}>
-    <Row>
+    <Row style={styles.header}>
       {icon ? (
-        <IconTile icon={icon} tone={tone} size={32} />
+        <IconTile icon={icon} tone={tone} size={spacing.xxl} />
       ) : (
         <ColorDot color={toneColors[tone]} />
       )}
@@ -48,6 +48,7 @@ export const StatusTile = ({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.tile },
+  header: { minHeight: spacing.xxl },
   title: { flex: 1 },
   body: { flexGrow: 1 },
 });

@@ -9,7 +9,7 @@ export const LoadingState = ({ style, testID }) => {
   return (
     <View style={[styles.container, style]} testID={testID}>
       <ActivityIndicator
-        aria-label={t('labels.loading')}
+        accessibilityLabel={t('labels.loading')}
         size="large"
         color={surface.text.accent}
       />

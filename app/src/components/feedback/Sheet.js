@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../constants/theme.js';
@@ -19,6 +20,7 @@ import { useSheetPresentation } from './useSheetPresentation.js';
 
 const SheetModal = ({
   onClose,
+  toolbar,
   footer,
   onEdit,
   onDelete,
@@ -51,55 +53,60 @@ const SheetModal = ({
       aria-label={headerProps.title}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Backdrop onPress={requestClose} />
-        <Surface name="card">
-          <Animated.View
-            testID={testID}
-            style={[
-              styles.sheet,
-              isFullHeight && styles.fullHeight,
-              { paddingBottom: insets.bottom },
-              animations.rise,
-            ]}
-          >
-            <SheetHeader onClose={requestClose} {...headerProps} />
-            <ScrollArea
-              alwaysBounceVertical={false}
-              contentStyle={styles.content}
+      {/* On Android a Modal is a separate window, with its own gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        >
+          <Backdrop onPress={requestClose} />
+          <Surface name="card">
+            <Animated.View
+              testID={testID}
+              style={[
+                styles.sheet,
+                isFullHeight && styles.fullHeight,
+                { paddingBottom: insets.bottom },
+                animations.rise,
+              ]}
             >
-              {children}
-            </ScrollArea>
-            {footer || onEdit || onDelete ? (
-              <Row align="flex-end" style={styles.footer}>
-                {onEdit ? (
-                  <IconButton
-                    icon={Pencil}
-                    label={t('actions.edit')}
-                    onPress={onEdit}
-                    style={styles.circle}
-                  />
-                ) : null}
-                {onDelete ? (
-                  <IconButton
-                    icon={Trash2}
-                    label={t('actions.delete')}
-                    onPress={onDelete}
-                    style={styles.circle}
-                  />
-                ) : null}
-                <Stack gap="sm" isFlexible>
-                  {footer}
-                </Stack>
-              </Row>
-            ) : null}
-          </Animated.View>
-        </Surface>
-      </KeyboardAvoidingView>
+              <SheetHeader onClose={requestClose} {...headerProps} />
+              {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
+              <ScrollArea
+                isFullHeight={isFullHeight}
+                alwaysBounceVertical={false}
+                contentStyle={styles.content}
+              >
+                {children}
+              </ScrollArea>
+              {footer || onEdit || onDelete ? (
+                <Row align="flex-end" style={styles.footer}>
+                  {onEdit ? (
+                    <IconButton
+                      icon={Pencil}
+                      label={t('actions.edit')}
+                      onPress={onEdit}
+                      style={styles.circle}
+                    />
+                  ) : null}
+                  {onDelete ? (
+                    <IconButton
+                      icon={Trash2}
+                      label={t('actions.delete')}
+                      onPress={onDelete}
+                      style={styles.circle}
+                    />
+                  ) : null}
+                  <Stack gap="sm" isFlexible>
+                    {footer}
+                  </Stack>
+                </Row>
+              ) : null}
+            </Animated.View>
+          </Surface>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
       <OverlayHost sheetId={sheetId} />
     </Modal>
   );
@@ -119,6 +126,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   fullHeight: { flexGrow: 1 },
+  toolbar: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.page,

@@ -2,7 +2,13 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing } from '../../constants/theme.js';
+import {
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import { AppText } from '../layout/AppText.js';
 import { animations } from './animations.js';
 import { hideToast } from './overlayStore.js';
@@ -15,9 +21,9 @@ export const Toast = ({ toast }) => {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  // At the top, the toast stays clear of the keyboard, the tab bar and pinned buttons.
+  // Under the header, the toast stays clear of the back button, the keyboard, the tab bar and pinned buttons.
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + sizes.glove }]}>
       <Animated.View role="status" style={[styles.toast, animations.drop]}>
         <AppText variant="bodyStrong" isCentered style={styles.message}>
           {toast.message}
@@ -32,14 +38,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.page,
     right: spacing.page,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: sizes.control,
+    justifyContent: 'center',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.card,
     backgroundColor: colors.darkRaised,
     boxShadow: shadows.raised,
   },

@@ -8,7 +8,7 @@ export const FieldViewsContext = createContext(null);
 
 /** Binds the fields inside it to `form`, and scrolls to the first error after a failure. */
 export const Form = ({ form, children }) => {
-  const scrollToTopmost = useContext(ScrollAreaContext);
+  const scrollArea = useContext(ScrollAreaContext);
   const { errors } = useFormState({ control: form.control });
   const { fieldViews, failureCount } = form;
   const handledFailureCountRef = useRef(failureCount);
@@ -19,9 +19,9 @@ export const Form = ({ form, children }) => {
       .filter(Boolean);
     if (views.length > 0 && handledFailureCountRef.current !== failureCount) {
       handledFailureCountRef.current = failureCount;
-      scrollToTopmost?.(views);
+      scrollArea?.scrollToTopmost(views);
     }
-  }, [errors, failureCount, fieldViews, scrollToTopmost]);
+  }, [errors, failureCount, fieldViews, scrollArea]);
 
   return (
     <FormProvider {...form}>

@@ -40,6 +40,9 @@ export const SelectSheet = ({
       title={title}
       onClose={onClose}
       isFullHeight={isSearchable}
+      toolbar={
+        isSearchable && <SearchInput value={query} onChange={setQuery} />
+      }
       footer={
         isMultiple && (
           <PillButton
@@ -50,7 +53,6 @@ export const SelectSheet = ({
         )
       }
     >
-      {isSearchable && <SearchInput value={query} onChange={setQuery} />}
       {matches.length === 0 && (
         <AppText tone="secondary">
           {query ? t('form.noMatches') : (emptyMessage ?? t('form.noOptions'))}

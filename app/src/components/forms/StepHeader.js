@@ -18,7 +18,7 @@ export const StepHeader = ({
 }) => {
   const { t } = useTranslation();
   const surface = useSurface();
-  const scrollToTopmost = useContext(ScrollAreaContext);
+  const scrollArea = useContext(ScrollAreaContext);
   const viewRef = useRef(null);
   const previousIndexRef = useRef(stepIndex);
 
@@ -26,9 +26,9 @@ export const StepHeader = ({
   useEffect(() => {
     if (previousIndexRef.current !== stepIndex) {
       previousIndexRef.current = stepIndex;
-      scrollToTopmost?.([viewRef.current]);
+      scrollArea?.scrollToTopmost([viewRef.current]);
     }
-  }, [stepIndex, scrollToTopmost]);
+  }, [stepIndex, scrollArea]);
 
   return (
     <Stack ref={viewRef} collapsable={false} style={style} testID={testID}>

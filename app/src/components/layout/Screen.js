@@ -61,7 +61,7 @@ export const Screen = ({
           contentStyle={contentStyle}
           refreshControl={refreshControl}
           onScroll={handleScroll}
-          scrollEventThrottle={32}
+          isFullHeight
         >
           {content}
         </ScrollArea>
