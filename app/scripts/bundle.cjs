@@ -31,15 +31,17 @@ const runMetro = (platform, bundlePath) =>
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${REPOSITORY_ROOT}`,
     `--assets-dest=${path.dirname(bundlePath)}`,
     '--max-workers=2',
   ]);
 
+const getTopLevelDirectory = absolutePath =>
+  path.relative(REPOSITORY_ROOT, absolutePath).split(path.sep)[0];
+
 const assertNoDevelopmentSources = sourceMapPath => {
   const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
   const forbiddenSources = sources.filter(source =>
-    FORBIDDEN_DIRECTORIES.includes(source.split(path.sep)[0]),
+    FORBIDDEN_DIRECTORIES.includes(getTopLevelDirectory(source)),
   );
   if (forbiddenSources.length > 0) {
     throw new Error(
