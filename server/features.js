@@ -7,6 +7,9 @@ import { photosFeature } from './routes/photos.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { syncFeature } from './routes/sync.js';
+import { stablesFeature } from './routes/stables.js';
+import { liveryClientsFeature } from './routes/liveryClients.js';
+import { liveryContractsFeature } from './routes/liveryContracts.js';
 
 /**
  * Every key of a feature is optional:
@@ -30,6 +33,9 @@ export const features = [
   photosFeature,
   horsesFeature,
   groupsFeature,
+  stablesFeature,
+  liveryClientsFeature,
+  liveryContractsFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

@@ -4,6 +4,7 @@ import { groupsFeature } from '../screens/groups/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
+import { stableFeature } from '../screens/stable/index.js';
 
 /**
  * A manifest has a `name` (its i18next namespace), `translations`, and any of:
@@ -20,6 +21,7 @@ export const features = [
   youFeature,
   horsesFeature,
   groupsFeature,
+  stableFeature,
 ];
 
 export const listContributions = key =>

@@ -1,0 +1,49 @@
+import {
+  getContractStatus,
+  liveryClientType,
+  liveryContractType,
+} from '@hoofspoor/shared/livery.js';
+import { useCurrentUser } from './useAccount.js';
+import { useRecords } from './useRecords.js';
+import { useToday } from './useToday.js';
+
+/** A stable's clients, by name. */
+export const useLiveryClients = stableId => {
+  const { records, isLoading } = useRecords(liveryClientType, {
+    index: 'byStable',
+    prefix: [stableId],
+  });
+  return { clients: records, isLoading };
+};
+
+/** The client records that are linked to the user's account. */
+export const useOwnClients = () => {
+  const { records, isLoading } = useRecords(liveryClientType, {
+    index: 'byUser',
+    prefix: [useCurrentUser().id],
+  });
+  return { clients: records, isLoading };
+};
+
+/** A stable's onboarding and active contracts, by horse name. */
+export const useCurrentContracts = stableId => {
+  const today = useToday();
+  const { records, isLoading } = useRecords(liveryContractType, {
+    index: 'current',
+    prefix: [stableId],
+  });
+  return {
+    contracts: records.filter(
+      contract => getContractStatus(contract, today) !== 'ended',
+    ),
+    isLoading,
+  };
+};
+
+/** A client's contracts, the newest first. */
+export const useClientContracts = clientId =>
+  useRecords(liveryContractType, {
+    index: 'byClient',
+    prefix: [clientId],
+    isDescending: true,
+  }).records;

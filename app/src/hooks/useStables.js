@@ -1,0 +1,18 @@
+import { stableType } from '@hoofspoor/shared/stables.js';
+import { sort } from 'd3-array';
+import { useCurrentUser } from './useAccount.js';
+import { useRecords } from './useRecords.js';
+
+/** Every yard that the user belongs to. In `managedStables` the user's own comes first. */
+export const useStables = () => {
+  const user = useCurrentUser();
+  const { records, isLoading } = useRecords(stableType, { index: 'byName' });
+  return {
+    stables: records,
+    managedStables: sort(
+      records.filter(stable => stable.isManager),
+      stable => stable.ownerId !== user.id,
+    ),
+    isLoading,
+  };
+};

@@ -1,0 +1,100 @@
+import { stableType } from '@hoofspoor/shared/stables.js';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DetailRow,
+  IconButton,
+  PillButton,
+  Screen,
+} from '../../components/index.js';
+import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { ManagersSection } from '../../components/stable/ManagersSection.js';
+import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useStables } from '../../hooks/useStables.js';
+
+const CONTACT_FIELDS = ['address', 'phone', 'email'];
+const BANK_FIELDS = [
+  'bankName',
+  'bankAccountName',
+  'bankAccountNumber',
+  'bankBranchCode',
+];
+
+const StableSettings = ({ stable, navigation }) => {
+  const { t } = useTranslation('stable');
+  const user = useCurrentUser();
+  const { guardAction } = useFeatureGate('stable');
+  const { managedStables } = useStables();
+  const confirmDelete = useConfirmedDelete(stableType);
+  const isOwner = stable.ownerId === user.id;
+  const hasOwnStable =
+    isOwner || managedStables.some(({ ownerId }) => ownerId === user.id);
+
+  const renderField = field => (
+    <DetailRow key={field} label={t(`fields.${field}`)} value={stable[field]} />
+  );
+
+  const deleteStable = async () => {
+    const isDeleted = await confirmDelete(stable, {
+      title: t('settings.deleteTitle', { name: stable.name }),
+      message: t('settings.deleteMessage'),
+    });
+    if (isDeleted) {
+      navigation.popToTop();
+    }
+  };
+
+  return (
+    <Screen
+      title={t('settings.title')}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('form.edit')}
+          onPress={guardAction(() =>
+            navigation.navigate('StableForm', { stableId: stable.id }),
+          )}
+        />
+      }
+    >
+      <Card title={stable.name}>{CONTACT_FIELDS.map(renderField)}</Card>
+      <Card title={t('form.billing')}>
+        <DetailRow
+          label={t('fields.vatNumber')}
+          value={stable.vatNumber ?? t('settings.notRegistered')}
+        />
+        <DetailRow
+          label={t('fields.paymentTermDays')}
+          value={t('dayCount', { count: stable.paymentTermDays })}
+        />
+        {BANK_FIELDS.map(renderField)}
+      </Card>
+      <ManagersSection stable={stable} />
+      {hasOwnStable ? null : (
+        <PillButton
+          variant="secondary"
+          label={t('settings.setUpOwn')}
+          onPress={guardAction(() => navigation.navigate('StableForm'))}
+        />
+      )}
+      {isOwner ? (
+        <PillButton
+          variant="danger"
+          icon={Trash}
+          label={t('settings.delete')}
+          onPress={deleteStable}
+        />
+      ) : null}
+    </Screen>
+  );
+};
+
+export const StableSettingsScreen = ({ navigation, route }) => (
+  <RecordLoader recordType={stableType} id={route.params.stableId}>
+    {stable => <StableSettings stable={stable} navigation={navigation} />}
+  </RecordLoader>
+);

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import {
+  booleanField,
+  dateField,
+  emailField,
+  enumField,
+  idField,
+  integerField,
+  moneyField,
+  notesField,
+  optionalField,
+  textField,
+} from './fields.js';
+import { defineRecordType } from './recordType.js';
+import { getNameKey, phoneField, vatNumberField } from './stables.js';
+
+export const LIVERY_TYPES = ['full', 'part', 'grass', 'diy'];
+export const CONTRACT_STATUSES = ['onboarding', 'active', 'ended'];
+export const VACCINATION_CHECKS = ['up_to_date', 'outstanding'];
+export const DEFAULT_NOTICE_DAYS = 30;
+
+/** For documents and mail, which the server writes in English. */
+export const LIVERY_TYPE_NAMES = {
+  full: 'Full livery',
+  part: 'Part livery',
+  grass: 'Grass livery',
+  diy: 'DIY livery',
+};
+
+/** The server adds `userId` (null until linked) and `stableName`. */
+export const liveryClientType = defineRecordType({
+  name: 'livery-clients',
+  schema: z.object({
+    stableId: idField(),
+    name: textField(80),
+    email: optionalField(emailField()),
+    phone: optionalField(phoneField()),
+    address: optionalField(textField(300)),
+    vatNumber: optionalField(vatNumberField()),
+  }),
+  indexes: {
+    byStable: client => [client.stableId, getNameKey(client.name)],
+    byUser: client => (client.userId ? [client.userId] : null),
+  },
+});
+
+/** The server adds `stableName`, `clientName` and `isInvitee`. */
+export const liveryInvitationType = defineRecordType({
+  name: 'livery-invitations',
+  schema: z.object({ clientId: idField() }),
+  indexes: {
+    byClient: invitation => [invitation.clientId],
+    received: invitation => (invitation.isInvitee ? [] : null),
+  },
+});
+
+export const acceptInvitationSchema = z.object({
+  shouldJoinGroup: booleanField(),
+});
+
+/** A null `horseId` takes over the profile that the yard created. */
+export const linkHorseSchema = z.object({ horseId: optionalField(idField()) });
+
+export const isDateRangeOrdered = ({ startDate, endDate }) =>
+  !endDate || endDate >= startDate;
+
+export const END_BEFORE_START_ISSUE = {
+  path: ['endDate'],
+  message: 'contract_ends_before_start',
+};
+
+/** The server adds `clientName` and `isHorseShared`. Both dates are inclusive. */
+export const liveryContractType = defineRecordType({
+  name: 'livery-contracts',
+  schema: z
+    .object({
+      stableId: idField(),
+      clientId: idField(),
+      horseId: optionalField(idField()),
+      horseName: textField(40),
+      isYardProfile: booleanField(),
+      type: enumField(LIVERY_TYPES),
+      monthlyFeeCents: moneyField(),
+      depositCents: optionalField(moneyField()),
+      noticeDays: integerField({ min: 0, max: 365 }).default(
+        DEFAULT_NOTICE_DAYS,
+      ),
+      terms: notesField(),
+      startDate: dateField(),
+      endDate: optionalField(dateField()),
+      status: enumField(CONTRACT_STATUSES),
+      vaccinationCheck: optionalField(enumField(VACCINATION_CHECKS)),
+    })
+    .refine(isDateRangeOrdered, END_BEFORE_START_ISSUE),
+  indexes: {
+    current: contract =>
+      contract.status === 'ended'
+        ? null
+        : [contract.stableId, getNameKey(contract.horseName)],
+    byClient: contract => [contract.clientId, contract.startDate],
+    byHorse: contract => (contract.horseId ? [contract.horseId] : null),
+    byStartDate: contract =>
+      contract.status === 'onboarding'
+        ? null
+        : [contract.stableId, contract.startDate],
+    byEndDate: contract =>
+      contract.status === 'onboarding' || !contract.endDate
+        ? null
+        : [contract.stableId, contract.endDate],
+  },
+});
+
+/** A contract is active up to and including its `endDate`. */
+export const getContractStatus = ({ status, endDate }, today) => {
+  if (status === 'onboarding') {
+    return status;
+  }
+  return endDate && endDate < today ? 'ended' : 'active';
+};
