@@ -8,6 +8,7 @@ import {
   readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 import {
   convertPathToUri,
@@ -35,6 +36,15 @@ const requestFile = ({ url, headers, path }) =>
     }).promise.then(resolve, reject);
   });
 
+// Two downloads of one file must not interleave their remove and move calls.
+const replaceMutex = new Mutex();
+
+const replaceFile = (sourcePath, destinationPath) =>
+  replaceMutex.runExclusive(async () => {
+    await prepareDestination(destinationPath);
+    await moveFile(sourcePath, destinationPath);
+  });
+
 // Writes to a temporary file first, so that `path` never holds a partial download.
 const downloadAtomically = async ({ url, headers, path }) => {
   const temporaryPath = getCachePath(`${createUuid()}.download`);
@@ -45,8 +55,7 @@ const downloadAtomically = async ({ url, headers, path }) => {
       path: temporaryPath,
     });
     if (statusCode === 200) {
-      await prepareDestination(path);
-      await moveFile(temporaryPath, path);
+      await replaceFile(temporaryPath, path);
     }
     return statusCode;
   } finally {
