@@ -1,47 +1,49 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors } from '../../constants/theme.js';
-import { AppText, Card, HoofprintMark } from '../index.js';
+import { colors, spacing } from '../../constants/theme.js';
+import { AppText, Card, HoofprintMark, Row, Stack } from '../index.js';
 
-// The card takes the height that the sign-in form leaves free.
-const FORM_HEIGHT = 520;
-const MAX_CARD_HEIGHT = 340;
+// On a shorter phone the track would push the form out of view.
+const MIN_WINDOW_HEIGHT_FOR_TRACK = 760;
 
-// A track that crosses the card and ends in the top right corner.
 const TRACK_MARKS = [
-  { right: 262, top: 176 },
-  { right: 226, top: 96 },
-  { right: 144, top: 112 },
-  { right: 108, top: 32 },
+  { left: '0%', top: 80, opacity: 0.14 },
+  { left: '23%', top: 108, opacity: 0.24 },
+  { left: '39%', top: 40, opacity: 0.4 },
+  { left: '62%', top: 68, opacity: 0.65 },
+  { left: '78%', top: 0, opacity: 1 },
 ];
 
 export const WelcomeCard = () => {
   const { t } = useTranslation('accounts');
   const { height } = useWindowDimensions();
-  const minHeight = Math.min(height - FORM_HEIGHT, MAX_CARD_HEIGHT);
 
   return (
-    <Card isDark isHero gap="xs" style={[styles.card, { minHeight }]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        {TRACK_MARKS.map(position => (
-          <View key={position.right} style={[styles.mark, position]}>
-            <HoofprintMark size={56} color={colors.darkRaised} />
-          </View>
-        ))}
-        <View style={[styles.mark, styles.leadingMark]}>
-          <HoofprintMark size={64} color={colors.white} />
+    <Card isDark isHero style={styles.card}>
+      {height >= MIN_WINDOW_HEIGHT_FOR_TRACK && (
+        <View aria-hidden style={styles.track}>
+          {TRACK_MARKS.map(markStyle => (
+            <View key={markStyle.left} style={[styles.mark, markStyle]}>
+              <HoofprintMark size={52} color={colors.accentOnDark} />
+            </View>
+          ))}
         </View>
-      </View>
-      <AppText variant="title" isHeading>
-        {t('appName')}
-      </AppText>
-      <AppText tone="secondary">{t('tagline')}</AppText>
+      )}
+      <Row gap="md">
+        <Stack gap="xs" isFlexible>
+          <AppText variant="title" isHeading>
+            {t('appName')}
+          </AppText>
+          <AppText tone="secondary">{t('tagline')}</AppText>
+        </Stack>
+        <HoofprintMark color={colors.white} />
+      </Row>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'flex-end' },
-  mark: { position: 'absolute', transform: [{ rotate: '60deg' }] },
-  leadingMark: { right: 24, top: 24 },
+  card: { marginTop: spacing.sm },
+  track: { height: 176 },
+  mark: { position: 'absolute', transform: [{ rotate: '72deg' }] },
 });

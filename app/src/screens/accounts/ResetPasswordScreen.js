@@ -36,8 +36,8 @@ export const ResetPasswordScreen = ({ route }) => {
     >
       <CodeSentCard email={email} message={t('reset.sent')} />
       <AccountCodeField {...getNextFieldProps(form, 'newPassword')} />
-      <NewPasswordField {...getSubmitFieldProps(form)} />
       <ResendCodeButton onResend={() => requestResetCode(email)} />
+      <NewPasswordField {...getSubmitFieldProps(form)} />
     </FormScreen>
   );
 };
