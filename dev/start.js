@@ -1,6 +1,9 @@
+import path from 'node:path';
 import { DEMO_LOGINS } from './demo/accounts.js';
 import { seedDemoData } from './demo/index.js';
-import { servePreviewSources } from './preview/vite/servePreview.js';
+import { DEV_DATA_DIRECTORY } from './paths.js';
+import { servePreview } from './preview/vite/servePreview.js';
+import { watchPreview } from './preview/vite/watchPreview.js';
 import { startDevServer } from './server/startDevServer.js';
 import { describeStartupError } from './server/startupErrors.js';
 
@@ -20,8 +23,12 @@ const startDevelopment = async () => {
     port: API_PORT,
     publicUrl: `http://127.0.0.1:${PREVIEW_PORT}`,
   });
+  console.log('Preparing the preview and the demo data…');
   await seedDemoData(server);
-  const preview = await servePreviewSources({
+  const outputDirectory = path.join(DEV_DATA_DIRECTORY, 'preview');
+  const preview = await servePreview({
+    outputDirectory,
+    buildEvents: await watchPreview(outputDirectory),
     apiUrl: server.url,
     mailbox: server.mailbox,
     logins: DEMO_LOGINS,

@@ -3,18 +3,16 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadConfig } from '../../server/config.js';
 import { startServer } from '../../server/startServer.js';
-import { OUTPUT_DIRECTORY } from '../paths.js';
+import { DEV_DATA_DIRECTORY } from '../paths.js';
 import { ensureDatabase, getDatabaseUrl } from './databases.js';
 import { createLocalPurchaseVerifier } from './localPurchaseVerifier.js';
 import { startMailCatcher } from './mailCatcher.js';
 
-const DATA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'dev');
-
 /** The secret is generated once, so that sessions survive a restart. */
 const loadTokenSecret = () => {
-  const secretPath = path.join(DATA_DIRECTORY, 'token-secret');
+  const secretPath = path.join(DEV_DATA_DIRECTORY, 'token-secret');
   if (!existsSync(secretPath)) {
-    mkdirSync(DATA_DIRECTORY, { recursive: true });
+    mkdirSync(DEV_DATA_DIRECTORY, { recursive: true });
     writeFileSync(secretPath, randomBytes(32).toString('hex'), { mode: 0o600 });
   }
   return readFileSync(secretPath, 'utf8');
@@ -28,7 +26,7 @@ export const startDevServer = async ({ port, publicUrl }) => {
     TOKEN_SECRET: loadTokenSecret(),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
-    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
+    MEDIA_DIRECTORY: path.join(DEV_DATA_DIRECTORY, 'media'),
     PUBLIC_URL: publicUrl,
     HOST: process.env.API_HOST,
     PORT: port,

@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { servePreviewBuild } from '../../dev/preview/vite/servePreview.js';
+import { DEMO_LOGINS } from '../../dev/demo/accounts.js';
+import { PREVIEW_BUILD_DIRECTORY } from '../../dev/paths.js';
+import { servePreview } from '../../dev/preview/vite/servePreview.js';
 import { launchPhone } from './flows/launchPhone.js';
 import { startTestServer } from './testServer.js';
 import { createLocalPurchaseVerifier } from '../../dev/server/localPurchaseVerifier.js';
@@ -21,7 +23,9 @@ export const test = baseTest.extend({
 
   previewUrl: [
     async ({ server }, provideFixture) => {
-      const preview = await servePreviewBuild({
+      const preview = await servePreview({
+        outputDirectory: PREVIEW_BUILD_DIRECTORY,
+        logins: DEMO_LOGINS,
         apiUrl: server.url,
         mailbox: server.mailbox,
       });

@@ -47,7 +47,7 @@ export const buildPreview = async () => {
     existsSync(FINGERPRINT_PATH) &&
     readFileSync(FINGERPRINT_PATH, 'utf8') === fingerprint;
   if (!isCurrent) {
-    await build(createViteConfig('production'));
+    await build(createViteConfig(PREVIEW_BUILD_DIRECTORY));
     writeFileSync(FINGERPRINT_PATH, fingerprint);
   }
 };

@@ -13,7 +13,12 @@ const sendJson = (response, body) => {
  * It implements airplane mode by resetting the TCP connections of a browser
  * whose `airplane_mode` cookie is set, so every kind of request really fails.
  */
-export const createGatewayPlugin = ({ apiUrl, mailbox, logins }) => {
+export const createGatewayPlugin = ({
+  apiUrl,
+  mailbox,
+  logins = [],
+  buildEvents,
+}) => {
   const deviceIdsBySocket = new Map();
 
   // Vite calls this with no `response` for a WebSocket upgrade.
@@ -40,7 +45,18 @@ export const createGatewayPlugin = ({ apiUrl, mailbox, logins }) => {
   const listMail = () =>
     mailbox.messages.map(({ to, subject, text }) => ({ to, subject, text }));
 
+  const streamBuildEvents = (_request, response) => {
+    const sendEvent = () => response.write('data: built\n\n');
+    response.writeHead(200, {
+      'Content-Type': 'text/event-stream',
+      'Content-Encoding': 'identity',
+    });
+    buildEvents?.on('built', sendEvent);
+    response.once('close', () => buildEvents?.off('built', sendEvent));
+  };
+
   const addRoutes = ({ middlewares }) => {
+    middlewares.use('/gateway/builds', streamBuildEvents);
     middlewares.use('/gateway/disconnect', disconnectDevice);
     middlewares.use('/gateway/logins', (_request, response) =>
       sendJson(response, logins),
@@ -60,8 +76,7 @@ export const createGatewayPlugin = ({ apiUrl, mailbox, logins }) => {
 
   return {
     name: 'hoofspoor:gateway',
-    config: () => ({ server: { proxy } }),
-    configureServer: addRoutes,
+    config: () => ({ preview: { proxy } }),
     configurePreviewServer: addRoutes,
   };
 };

@@ -1,4 +1,4 @@
-import { createLogger, createServer, mergeConfig, preview } from 'vite';
+import { createLogger, mergeConfig, preview } from 'vite';
 import { createViteConfig } from './config.js';
 import { createGatewayPlugin } from './gatewayPlugin.js';
 
@@ -18,25 +18,21 @@ const createGatewayLogger = () => {
   return logger;
 };
 
-const createServerConfig = (mode, { apiUrl, mailbox, logins = [], port = 0 }) =>
-  mergeConfig(createViteConfig(mode), {
-    customLogger: createGatewayLogger(),
-    plugins: [createGatewayPlugin({ apiUrl, mailbox, logins })],
-    server: { host: HOST, port, strictPort: true },
-    preview: { port },
-  });
-
-const describeServer = server => ({
-  url: `http://${HOST}:${server.httpServer.address().port}`,
-  stop: () => server.close(),
-});
-
-/** Serves the sources and reloads the page when one changes. */
-export const servePreviewSources = async options => {
-  const server = await createServer(createServerConfig('development', options));
-  return describeServer(await server.listen());
+/** Serves the build in `outputDirectory`. Other options go to the gateway. */
+export const servePreview = async ({
+  outputDirectory,
+  port = 0,
+  ...gatewayOptions
+}) => {
+  const server = await preview(
+    mergeConfig(createViteConfig(outputDirectory), {
+      customLogger: createGatewayLogger(),
+      plugins: [createGatewayPlugin(gatewayOptions)],
+      preview: { host: HOST, port, strictPort: true },
+    }),
+  );
+  return {
+    url: `http://${HOST}:${server.httpServer.address().port}`,
+    stop: () => server.close(),
+  };
 };
-
-/** Serves the output of `buildPreview`. */
-export const servePreviewBuild = async options =>
-  describeServer(await preview(createServerConfig('production', options)));
