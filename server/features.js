@@ -6,6 +6,7 @@ import { horsesFeature } from './routes/horses.js';
 import { photosFeature } from './routes/photos.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
+import { ridesFeature } from './routes/rides.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -36,6 +37,7 @@ export const features = [
   stablesFeature,
   liveryClientsFeature,
   liveryContractsFeature,
+  ridesFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

@@ -63,6 +63,7 @@ export const createLiveTrack = () => {
       const speedMs = filter?.getSpeedMs() ?? 0;
       return {
         distanceM,
+        lastPoint,
         completedMs,
         segmentStartT,
         speedMs: classifyGait(speedMs) === 'halt' ? 0 : speedMs,

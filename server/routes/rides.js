@@ -1,0 +1,113 @@
+import {
+  INITIAL_TRACK_VERSION,
+  computeManualFigures,
+  isFutureRide,
+  isPlausibleSpeed,
+  rideType,
+} from '@hoofspoor/shared/rides.js';
+import { decodeTrack } from '@hoofspoor/shared/track/codec.js';
+import { computeRideFigures } from '@hoofspoor/shared/track/rideFigures.js';
+import { z } from 'zod';
+import { requireHorsePermission } from '../access/horses.js';
+import { requireSameUser } from '../access/users.js';
+import { ApiError, parseInput } from '../errors.js';
+import { findRideTrack, rideTable, upsertRideTrack } from '../queries/rides.js';
+import { parseRecordId } from '../sync/resourceRoutes.js';
+import { createNotFoundError } from '../sync/visibleRecords.js';
+
+const trackBodySchema = z.object({ track: z.string('required') });
+
+const parseTrack = body => {
+  const { track } = parseInput(trackBodySchema, body);
+  try {
+    return decodeTrack(track);
+  } catch (error) {
+    throw new ApiError(
+      error.code === 'track_too_large' ? 413 : 400,
+      error.code,
+      error.message,
+    );
+  }
+};
+
+const prepareTrackedFields = body => {
+  const figures = computeRideFigures(parseTrack(body));
+  if (!isPlausibleSpeed(figures)) {
+    throw new ApiError(
+      400,
+      'implausible_speed',
+      `The track averages ${figures.avgSpeedKmh} km/h.`,
+    );
+  }
+  return { ...figures, trackVersion: INITIAL_TRACK_VERSION };
+};
+
+const prepareManualFields = ({ context, values }) => {
+  if (isFutureRide(values.startedAt, context.now().getTime())) {
+    throw new ApiError(400, 'invalid_input', 'startedAt is in the future.', {
+      fields: { startedAt: 'future_ride' },
+    });
+  }
+  return computeManualFigures(values);
+};
+
+const rideResource = {
+  type: rideType,
+  table: rideTable,
+  immutableFields: ['source', 'trailId'],
+
+  async prepareCreate(request) {
+    const { user, values, body } = request;
+    await requireHorsePermission(request, values.horseId, 'addRide');
+    const fields = values.source === 'manual' ? prepareManualFields(request) : prepareTrackedFields(body);
+    return { ...fields, userId: user.id };
+  },
+
+  async afterCreate({ transaction, record, body }) {
+    if (record.source !== 'manual') {
+      await upsertRideTrack(transaction, record.id, body.track);
+    }
+  },
+
+  async prepareUpdate(request) {
+    const { user, record, values } = request;
+    requireSameUser(user, record.userId);
+    if (values.horseId !== record.horseId) {
+      await requireHorsePermission(request, values.horseId, 'addRide');
+    }
+    if (record.source === 'manual') {
+      return prepareManualFields(request);
+    }
+    // These derive from the track, so they override any requested change.
+    return {
+      startedAt: record.startedAt,
+      durationS: record.durationS,
+      distanceM: record.distanceM,
+    };
+  },
+
+  prepareDelete: ({ user, record }) => requireSameUser(user, record.userId),
+};
+
+export const ridesFeature = {
+  resources: [rideResource],
+  bodyLimits: { [rideType.path]: '2mb' },
+  registerRoutes(router, { database, records }) {
+    router.get(
+      `${rideType.path}/:id/track`,
+      async ({ user, params }, response) => {
+        const ride = await records.requireRecord(
+          database,
+          user.id,
+          rideTable,
+          parseRecordId(params),
+        );
+        const storedTrack = await findRideTrack(database, ride.id);
+        if (!storedTrack) {
+          throw createNotFoundError();
+        }
+        response.json(storedTrack);
+      },
+    );
+  },
+};

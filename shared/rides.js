@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import { DAY_MS, toLocalInstant } from './dates.js';
+import {
+  booleanField,
+  dateField,
+  decimalField,
+  enumField,
+  idField,
+  instantField,
+  integerField,
+  notesField,
+  optionalField,
+  photoKeysField,
+  timeField,
+} from './fields.js';
+import { defineRecordType } from './recordType.js';
+import { MAX_HORSE_SPEED_KMH } from './track/gaits.js';
+import { calculateAverageSpeedKmh } from './track/summary.js';
+
+export const RIDE_SOURCES = ['recorded', 'imported', 'manual'];
+export const MAX_DRAFT_COUNT = 10;
+export const DRAFT_LIMIT_ERROR_CODE = `draft_limit:${MAX_DRAFT_COUNT}`;
+export const INITIAL_TRACK_VERSION = 1;
+
+const MAX_MANUAL_DURATION_MIN = 48 * 60;
+const MAX_MANUAL_DISTANCE_KM = 500;
+
+/** One day of tolerance covers a phone whose clock is set ahead. */
+export const isFutureRide = (startedAt, nowMs) =>
+  Date.parse(startedAt) > nowMs + DAY_MS;
+
+export const isPlausibleSpeed = ({ distanceM, durationS }) =>
+  calculateAverageSpeedKmh(distanceM, durationS) <= MAX_HORSE_SPEED_KMH;
+
+const manualFiguresSchema = z
+  .object({
+    startedAt: instantField(),
+    durationS: integerField({ min: 60, max: MAX_MANUAL_DURATION_MIN * 60 }),
+    distanceM: optionalField(
+      decimalField({ min: 0, max: MAX_MANUAL_DISTANCE_KM * 1000 }),
+    ),
+  })
+  .refine(isPlausibleSpeed, {
+    path: ['distanceM'],
+    error: 'implausible_speed',
+  });
+
+const validateManualFigures = (ride, context) => {
+  if (ride.source === 'manual') {
+    const issues = manualFiguresSchema.safeParse(ride).error?.issues ?? [];
+    issues.forEach(({ path, message }) =>
+      context.addIssue({ code: 'custom', path, message }),
+    );
+  }
+};
+
+/** What the rider adds to any ride. */
+export const rideDetailsSchema = z.object({
+  horseId: idField(),
+  isLesson: booleanField(),
+  notes: notesField(),
+  photoKeys: photoKeysField(),
+});
+
+/**
+ * A recorded or imported ride is created with an encoded `track`, from which
+ * the server computes its figures. Only a manual ride's figures are writable.
+ */
+export const rideType = defineRecordType({
+  name: 'rides',
+  schema: rideDetailsSchema
+    .extend({
+      source: enumField(RIDE_SOURCES).default('manual'),
+      trailId: optionalField(idField()),
+      startedAt: optionalField(instantField()),
+      durationS: optionalField(z.number('invalid_number')),
+      distanceM: optionalField(z.number('invalid_number')),
+    })
+    .superRefine(validateManualFigures),
+  indexes: {
+    byDate: ride => [ride.startedAt],
+    byRider: ride => [ride.userId, ride.startedAt],
+    byHorse: ride => [ride.horseId, ride.startedAt],
+    lessonsByDate: ride => (ride.isLesson ? [ride.startedAt] : null),
+    lessonsByHorse: ride =>
+      ride.isLesson ? [ride.horseId, ride.startedAt] : null,
+  },
+});
+
+export const computeManualFigures = ({ startedAt, durationS, distanceM }) => ({
+  startedAt,
+  endedAt: new Date(Date.parse(startedAt) + durationS * 1000).toISOString(),
+  durationS,
+  distanceM: distanceM ?? 0,
+  avgSpeedKmh: calculateAverageSpeedKmh(distanceM ?? 0, durationS),
+});
+
+/** Takes a local date and time, minutes and kilometres; outputs ride fields. */
+export const manualRideFormSchema = rideDetailsSchema
+  .extend({
+    date: dateField(),
+    time: timeField(),
+    durationMin: decimalField({
+      min: 1,
+      max: MAX_MANUAL_DURATION_MIN,
+      unitPattern: /min\w*$/i,
+    }),
+    distanceKm: optionalField(
+      decimalField({
+        min: 0,
+        max: MAX_MANUAL_DISTANCE_KM,
+        unitPattern: /km$/i,
+      }),
+    ),
+  })
+  .transform(({ date, time, durationMin, distanceKm, ...details }) => ({
+    ...details,
+    startedAt: toLocalInstant(date, time),
+    durationS: Math.round(durationMin * 60),
+    distanceM: Math.round((distanceKm ?? 0) * 1000),
+  }))
+  .refine(ride => !isFutureRide(ride.startedAt, Date.now()), {
+    path: ['date'],
+    error: 'future_ride',
+  })
+  .refine(isPlausibleSpeed, {
+    path: ['distanceKm'],
+    error: 'implausible_speed',
+  });
