@@ -1,0 +1,71 @@
+import { rideType } from '@hoofspoor/shared/rides.js';
+import { decodeTrack } from '@hoofspoor/shared/track/codec.js';
+
+const DOWNLOAD_EXTRA_TIMEOUT_MS = 60000;
+
+export const buildStoreTrackStatement = (
+  { id, trackVersion },
+  encodedTrack,
+) => [
+  'INSERT OR REPLACE INTO ride_tracks (ride_id, version, data) VALUES (?, ?, ?)',
+  [id, trackVersion, encodedTrack],
+];
+
+export const DELETE_ORPHANED_TRACKS_STATEMENT = [
+  `DELETE FROM ride_tracks
+   WHERE ride_id NOT IN (SELECT id FROM ride_drafts)
+     AND NOT EXISTS (SELECT 1 FROM records WHERE records.id = ride_id)`,
+  [],
+];
+
+const createRideTracks = ({ store, services }) => {
+  const { api, database } = store;
+
+  /** Returns the track of a ride or draft, downloading it once per `trackVersion`. */
+  const loadTrack = async ({ id, trackVersion }) => {
+    const [row] = await database.query(
+      'SELECT version, data FROM ride_tracks WHERE ride_id = ?',
+      [id],
+    );
+    if (row?.version >= trackVersion) {
+      return decodeTrack(row.data);
+    }
+    const response = await api.sendRequest({
+      method: 'GET',
+      path: `${rideType.path}/${id}/track`,
+      extraTimeoutMs: DOWNLOAD_EXTRA_TIMEOUT_MS,
+    });
+    const track = decodeTrack(response.track);
+    await database.executeBatch([
+      buildStoreTrackStatement(
+        { id, trackVersion: response.trackVersion },
+        response.track,
+      ),
+    ]);
+    return track;
+  };
+
+  store.subscribe(event => {
+    if (event.kind === 'synced' && event.hasChanges) {
+      database
+        .executeBatch([DELETE_ORPHANED_TRACKS_STATEMENT])
+        .catch(services.crashReports.recordError);
+    }
+  });
+
+  return { loadTrack };
+};
+
+export const rideTracksModule = {
+  name: 'rideTracks',
+  migrations: [
+    {
+      name: 'ride-tracks-1',
+      statements: [
+        `CREATE TABLE ride_tracks (
+          ride_id TEXT PRIMARY KEY, version INTEGER NOT NULL, data TEXT NOT NULL)`,
+      ],
+    },
+  ],
+  createModule: createRideTracks,
+};
