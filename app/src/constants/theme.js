@@ -13,6 +13,7 @@ export const colors = {
   dark: '#191B20',
   darkDeep: '#111216',
   darkRaised: '#2A2D35',
+  mapCanvas: '#12262C',
   onDarkSecondary: '#A9ADB8',
   success: '#10B981',
   warning: '#F59E0B',

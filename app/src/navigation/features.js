@@ -2,6 +2,7 @@ import { accountsFeature } from '../screens/accounts/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
+import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
 import { stableFeature } from '../screens/stable/index.js';
@@ -22,6 +23,7 @@ export const features = [
   horsesFeature,
   groupsFeature,
   stableFeature,
+  ridesFeature,
 ];
 
 export const listContributions = key =>

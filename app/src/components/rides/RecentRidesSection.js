@@ -1,0 +1,41 @@
+import { rideType } from '@hoofspoor/shared/rides.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useRecords } from '../../hooks/useRecords.js';
+import { AppText, Card, Section, Stack } from '../index.js';
+import { RideRow } from './RideRow.js';
+
+const RECENT_RIDE_COUNT = 3;
+
+/** The latest rides of `horse`, or of all horses. */
+export const RecentRidesSection = ({ horse }) => {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const { records: rides, isLoading } = useRecords(rideType, {
+    ...(horse ? { index: 'byHorse', prefix: [horse.id] } : { index: 'byDate' }),
+    isDescending: true,
+    limit: RECENT_RIDE_COUNT,
+  });
+
+  if (isLoading) {
+    return null;
+  }
+  return (
+    <Section
+      title={t('recent.title')}
+      actionLabel={rides.length > 0 ? t('recent.seeAll') : undefined}
+      onAction={() => navigation.navigate('Rides', { horseId: horse?.id })}
+    >
+      <Stack gap="sm">
+        {rides.map(ride => (
+          <RideRow key={ride.id} ride={ride} />
+        ))}
+        {rides.length === 0 && (
+          <Card>
+            <AppText tone="secondary">{t('list.emptyMessage')}</AppText>
+          </Card>
+        )}
+      </Stack>
+    </Section>
+  );
+};

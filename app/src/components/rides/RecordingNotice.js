@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useRecording } from '../../hooks/useRecorder.js';
+import { Banner } from '../index.js';
+
+const selectNoticeName = ({ status, hasStorageError, locationErrorCode }) => {
+  if (hasStorageError) {
+    return 'storageError';
+  }
+  if (status === 'interrupted') {
+    return 'interrupted';
+  }
+  return locationErrorCode ? 'locationError' : null;
+};
+
+export const RecordingNotice = () => {
+  const { t } = useTranslation('rides');
+  const noticeName = useRecording(selectNoticeName);
+  return noticeName ? (
+    <Banner
+      tone={noticeName === 'storageError' ? 'danger' : 'warning'}
+      message={t(`notices.${noticeName}`)}
+    />
+  ) : null;
+};

@@ -1,0 +1,104 @@
+import { rideType } from '@hoofspoor/shared/rides.js';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
+import { MenuSlot } from '../../components/extensions/MenuSlot.js';
+import {
+  AppText,
+  Banner,
+  Card,
+  IconButton,
+  PillButton,
+  Screen,
+} from '../../components/index.js';
+import { PhotoCarousel } from '../../components/photos/PhotoCarousel.js';
+import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { RideCard } from '../../components/rides/RideCard.js';
+import { RideFactsCard } from '../../components/rides/RideFactsCard.js';
+import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useRideHorseName } from '../../hooks/useRides.js';
+import { useRideRoute } from '../../hooks/useRideTrack.js';
+
+const RideDetail = ({ ride, navigation }) => {
+  const { t } = useTranslation('rides');
+  const confirmDelete = useConfirmedDelete(rideType);
+  const horseName = useRideHorseName(ride);
+  const rideRoute = useRideRoute(ride);
+  const isOwnRide = ride.userId === useCurrentUser().id;
+  const params = { rideId: ride.id };
+
+  const deleteRide = async () => {
+    if (
+      await confirmDelete(ride, {
+        title: t('delete.title'),
+        message: t('delete.message'),
+      })
+    ) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <Screen
+      isDark
+      hasCompactTitle
+      title={horseName}
+      actions={
+        <>
+          <ExtensionSlot slot="rideDetail.actions" ride={ride} />
+          {isOwnRide && (
+            <IconButton
+              icon={Pencil}
+              label={t('detail.edit')}
+              onPress={() => navigation.navigate('EditRide', params)}
+            />
+          )}
+        </>
+      }
+    >
+      <RideCard ride={ride} route={rideRoute}>
+        {rideRoute.length > 0 && (
+          <PillButton
+            label={t('detail.analyse')}
+            onPress={() => navigation.navigate('RideAnalysis', params)}
+          />
+        )}
+      </RideCard>
+      {ride.isPending && (
+        <Banner
+          tone="neutral"
+          icon={CloudUpload}
+          message={t('detail.pending')}
+        />
+      )}
+      <RideFactsCard ride={ride} horseName={horseName} isOwnRide={isOwnRide} />
+      {ride.notes ? (
+        <Card title={t('labels.notes')}>
+          <AppText selectable>{ride.notes}</AppText>
+        </Card>
+      ) : null}
+      {ride.photoKeys.length > 0 && (
+        <PhotoCarousel photoKeys={ride.photoKeys} />
+      )}
+      <ExtensionSlot slot="rideDetail.sections" ride={ride} />
+      <MenuSlot slot="rideDetail.menu" params={params} ride={ride} />
+      {isOwnRide && (
+        <PillButton
+          variant="danger"
+          icon={Trash}
+          label={t('delete.action')}
+          onPress={deleteRide}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const RideDetailScreen = ({ navigation, route }) => (
+  <RecordLoader recordType={rideType} id={route.params.rideId} isDark>
+    {ride => <RideDetail ride={ride} navigation={navigation} />}
+  </RecordLoader>
+);
