@@ -1,11 +1,17 @@
 import { seedAccounts } from './accounts.js';
+import { seedHorses } from './horses.js';
+import { seedRides } from './rides.js';
 
 /**
  * Seeders run in this order. Each receives {accounts, context, database} and
  * the properties of the objects that earlier seeders returned, and writes
  * through the real API with `accounts.<tier>.api`.
  */
-const SEEDERS = [];
+const SEEDERS = [
+  // Horses come first, because most other records refer to one.
+  seedHorses,
+  seedRides,
+];
 
 const runSeeders = async server => {
   const demo = {

@@ -51,10 +51,12 @@ const buildRideFigures = ({ daysAgo, seed, startT, durationS, random }) =>
           100 * Math.round((durationS * random.sampleBetween(2.2, 3.1)) / 100),
       };
 
-const seedAccountRides = async ({ api }, daysBetweenRides, accountSeed) => {
-  const horses = (await api.get('/api/horses')).body.records.filter(
-    horse => horse.role === 'owner',
-  );
+const seedAccountRides = async ({
+  api,
+  horses,
+  daysBetweenRides,
+  accountSeed,
+}) => {
   const random = createRandom(accountSeed);
   const rides = [];
   for (let index = 0; index * daysBetweenRides < HISTORY_DAY_COUNT; index++) {
@@ -88,14 +90,15 @@ const seedAccountRides = async ({ api }, daysBetweenRides, accountSeed) => {
 };
 
 /** Returns `rides.<tier>`: that account's rides, newest first. */
-export const seedRides = async ({ accounts }) => {
+export const seedRides = async ({ accounts, horses }) => {
   const rides = {};
   for (const [index, tier] of Object.keys(DAYS_BETWEEN_RIDES).entries()) {
-    rides[tier] = await seedAccountRides(
-      accounts[tier],
-      DAYS_BETWEEN_RIDES[tier],
-      index + 1,
-    );
+    rides[tier] = await seedAccountRides({
+      api: accounts[tier].api,
+      horses: horses[tier],
+      daysBetweenRides: DAYS_BETWEEN_RIDES[tier],
+      accountSeed: index + 1,
+    });
   }
   return { rides };
 };

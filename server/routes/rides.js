@@ -59,7 +59,10 @@ const rideResource = {
   async prepareCreate(request) {
     const { user, values, body } = request;
     await requireHorsePermission(request, values.horseId, 'addRide');
-    const fields = values.source === 'manual' ? prepareManualFields(request) : prepareTrackedFields(body);
+    const fields =
+      values.source === 'manual'
+        ? prepareManualFields(request)
+        : prepareTrackedFields(body);
     return { ...fields, userId: user.id };
   },
 
