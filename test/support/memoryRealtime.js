@@ -1,12 +1,22 @@
 import { EventEmitter } from 'node:events';
 
+const ANY_EVENT = Symbol('any event');
+
 const createMemorySocket = () => {
   const events = new EventEmitter();
   const socket = {
     connected: false,
-    events,
+    get active() {
+      return socket.connected;
+    },
     on: (event, listener) => events.on(event, listener),
     off: (event, listener) => events.off(event, listener),
+    onAny: listener => events.on(ANY_EVENT, listener),
+    offAny: listener => events.off(ANY_EVENT, listener),
+    receiveEvent: (event, payload) => {
+      events.emit(ANY_EVENT, event, payload);
+      events.emit(event, payload);
+    },
     connect: () => {
       socket.connected = true;
       queueMicrotask(() => events.emit('connect'));
@@ -33,6 +43,6 @@ export const createMemoryRealtime = () => {
     emitFromServer: (event, payload) =>
       sockets
         .filter(socket => socket.connected)
-        .forEach(socket => socket.events.emit(event, payload)),
+        .forEach(socket => socket.receiveEvent(event, payload)),
   };
 };
