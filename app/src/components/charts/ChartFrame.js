@@ -20,12 +20,7 @@ export const ChartFrame = ({
   return (
     <Stack gap="sm" style={style} testID={testID}>
       {title || summary ? (
-        <Row
-          justify="space-between"
-          align="baseline"
-          isWrapping
-          style={styles.header}
-        >
+        <Row justify="space-between" align="baseline" isWrapping>
           {title ? (
             <AppText variant="cardTitle" isHeading>
               {title}
@@ -52,7 +47,6 @@ export const ChartFrame = ({
 };
 
 const styles = StyleSheet.create({
-  header: { rowGap: spacing.xxs },
   empty: {
     marginTop: spacing.xs,
     padding: spacing.xl,

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { ColorDot } from '../display/ColorDot.js';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 
 export const Legend = ({ items, style, testID }) => (
-  <Row gap="lg" isWrapping style={[styles.legend, style]} testID={testID}>
+  <View style={[styles.legend, style]} testID={testID}>
     {items.map(item => (
       <Row key={item.label} gap="xs">
         <ColorDot color={item.color} style={styles.dot} />
@@ -15,10 +15,15 @@ export const Legend = ({ items, style, testID }) => (
         {item.value ? <AppText variant="badge">{item.value}</AppText> : null}
       </Row>
     ))}
-  </Row>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
   dot: { marginRight: spacing.xxs },
 });

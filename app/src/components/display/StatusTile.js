@@ -5,50 +5,52 @@ import { AppText } from '../layout/AppText.js';
 import { Card } from '../layout/Card.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
+import { useSurface } from '../layout/Surface.js';
 import { ColorDot } from './ColorDot.js';
-import { IconTile } from './IconTile.js';
 
 export const StatusTile = ({
   title,
   value,
   detail,
   tone = 'neutral',
-  icon,
+  icon: Icon,
   progress,
   style,
   ...cardProps
-}) => (
-  <Card gap="sm" style={[styles.tile, style]} {...cardProps}>
-    <Row style={styles.header}>
-      {icon ? (
-        <IconTile icon={icon} tone={tone} size={spacing.xxl} />
-      ) : (
-        <ColorDot color={toneColors[tone]} />
-      )}
-      <AppText variant="row" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
-    </Row>
-    <Stack gap="xxs" style={styles.body}>
-      <AppText variant="section">{value}</AppText>
-      {detail ? (
-        <AppText
-          variant="caption"
-          tone={tone === 'warning' || tone === 'danger' ? tone : 'secondary'}
-        >
-          {detail}
+}) => {
+  const surface = useSurface();
+  return (
+    <Card gap="sm" style={[styles.tile, style]} {...cardProps}>
+      <Row>
+        {Icon ? (
+          <Icon size={18} color={surface.text[tone]} />
+        ) : (
+          <ColorDot color={toneColors[tone]} />
+        )}
+        <AppText variant="row" numberOfLines={2} style={styles.title}>
+          {title}
         </AppText>
-      ) : null}
-    </Stack>
-    {typeof progress === 'number' && (
-      <ProgressBar progress={progress} label={title} tone={tone} height={4} />
-    )}
-  </Card>
-);
+      </Row>
+      <Stack gap="xxs" style={styles.body}>
+        <AppText variant="section">{value}</AppText>
+        {detail ? (
+          <AppText
+            variant="caption"
+            tone={tone === 'warning' || tone === 'danger' ? tone : 'secondary'}
+          >
+            {detail}
+          </AppText>
+        ) : null}
+      </Stack>
+      {typeof progress === 'number' && (
+        <ProgressBar progress={progress} label={title} tone={tone} height={4} />
+      )}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.tile },
-  header: { minHeight: spacing.xxl },
   title: { flex: 1 },
   body: { flexGrow: 1 },
 });

@@ -53,7 +53,6 @@ export const ListScreen = ({
       testID={testID}
     >
       <FlatList
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         onScroll={handleScroll}

@@ -68,7 +68,7 @@ export const ScrollArea = ({
   return (
     <ScrollView
       ref={scrollViewRef}
-      tabIndex={0}
+
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={handleScroll}
