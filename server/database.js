@@ -3,6 +3,9 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
 const BEGIN_STATEMENTS = {
   'read committed': 'BEGIN',
   'repeatable read': 'BEGIN ISOLATION LEVEL REPEATABLE READ',
@@ -82,7 +85,7 @@ export const createDatabase = ({ config, logger }) => {
     }
   };
 
-  const runTransaction = async (
+  const attemptTransaction = async (
     operation,
     { isolation = 'read committed' } = {},
   ) => {
@@ -114,6 +117,22 @@ export const createDatabase = ({ config, logger }) => {
       await runCommitCallback(callback);
     }
     return result;
+  };
+
+  /** `operation` may run again, so its side effects belong in `afterCommit`. */
+  const runTransaction = async (operation, options) => {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      try {
+        return await attemptTransaction(operation, options);
+      } catch (error) {
+        if (
+          error.code !== DEADLOCK_DETECTED ||
+          attemptCount === MAX_TRANSACTION_ATTEMPTS
+        ) {
+          throw error;
+        }
+      }
+    }
   };
 
   return {
