@@ -46,6 +46,12 @@ const ENVIRONMENT_BRANCHES = [
 
 const SCREEN_LAYERS = ['app/src/screens', 'app/src/components'];
 
+const HOOKS_ONLY_ZONE = {
+  target: SCREEN_LAYERS,
+  from: ['app/src/store', 'app/src/services'],
+  message: 'Screens and components use hooks.',
+};
+
 /** Files in `target` must not import from `from`. */
 const IMPORT_ZONES = [
   { target: ['app', 'server', 'shared'], from: ['dev', 'test'] },
@@ -53,11 +59,7 @@ const IMPORT_ZONES = [
   { target: 'app', from: 'server' },
   { target: 'server', from: 'app' },
   { target: 'server/queries', from: 'server/routes' },
-  {
-    target: SCREEN_LAYERS,
-    from: ['app/src/store', 'app/src/services'],
-    message: 'Screens and components use hooks.',
-  },
+  HOOKS_ONLY_ZONE,
   { target: ['app/src/components', 'app/src/hooks'], from: 'app/src/screens' },
   {
     target: ['app/src/store', 'app/src/services'],
@@ -186,6 +188,16 @@ module.exports = {
             ],
           },
         ],
+      },
+    },
+    {
+      // A feature manifest also lists its store modules.
+      files: ['app/src/screens/*/index.js'],
+      rules: {
+        'import/no-restricted-paths': restrictPaths([
+          ...IMPORT_ZONES.filter(zone => zone !== HOOKS_ONLY_ZONE),
+          NATIVE_ADAPTER_ZONE,
+        ]),
       },
     },
     {
