@@ -3,6 +3,10 @@ import { healthCheckFeature } from './routes/healthCheck.js';
 import { passwordsFeature } from './routes/passwords.js';
 import { sessionsFeature } from './routes/sessions.js';
 import { horsesFeature } from './routes/horses.js';
+import { horseSharesFeature } from './routes/horseShares.js';
+import { horseTransfersFeature } from './routes/horseTransfers.js';
+import { notesFeature } from './routes/notes.js';
+import { noticesFeature } from './routes/notices.js';
 import { photosFeature } from './routes/photos.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
@@ -33,6 +37,10 @@ export const features = [
   profilesFeature,
   photosFeature,
   horsesFeature,
+  horseSharesFeature,
+  horseTransfersFeature,
+  noticesFeature,
+  notesFeature,
   groupsFeature,
   stablesFeature,
   liveryClientsFeature,

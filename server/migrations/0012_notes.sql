@@ -1,0 +1,42 @@
+CREATE TABLE notes (
+  id uuid PRIMARY KEY,
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The note's subject. It grants the horse's team no access.
+  horse_id uuid REFERENCES horses ON DELETE SET NULL,
+  body text NOT NULL CHECK (body <> ''),
+  shared_user_ids uuid[] NOT NULL DEFAULT '{}',
+  shared_group_ids uuid[] NOT NULL DEFAULT '{}',
+  created_at timestamptz NOT NULL DEFAULT now()
+);
+CREATE INDEX notes_owner_id_index ON notes (owner_id);
+CREATE INDEX notes_horse_id_index ON notes (horse_id);
+CREATE INDEX notes_shared_user_ids_index ON notes USING gin (shared_user_ids);
+
+CREATE FUNCTION get_sync_scopes(note notes) RETURNS text[] LANGUAGE sql STABLE AS $$
+  SELECT ARRAY(
+    SELECT 'user:' || user_id FROM unnest(note.owner_id || note.shared_user_ids) user_id
+    UNION ALL
+    SELECT 'group:' || group_id FROM unnest(note.shared_group_ids) group_id)
+$$;
+CALL enable_sync('notes');
+CALL resync_on_change('notes', 'owner_id', 'users', 'display_name');
+CALL resync_on_change('notes', 'horse_id', 'horses', 'name');
+
+-- Array elements cannot have foreign keys, so triggers remove the stale ids.
+CREATE FUNCTION unshare_notes_from_user() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notes SET shared_user_ids = array_remove(shared_user_ids, OLD.id)
+  WHERE shared_user_ids @> ARRAY[OLD.id];
+  RETURN NULL;
+END $$;
+CREATE TRIGGER unshare_notes AFTER DELETE ON users
+  FOR EACH ROW EXECUTE FUNCTION unshare_notes_from_user();
+
+CREATE FUNCTION unshare_notes_from_group() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notes SET shared_group_ids = array_remove(shared_group_ids, OLD.group_id)
+  WHERE owner_id = OLD.user_id AND OLD.group_id = ANY (shared_group_ids);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER unshare_notes AFTER DELETE ON group_members
+  FOR EACH ROW EXECUTE FUNCTION unshare_notes_from_group();

@@ -1,0 +1,79 @@
+// Steps common to shares and transfers. `request.record` is either of the two.
+import { requireHorsePermission } from '../access/horses.js';
+import { createForbiddenError } from '../access/users.js';
+import { ApiError } from '../errors.js';
+import { horseTable } from '../queries/horses.js';
+import { findUserByEmail } from '../queries/users.js';
+import { emitHorseUpdate } from './horseEvents.js';
+import { notifyUser } from './notices.js';
+
+// Keyed by sender. A counter per address would reveal other users' invitations.
+export const INVITATION_RATE_LIMIT = {
+  name: 'horse-invitation',
+  limit: 50,
+  windowS: 24 * 60 * 60,
+};
+
+export const prepareInvitation = async (request, permission) => {
+  const { transaction, context, user, values } = request;
+  // The lock keeps a concurrent transfer from changing the owner after the check.
+  await horseTable.lockRow(transaction, values.horseId);
+  await requireHorsePermission(request, values.horseId, permission);
+  if (values.email === user.email) {
+    throw new ApiError(400, 'invalid_input', 'email is the caller’s address.', {
+      fields: { email: 'own_email' },
+    });
+  }
+  await context.rateLimits.consume(INVITATION_RATE_LIMIT, user.id);
+  return { senderId: user.id };
+};
+
+/** Visibility already implies that the address is verified. */
+export const requireRecipient = ({ user, record }) => {
+  if (record.email !== user.email) {
+    throw createForbiddenError('The invitation is addressed to another user.');
+  }
+};
+
+export const emitInvitationUpdate = async ({
+  transaction,
+  context,
+  record,
+}) => {
+  const recipient = await findUserByEmail(
+    transaction,
+    record.email,
+    context.now(),
+  );
+  const recipientIds = recipient?.isEmailVerified ? [recipient.id] : [];
+  await emitHorseUpdate(transaction, context, record.horseId, recipientIds);
+};
+
+export const sendInvitation = async (request, message) => {
+  const { transaction, context, record } = request;
+  await context.mail.enqueue(transaction, { ...message, to: record.email });
+  await emitInvitationUpdate(request);
+};
+
+/** Sends `userId` a notice about the record's horse, with the caller as its actor. */
+export const notifyAboutHorse = (
+  { transaction, context, user, record },
+  { userId, kind, params, screen },
+) =>
+  notifyUser(transaction, context, {
+    userId,
+    kind,
+    params: { horseName: record.horseName, ...params },
+    screen,
+    screenParams: { horseId: record.horseId },
+    actorId: user.id,
+  });
+
+/** Names the address only: a recipient who declines does not disclose their name. */
+export const notifyDeclined = (request, kind) =>
+  notifyAboutHorse(request, {
+    userId: request.record.senderId,
+    kind,
+    params: { name: request.record.email },
+    screen: 'HorseTeam',
+  });

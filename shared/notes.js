@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import {
+  MAX_NOTES_LENGTH,
+  idField,
+  idListField,
+  optionalField,
+  textField,
+} from './fields.js';
+import { defineRecordType } from './recordType.js';
+
+const MAX_SHARED_USERS = 50;
+const MAX_SHARED_GROUPS = 20;
+
+export const noteType = defineRecordType({
+  name: 'notes',
+  schema: z.object({
+    body: textField(MAX_NOTES_LENGTH),
+    horseId: optionalField(idField()),
+    sharedUserIds: idListField(MAX_SHARED_USERS),
+    sharedGroupIds: idListField(MAX_SHARED_GROUPS),
+  }),
+  indexes: {
+    byDate: note => [note.createdAt],
+    byHorse: note => (note.horseId ? [note.horseId, note.createdAt] : null),
+  },
+});
+
+export const isSharedNote = note =>
+  note.sharedUserIds.length + note.sharedGroupIds.length > 0;
