@@ -22,7 +22,9 @@ export const PreviewPage = () => {
 
   return (
     <main>
-      <iframe title="Hoofspoor" src={PHONE_URL} onLoad={handlePhoneLoad} />
+      <div className="phone-frame">
+        <iframe title="Hoofspoor" src={PHONE_URL} onLoad={handlePhoneLoad} />
+      </div>
       <aside>
         <header>
           <h1>Hoofspoor preview</h1>

@@ -4,6 +4,7 @@
   --accent: #274dd3;
   --ink: #1a1a1a;
   --secondary-text: #5c5c5c;
+  --page: #e7e9ee;
   --fill: #f2f3f5;
 }
 
@@ -13,7 +14,7 @@ body {
     13px/1.4 'Inter-Regular',
     sans-serif;
   color: var(--ink);
-  background: #e7e9ee;
+  background: var(--page);
 }
 
 iframe {
@@ -21,7 +22,6 @@ iframe {
   width: 100vw;
   height: 100dvh;
   border: 0;
-  background: #f5f5f5;
 }
 
 aside {
@@ -39,14 +39,26 @@ aside {
   }
 
   iframe {
-    flex: none;
     width: 390px;
     height: min(844px, 100vh - 44px);
-    border: 10px solid #000;
-    border-radius: 52px;
-    box-shadow:
-      0 0 0 2px #55585f,
-      0 20px 50px rgb(17 18 22 / 25%);
+  }
+
+  .phone-frame {
+    position: relative;
+    padding: 10px;
+
+    /* Drawn over the corners: clipping the iframe leaves rendering artifacts. */
+    &::after {
+      content: '';
+      position: absolute;
+      inset: 0;
+      border: 10px solid #000;
+      border-radius: 52px;
+      box-shadow:
+        0 0 0 2px #55585f,
+        0 0 0 12px var(--page);
+      pointer-events: none;
+    }
   }
 
   aside {

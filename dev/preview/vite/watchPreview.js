@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { build, mergeConfig } from 'vite';
 import { createViteConfig } from './config.js';
 
@@ -8,8 +9,12 @@ import { createViteConfig } from './config.js';
  */
 export const watchPreview = async outputDirectory => {
   const buildEvents = new EventEmitter();
+  // Emptied only once, so that a page loading during a rebuild finds its files.
+  await rm(outputDirectory, { recursive: true, force: true });
   const watcher = await build(
-    mergeConfig(createViteConfig(outputDirectory), { build: { watch: {} } }),
+    mergeConfig(createViteConfig(outputDirectory), {
+      build: { watch: {}, emptyOutDir: false },
+    }),
   );
   watcher.on('event', ({ code }) => {
     if (code === 'BUNDLE_END') {
