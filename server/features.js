@@ -11,6 +11,7 @@ import { photosFeature } from './routes/photos.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
+import { healthFeature } from './routes/health.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -46,6 +47,7 @@ export const features = [
   liveryClientsFeature,
   liveryContractsFeature,
   ridesFeature,
+  healthFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

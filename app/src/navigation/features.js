@@ -1,6 +1,7 @@
 import { accountsFeature } from '../screens/accounts/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
+import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
@@ -21,6 +22,7 @@ export const features = [
   dashboardFeature,
   youFeature,
   horsesFeature,
+  healthFeature,
   groupsFeature,
   stableFeature,
   ridesFeature,
