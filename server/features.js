@@ -8,6 +8,7 @@ import { horseTransfersFeature } from './routes/horseTransfers.js';
 import { notesFeature } from './routes/notes.js';
 import { noticesFeature } from './routes/notices.js';
 import { photosFeature } from './routes/photos.js';
+import { plansFeature } from './routes/plans.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
@@ -37,6 +38,7 @@ export const features = [
   passwordsFeature,
   profilesFeature,
   photosFeature,
+  plansFeature,
   horsesFeature,
   horseSharesFeature,
   horseTransfersFeature,

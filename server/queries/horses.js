@@ -1,6 +1,6 @@
 import { FREE_HORSE_LIMIT } from '@hoofspoor/shared/tiers.js';
 import { defineTable } from './syncedTable.js';
-import { buildEffectiveTierSql } from './users.js';
+import { buildEffectiveTierSql, lockUser } from './users.js';
 
 const OWNER_TIER = buildEffectiveTierSql('owner', 'viewer.request_time');
 
@@ -31,16 +31,21 @@ export const horseTable = {
 
 /** Locks the owner first, so that concurrent requests count one after the other. */
 export const lockAndCountOwnedHorses = async (transaction, ownerId) => {
-  await transaction.query(
-    'SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [ownerId],
-  );
+  await lockUser(transaction, ownerId);
   const { count } = await transaction.queryOne(
     'SELECT count(*) FROM horses WHERE owner_id = $1 AND deleted_at IS NULL',
     [ownerId],
   );
   return count;
 };
+
+/** Updates every owned horse, because each one's `isReadOnly` may change. */
+export const updateActiveHorses = (transaction, ownerId, horseIds) =>
+  transaction.query(
+    `UPDATE horses SET is_kept_active = (id = ANY ($2))
+     WHERE owner_id = $1 AND deleted_at IS NULL`,
+    [ownerId, horseIds],
+  );
 
 export const HORSE_SCOPES_QUERY =
   "SELECT 'horse:' || horse_id FROM horse_team WHERE user_id = $1";

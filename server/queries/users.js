@@ -66,3 +66,8 @@ export const updateTier = (database, userId, { tier, expiresAt = null }) =>
     'UPDATE users SET tier = $2, tier_expires_at = $3 WHERE id = $1',
     [userId, tier, expiresAt],
   );
+
+export const lockUser = (transaction, userId) =>
+  transaction.query('SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [
+    userId,
+  ]);

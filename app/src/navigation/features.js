@@ -3,6 +3,7 @@ import { dashboardFeature } from '../screens/dashboard/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
 import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
+import { plansFeature } from '../screens/plans/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
@@ -21,6 +22,7 @@ export const features = [
   syncFeature,
   dashboardFeature,
   youFeature,
+  plansFeature,
   horsesFeature,
   healthFeature,
   groupsFeature,

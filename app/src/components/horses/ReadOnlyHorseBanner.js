@@ -1,11 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { Banner } from '../index.js';
 
 export const ReadOnlyHorseBanner = ({ horse }) => {
   const { t } = useTranslation('horses');
-  const { openPaywall } = useFeatureGate('unlimitedHorses');
+  const navigation = useNavigation();
   if (!horse.isReadOnly) {
     return null;
   }
@@ -18,8 +18,8 @@ export const ReadOnlyHorseBanner = ({ horse }) => {
       message={t(isOwner ? 'readOnly.owner' : 'readOnly.team', {
         name: horse.name,
       })}
-      actionLabel={isOwner ? t('actions.seePlans') : undefined}
-      onAction={isOwner ? openPaywall : undefined}
+      actionLabel={isOwner ? t('plans:activeHorses.choose') : undefined}
+      onAction={() => navigation.navigate('ActiveHorses')}
     />
   );
 };

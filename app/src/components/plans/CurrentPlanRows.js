@@ -1,0 +1,39 @@
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import Crown from 'lucide-react-native/icons/crown';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentEntitlement, useOwnedHorses } from '../../hooks/usePlans.js';
+import { formatDate } from '../../utils/format.js';
+import { ListGroup, ListRow } from '../index.js';
+
+export const CurrentPlanRows = () => {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const { tier } = useCurrentUser();
+  const { expiresAt, isPurchased } = useCurrentEntitlement() ?? {};
+  const { isOverLimit } = useOwnedHorses();
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Crown}
+        title={t('current.title', { tier: t(`tiers.${tier}`) })}
+        subtitle={
+          expiresAt &&
+          t(isPurchased ? 'current.paidUntil' : 'current.endsOn', {
+            date: formatDate(expiresAt),
+          })
+        }
+      />
+      {isOverLimit ? (
+        <ListRow
+          icon={ChessKnight}
+          tone="warning"
+          title={t('activeHorses.choose')}
+          onPress={() => navigation.navigate('ActiveHorses')}
+        />
+      ) : null}
+    </ListGroup>
+  );
+};

@@ -1,0 +1,6 @@
+import { usePushConnection } from '../../hooks/usePushConnection.js';
+
+export const PushConnection = () => {
+  usePushConnection();
+  return null;
+};
