@@ -24,3 +24,10 @@ export const horseTransferType = defineRecordType({
   schema: z.object(invitationFields),
   indexes: invitationIndexes,
 });
+
+/** Extends a share's or transfer's `schema` to refuse the address of `sender`. */
+export const rejectOwnEmail = (schema, sender) =>
+  schema.refine(({ email }) => email !== sender.email, {
+    path: ['email'],
+    message: 'own_email',
+  });

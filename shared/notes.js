@@ -25,5 +25,12 @@ export const noteType = defineRecordType({
   },
 });
 
-export const isSharedNote = note =>
-  note.sharedUserIds.length + note.sharedGroupIds.length > 0;
+export const NOTE_VISIBILITIES = ['private', 'shared', 'received'];
+
+export const getNoteVisibility = (note, viewerId) => {
+  if (note.ownerId !== viewerId) {
+    return 'received';
+  }
+  const targetCount = note.sharedUserIds.length + note.sharedGroupIds.length;
+  return targetCount > 0 ? 'shared' : 'private';
+};

@@ -53,7 +53,7 @@ const shareResource = {
   table: horseShareTable,
   immutableFields: ['horseId', 'email'],
 
-  prepareCreate: request => prepareInvitation(request, 'share'),
+  prepareCreate: request => prepareInvitation(request, horseShareType, 'share'),
 
   afterCreate: request =>
     sendInvitation(request, buildShareMessage(request.record)),

@@ -75,7 +75,8 @@ const transferResource = {
   type: horseTransferType,
   table: horseTransferTable,
 
-  prepareCreate: request => prepareInvitation(request, 'transfer'),
+  prepareCreate: request =>
+    prepareInvitation(request, horseTransferType, 'transfer'),
 
   afterCreate: request =>
     sendInvitation(request, buildTransferMessage(request.record)),

@@ -1,7 +1,8 @@
 // Steps common to shares and transfers. `request.record` is either of the two.
+import { rejectOwnEmail } from '@hoofspoor/shared/horseShares.js';
 import { requireHorsePermission } from '../access/horses.js';
 import { createForbiddenError } from '../access/users.js';
-import { ApiError } from '../errors.js';
+import { parseInput } from '../errors.js';
 import { horseTable } from '../queries/horses.js';
 import { findUserByEmail } from '../queries/users.js';
 import { emitHorseUpdate } from './horseEvents.js';
@@ -12,18 +13,15 @@ export const INVITATION_RATE_LIMIT = {
   name: 'horse-invitation',
   limit: 50,
   windowS: 24 * 60 * 60,
+  errorCode: 'invitation_limit_reached',
 };
 
-export const prepareInvitation = async (request, permission) => {
+export const prepareInvitation = async (request, { schema }, permission) => {
   const { transaction, context, user, values } = request;
   // The lock keeps a concurrent transfer from changing the owner after the check.
   await horseTable.lockRow(transaction, values.horseId);
   await requireHorsePermission(request, values.horseId, permission);
-  if (values.email === user.email) {
-    throw new ApiError(400, 'invalid_input', 'email is the caller’s address.', {
-      fields: { email: 'own_email' },
-    });
-  }
+  parseInput(rejectOwnEmail(schema, user), values);
   await context.rateLimits.consume(INVITATION_RATE_LIMIT, user.id);
   return { senderId: user.id };
 };

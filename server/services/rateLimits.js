@@ -3,7 +3,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { createPool } from '../database.js';
 import { ApiError } from '../errors.js';
 
-/** A rule is `{name, limit, windowS}`; all instances share its counters. */
+/** A rule is `{name, limit, windowS, errorCode?}`; all instances share its counters. */
 export const createRateLimits = ({ config, logger }) => {
   // A separate pool, so that a call inside a transaction cannot deadlock
   // waiting for a second connection from the main pool.
@@ -34,9 +34,14 @@ export const createRateLimits = ({ config, logger }) => {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
       }
-      throw new ApiError(429, 'rate_limited', 'Too many requests.', {
-        retryAfterS: Math.ceil(rejection.msBeforeNext / 1000),
-      });
+      throw new ApiError(
+        429,
+        rule.errorCode ?? 'rate_limited',
+        'Too many requests.',
+        {
+          retryAfterS: Math.ceil(rejection.msBeforeNext / 1000),
+        },
+      );
     }
   };
 

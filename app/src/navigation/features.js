@@ -4,6 +4,9 @@ import { groupsFeature } from '../screens/groups/index.js';
 import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
 import { plansFeature } from '../screens/plans/index.js';
+import { inboxFeature } from '../screens/inbox/index.js';
+import { notesFeature } from '../screens/notes/index.js';
+import { sharingFeature } from '../screens/sharing/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
@@ -25,6 +28,9 @@ export const features = [
   plansFeature,
   horsesFeature,
   healthFeature,
+  inboxFeature,
+  sharingFeature,
+  notesFeature,
   groupsFeature,
   stableFeature,
   ridesFeature,

@@ -1,0 +1,61 @@
+import { hasHorsePermission } from '@hoofspoor/shared/horses.js';
+import { horseShareType } from '@hoofspoor/shared/horseShares.js';
+import { useTranslation } from 'react-i18next';
+import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { confirmAction, FormSheet, PillButton, Sheet } from '../index.js';
+import { RoleField } from './RoleField.js';
+
+const RevokeButton = ({ share, onRevoked }) => {
+  const { t } = useTranslation('sharing');
+  const { deleteRecord } = useRecordActions(horseShareType);
+  const keyPrefix = share.status === 'pending' ? 'withdraw' : 'revoke';
+
+  const revokeShare = async () => {
+    const isConfirmed = await confirmAction({
+      title: t(`${keyPrefix}.title`, { name: share.displayName }),
+      message: t(`${keyPrefix}.message`, { horseName: share.horseName }),
+      confirmLabel: t(`${keyPrefix}.confirm`),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteRecord(share);
+      onRevoked();
+    }
+  };
+
+  return (
+    <PillButton
+      size="small"
+      variant="danger"
+      label={t(`${keyPrefix}.action`)}
+      onPress={revokeShare}
+    />
+  );
+};
+
+/** The owner's controls for one share. A read-only horse allows revoking only. */
+export const ShareSheet = ({ horse, share, onClose }) => {
+  const { t } = useTranslation('sharing');
+  const form = useRecordForm({
+    recordType: horseShareType,
+    record: share,
+    onSaved: onClose,
+  });
+  const sheetProps = {
+    title: share.displayName ?? t('team.invitation'),
+    subtitle: share.email,
+    onClose,
+  };
+  const revokeButton = <RevokeButton share={share} onRevoked={onClose} />;
+
+  if (!hasHorsePermission(horse, 'share')) {
+    return <Sheet {...sheetProps}>{revokeButton}</Sheet>;
+  }
+  return (
+    <FormSheet form={form} {...sheetProps}>
+      <RoleField />
+      {revokeButton}
+    </FormSheet>
+  );
+};

@@ -1,0 +1,15 @@
+import { noticeType } from '@hoofspoor/shared/notices.js';
+import { InboxButton } from '../../components/inbox/InboxButton.js';
+import af from '../../i18n/af/inbox.json';
+import en from '../../i18n/en/inbox.json';
+import { inboxStoreModule } from '../../store/inbox.js';
+import { InboxScreen } from './InboxScreen.js';
+
+export const inboxFeature = {
+  name: 'inbox',
+  translations: { en, af },
+  recordTypes: [noticeType],
+  storeModules: [inboxStoreModule],
+  screens: { Inbox: InboxScreen },
+  extensions: { 'dashboard.actions': [{ order: 10, Component: InboxButton }] },
+};
