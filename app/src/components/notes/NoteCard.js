@@ -23,7 +23,7 @@ export const NoteCard = ({ note, onPress }) => {
     visibility === 'received' && note.ownerName,
   ];
   return (
-    <Card gap="sm" onPress={onPress}>
+    <Card gap="sm" onPress={onPress} testID="note-card">
       <Row>
         <ColorDot color={kindColors.note} />
         <Stack isFlexible>
