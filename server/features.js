@@ -13,6 +13,7 @@ import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
 import { healthFeature } from './routes/health.js';
+import { trailsFeature } from './routes/trails.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -50,6 +51,7 @@ export const features = [
   liveryContractsFeature,
   ridesFeature,
   healthFeature,
+  trailsFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

@@ -54,6 +54,14 @@ const validateManualFigures = (ride, context) => {
   }
 };
 
+/** The part of the track that counts, in epoch milliseconds. */
+const trimSchema = z
+  .object(
+    { startT: z.int('invalid_trim'), endT: z.int('invalid_trim') },
+    'invalid_trim',
+  )
+  .refine(({ startT, endT }) => startT < endT, 'invalid_trim');
+
 /** What the rider adds to any ride. */
 export const rideDetailsSchema = z.object({
   horseId: idField(),
@@ -72,6 +80,7 @@ export const rideType = defineRecordType({
     .extend({
       source: enumField(RIDE_SOURCES).default('manual'),
       trailId: optionalField(idField()),
+      trim: optionalField(trimSchema),
       startedAt: optionalField(instantField()),
       durationS: optionalField(z.number('invalid_number')),
       distanceM: optionalField(z.number('invalid_number')),
@@ -81,6 +90,7 @@ export const rideType = defineRecordType({
     byDate: ride => [ride.startedAt],
     byRider: ride => [ride.userId, ride.startedAt],
     byHorse: ride => [ride.horseId, ride.startedAt],
+    byTrail: ride => (ride.trailId ? [ride.trailId, ride.startedAt] : null),
     lessonsByDate: ride => (ride.isLesson ? [ride.startedAt] : null),
     lessonsByHorse: ride =>
       ride.isLesson ? [ride.horseId, ride.startedAt] : null,

@@ -1,5 +1,6 @@
 import { seedAccounts } from './accounts.js';
 import { seedHorses } from './horses.js';
+import { seedTrails } from './trails.js';
 import { seedRides } from './rides.js';
 
 /**
@@ -11,6 +12,7 @@ const SEEDERS = [
   // Horses come first, because most other records refer to one.
   seedHorses,
   seedRides,
+  seedTrails,
 ];
 
 const runSeeders = async server => {

@@ -6,6 +6,8 @@ CREATE TABLE rides (
   horse_id uuid REFERENCES horses ON DELETE SET NULL,
   source text NOT NULL CHECK (source IN ('recorded', 'imported', 'manual')),
   trail_id uuid,
+  -- {startT, endT} in epoch milliseconds, or null for the whole track.
+  trim jsonb,
   started_at timestamptz NOT NULL,
   ended_at timestamptz NOT NULL CHECK (ended_at >= started_at),
   duration_s integer NOT NULL CHECK (duration_s >= 0),
@@ -29,7 +31,10 @@ CREATE INDEX rides_horse_id_index ON rides (horse_id, started_at);
 
 CREATE TABLE ride_tracks (
   ride_id uuid PRIMARY KEY REFERENCES rides ON DELETE CASCADE,
-  data text NOT NULL
+  -- The track as trimmed.
+  data text NOT NULL,
+  -- The whole track of a trimmed ride. Only its rider may read it.
+  original_data text
 );
 
 CREATE FUNCTION get_sync_scopes(ride rides) RETURNS text[] LANGUAGE sql STABLE AS $$

@@ -6,7 +6,7 @@ import { defineTable } from './syncedTable.js';
 // a horse does not send its rides again.
 export const rideTable = defineTable({
   name: 'rides',
-  jsonFields: ['gaitSeconds'],
+  jsonFields: ['gaitSeconds', 'trim'],
   select: `
     SELECT rides.*, horses.name AS horse_name, rider.display_name AS rider_name,
       CASE WHEN rider.id = viewer.id THEN rides.notes END AS notes,
@@ -26,9 +26,23 @@ export const findRideTrack = (database, rideId) =>
     [rideId],
   );
 
-export const upsertRideTrack = (transaction, rideId, encodedTrack) =>
+/** Like findRideTrack, but includes what a trim removed. */
+export const findOriginalRideTrack = (database, rideId) =>
+  database.queryOne(
+    `SELECT coalesce(original_data, data) AS track, rides.track_version
+     FROM ride_tracks JOIN rides ON rides.id = ride_tracks.ride_id
+     WHERE rides.id = $1`,
+    [rideId],
+  );
+
+export const upsertRideTrack = (
+  transaction,
+  rideId,
+  encodedTrack,
+  encodedOriginal = null,
+) =>
   transaction.query(
-    `INSERT INTO ride_tracks (ride_id, data) VALUES ($1, $2)
-     ON CONFLICT (ride_id) DO UPDATE SET data = excluded.data`,
-    [rideId, encodedTrack],
+    `INSERT INTO ride_tracks (ride_id, data, original_data) VALUES ($1, $2, $3)
+     ON CONFLICT (ride_id) DO UPDATE SET data = excluded.data, original_data = excluded.original_data`,
+    [rideId, encodedTrack, encodedOriginal],
   );

@@ -5,13 +5,22 @@ import {
   isPlausibleSpeed,
   rideType,
 } from '@hoofspoor/shared/rides.js';
-import { decodeTrack } from '@hoofspoor/shared/track/codec.js';
+import { decodeTrack, encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { computeRideFigures } from '@hoofspoor/shared/track/rideFigures.js';
+import {
+  MIN_TRIMMED_DURATION_S,
+  trimTrack,
+} from '@hoofspoor/shared/track/trim.js';
 import { z } from 'zod';
 import { requireHorsePermission } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { ApiError, parseInput } from '../errors.js';
-import { findRideTrack, rideTable, upsertRideTrack } from '../queries/rides.js';
+import {
+  findOriginalRideTrack,
+  findRideTrack,
+  rideTable,
+  upsertRideTrack,
+} from '../queries/rides.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 import { createNotFoundError } from '../sync/visibleRecords.js';
 
@@ -48,7 +57,31 @@ const prepareManualFields = ({ context, values }) => {
       fields: { startedAt: 'future_ride' },
     });
   }
-  return computeManualFigures(values);
+  return { ...computeManualFigures(values), trim: null };
+};
+
+/** Stores the track cut to `trim`, and returns the ride fields that change. */
+const applyTrim = async (transaction, ride, trim) => {
+  const original = await findOriginalRideTrack(transaction, ride.id);
+  const track = trimTrack(decodeTrack(original.track), trim);
+  const figures = track.segments.length > 0 ? computeRideFigures(track) : null;
+  if (!figures || (trim && figures.durationS < MIN_TRIMMED_DURATION_S)) {
+    throw new ApiError(
+      400,
+      'invalid_input',
+      `trim keeps less than ${MIN_TRIMMED_DURATION_S} s of the track.`,
+      {
+        fields: { trim: 'invalid_trim' },
+      },
+    );
+  }
+  await upsertRideTrack(
+    transaction,
+    ride.id,
+    encodeTrack(track),
+    trim && original.track,
+  );
+  return { ...figures, trackVersion: ride.trackVersion + 1 };
 };
 
 const rideResource = {
@@ -70,16 +103,26 @@ const rideResource = {
     if (record.source !== 'manual') {
       await upsertRideTrack(transaction, record.id, body.track);
     }
+    if (record.trim) {
+      await rideTable.updateRow(
+        transaction,
+        record.id,
+        await applyTrim(transaction, record, record.trim),
+      );
+    }
   },
 
   async prepareUpdate(request) {
-    const { user, record, values } = request;
+    const { transaction, user, record, values, changes } = request;
     requireSameUser(user, record.userId);
     if (values.horseId !== record.horseId) {
       await requireHorsePermission(request, values.horseId, 'addRide');
     }
     if (record.source === 'manual') {
       return prepareManualFields(request);
+    }
+    if ('trim' in changes) {
+      return applyTrim(transaction, record, changes.trim);
     }
     // These derive from the track, so they override any requested change.
     return {
@@ -105,7 +148,10 @@ export const ridesFeature = {
           rideTable,
           parseRecordId(params),
         );
-        const storedTrack = await findRideTrack(database, ride.id);
+        // The rider's phones need the whole track to change a trim offline.
+        const findTrack =
+          ride.userId === user.id ? findOriginalRideTrack : findRideTrack;
+        const storedTrack = await findTrack(database, ride.id);
         if (!storedTrack) {
           throw createNotFoundError();
         }

@@ -20,7 +20,7 @@ const INTERVAL_SAMPLE_SIZE = 500;
 const MIN_REGULAR_INTERVAL_RATIO = 0.6;
 // More than this means a route that was spliced or reversed in an editor.
 const MAX_BACKWARD_STEP_RATIO = 0.02;
-const MAX_RIDE_DAYS = 7;
+export const MAX_RIDE_DAYS = 7;
 // Covers a device that writes South African time as if it were UTC.
 const MAX_CLOCK_SKEW_MS = 3 * HOUR_MS;
 

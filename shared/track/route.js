@@ -9,6 +9,8 @@ import {
 } from './geometry.js';
 
 export const HIDDEN_END_M = 200;
+export const MAX_MAP_POINTS = 800;
+const MAX_PREVIEW_POINTS = 120;
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH = 1.5;
 
@@ -83,6 +85,10 @@ export const hideRouteEnds = route => {
 /** Returns one encoded polyline per line. */
 export const encodeRoute = route =>
   route.map(line => polyline.encode(line.map(({ lat, lng }) => [lat, lng])));
+
+/** Returns a coarse encoded copy of `route` for thumbnails. */
+export const encodePreviewRoute = route =>
+  encodeRoute(simplifyRoute(route, MAX_PREVIEW_POINTS));
 
 export const decodeRoute = polylines =>
   polylines.map(text =>

@@ -1,3 +1,4 @@
+import { measureDistanceM } from './geometry.js';
 import { createTrailIndex } from './trailIndex.js';
 import { createTrailProgress } from './trailProgress.js';
 
@@ -19,13 +20,16 @@ export const createTrailFollower = route => {
   let status = 'approaching';
   let remainingM = index.lengthM;
   let coveredM = 0;
+  let lastPosition = null;
 
   const updateProgress = (position, matches) => {
     const previousRemainingM = remainingM;
     remainingM = progress.updateRemainingM(position, matches);
     const advanceM = previousRemainingM - remainingM;
-    // A larger change is a turn or a short cut, not distance ridden.
-    if (Math.abs(advanceM) <= 2 * OFF_ROUTE_M) {
+    const stepM = measureDistanceM(lastPosition ?? position, position);
+    lastPosition = position;
+    // A larger change is a change of direction, not distance ridden.
+    if (Math.abs(advanceM) <= 2 * (stepM + OFF_ROUTE_M)) {
       coveredM += advanceM;
     }
     const isFinished =

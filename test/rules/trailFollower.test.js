@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { measureLineM } from '@hoofspoor/shared/track/geometry.js';
 import { createTrailFollower } from '@hoofspoor/shared/track/trailFollower.js';
 import { createRoutePath } from '../../dev/simulation/paths.js';
 import { assertNear } from '../support/assertNear.js';
 import { addPositionNoise, unproject } from '../support/trackFixtures.js';
-import { measureLineM } from '@hoofspoor/shared/track/geometry.js';
 
 const STEP_M = 4;
 // Vertices are "x,y" pairs in metres.

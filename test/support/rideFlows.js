@@ -63,3 +63,8 @@ export const openRideHistory = async phone => {
   await phone.openTab('Ride');
   await clickButton(phone.page, 'Ride history');
 };
+
+export const openNewestRide = async phone => {
+  await phone.openTab('Ride');
+  await phone.page.getByTestId('ride-row').first().click();
+};

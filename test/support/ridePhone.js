@@ -11,7 +11,7 @@ export const RECORDING_OPTIONS = {
 /** A test phone with the ride store and a horse. It stops when `testContext` ends. */
 export const startRidePhone = async (
   testContext,
-  { server, user: existingUser },
+  { server, user: existingUser, storeModules = [], services, route },
 ) => {
   const user = existingUser ?? (await server.createUser({ tier: 'basic' }));
   const { id: horseId } = await postHorse(user);
@@ -19,12 +19,12 @@ export const startRidePhone = async (
   const phone = await startTestPhone({
     server,
     user,
-    storeModules: rideStoreModules,
-    services: sensors.services,
+    storeModules: [...rideStoreModules, ...storeModules],
+    services: { ...sensors.services, ...services },
   });
   testContext.after(phone.stop);
 
-  const simulator = createRideSimulator();
+  const simulator = createRideSimulator({ route });
   simulator.setGait('trot');
   let receiverT = Date.now();
 
@@ -45,6 +45,7 @@ export const startRidePhone = async (
     user,
     horseId,
     sensors,
+    simulator,
     simulateTrot,
     recordDraft,
   });

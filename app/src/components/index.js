@@ -4,6 +4,7 @@ export { Divider } from './layout/Divider.js';
 export { HorizontalScroller } from './layout/HorizontalScroller.js';
 export { ListScreen } from './layout/ListScreen.js';
 export { Row } from './layout/Row.js';
+export { ScrollArea } from './layout/ScrollArea.js';
 export { Screen } from './layout/Screen.js';
 export { Section } from './layout/Section.js';
 export { Stack } from './layout/Stack.js';

@@ -1,27 +1,34 @@
 import {
+  MAX_MAP_POINTS,
   decodeRoute,
   getTrackRoute,
   simplifyRoute,
 } from '@hoofspoor/shared/track/route.js';
+import { trimTrack } from '@hoofspoor/shared/track/trim.js';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { LOCAL_QUERY_KEY } from '../store/queryCache.js';
 import { useAccountStore } from './useAccount.js';
 
-const MAX_MAP_POINTS = 800;
-
-/** Loads a ride's track from the phone, or downloads it. A manual ride has none. */
-export const useRideTrack = ({ id, trackVersion }) => {
+/**
+ * Loads a ride's track from the phone, or downloads it. A manual ride has none.
+ * `originalTrack` includes what a trim removed, for the user's own rides.
+ */
+export const useRideTrack = ({ id, userId, trackVersion, trim }) => {
   const { rideTracks } = useAccountStore();
   const { data, isLoading, error, refetch } = useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'rideTrack', id, trackVersion],
-    queryFn: () => rideTracks.loadTrack({ id, trackVersion }),
+    queryFn: () => rideTracks.loadTrack({ id, userId, trackVersion }),
     enabled: Boolean(trackVersion),
     gcTime: 0,
     refetchOnReconnect: true,
     structuralSharing: false,
   });
-  return { track: data ?? null, isLoading, error, refetch };
+  const track = useMemo(
+    () => (data ? trimTrack(data, trim) : null),
+    [data, trim],
+  );
+  return { track, originalTrack: data ?? null, isLoading, error, refetch };
 };
 
 /** Returns the ride's preview route until its track has loaded. */
@@ -34,4 +41,11 @@ export const useRideRoute = ride => {
         : decodeRoute(ride.route),
     [track, ride.route],
   );
+};
+
+/** Returns a function that loads the ride's full-resolution route, as trimmed. */
+export const useRideRouteLoader = ride => {
+  const { rideTracks } = useAccountStore();
+  return async () =>
+    getTrackRoute(trimTrack(await rideTracks.loadTrack(ride), ride.trim));
 };

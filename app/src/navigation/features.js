@@ -7,6 +7,9 @@ import { plansFeature } from '../screens/plans/index.js';
 import { inboxFeature } from '../screens/inbox/index.js';
 import { notesFeature } from '../screens/notes/index.js';
 import { sharingFeature } from '../screens/sharing/index.js';
+import { analysisFeature } from '../screens/analysis/index.js';
+import { gpxFeature } from '../screens/gpx/index.js';
+import { trailsFeature } from '../screens/trails/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
@@ -34,6 +37,9 @@ export const features = [
   groupsFeature,
   stableFeature,
   ridesFeature,
+  analysisFeature,
+  trailsFeature,
+  gpxFeature,
 ];
 
 export const listContributions = key =>

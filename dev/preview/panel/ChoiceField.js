@@ -1,7 +1,14 @@
+import { dequal } from 'dequal';
 import { useStore } from 'zustand';
 
 /** Edits `stateKey` of the device state. `options` holds [value, label] pairs. */
-export const ChoiceField = ({ controls, label, stateKey, options }) => {
+export const ChoiceField = ({
+  controls,
+  label,
+  stateKey,
+  options,
+  onChange = value => controls.deviceStore.setState({ [stateKey]: value }),
+}) => {
   const { deviceStore } = controls;
   const selectedValue = useStore(deviceStore, state => state[stateKey]);
   return (
@@ -10,8 +17,8 @@ export const ChoiceField = ({ controls, label, stateKey, options }) => {
       {options.map(([value, optionLabel]) => (
         <button
           key={optionLabel}
-          aria-pressed={value === selectedValue}
-          onClick={() => deviceStore.setState({ [stateKey]: value })}
+          aria-pressed={dequal(value, selectedValue)}
+          onClick={() => onChange(value)}
         >
           {optionLabel}
         </button>

@@ -1,5 +1,6 @@
 import { useTransition } from 'react';
 import { useStore } from 'zustand';
+import { DEMO_TRAILS } from '../../simulation/demoTrails.js';
 import { ChoiceField } from './ChoiceField.js';
 
 const GAITS = [
@@ -14,6 +15,10 @@ const PLAYBACK_RATES = [
   [1, 'Real time'],
   [10, '10×'],
   [60, '60×'],
+];
+const ROUTES = [
+  [null, 'Anywhere'],
+  [DEMO_TRAILS[0].route[0], DEMO_TRAILS[0].name],
 ];
 const ROUTE_OFFSETS = [
   [0, 'On the path'],
@@ -45,6 +50,13 @@ export const RideSection = ({ controls }) => {
         label="Playback"
         stateKey="playbackRate"
         options={PLAYBACK_RATES}
+      />
+      <ChoiceField
+        controls={controls}
+        label="Path"
+        stateKey="route"
+        options={ROUTES}
+        onChange={controls.setRoute}
       />
       <ChoiceField
         controls={controls}

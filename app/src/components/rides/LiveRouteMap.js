@@ -4,6 +4,7 @@ import { useExtensions } from '../../hooks/useExtensions.js';
 import { useRecording } from '../../hooks/useRecorder.js';
 import { useStoreQuery } from '../../hooks/useStoreQuery.js';
 import { buildMarker, buildRouteLines } from './routeLayers.js';
+import { useTrailMapRadiusM } from '../../hooks/useTrailGuide.js';
 import { RouteMap } from './RouteMap.js';
 
 const NO_LINES = [];
@@ -27,6 +28,7 @@ const useOverlayLines = trailId => {
 export const LiveRouteMap = ({ style }) => {
   const { route, position, trailId } = useRecording();
   const overlayLines = useOverlayLines(trailId);
+  const followRadiusM = useTrailMapRadiusM();
   const lines = useMemo(
     () => [...overlayLines, ...buildRouteLines(route)],
     [overlayLines, route],
@@ -41,6 +43,7 @@ export const LiveRouteMap = ({ style }) => {
       lines={lines}
       markers={markers}
       followPoint={position}
+      followRadiusM={followRadiusM}
       isInteractive
       style={style}
     />

@@ -1,3 +1,4 @@
+import { createProjection } from '@hoofspoor/shared/track/geometry.js';
 import { range } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,10 +24,18 @@ const buildGridPath = ({ width, height }) =>
     ),
   ].join('');
 
-const buildDrawing = (lines, followPoint, size) => {
-  const positions = lines
-    .flatMap(line => line.points)
-    .concat(followPoint ?? []);
+const listFittedPositions = ({ lines, followPoint, followRadiusM }) => {
+  if (followPoint && followRadiusM) {
+    const { unproject } = createProjection(followPoint);
+    return [-followRadiusM, followRadiusM].map(offsetM =>
+      unproject({ x: offsetM, y: offsetM }),
+    );
+  }
+  return lines.flatMap(line => line.points).concat(followPoint ?? []);
+};
+
+const buildDrawing = ({ lines, followPoint, followRadiusM }, size) => {
+  const positions = listFittedPositions({ lines, followPoint, followRadiusM });
   if (size.width === 0 || positions.length === 0) {
     return null;
   }
@@ -58,12 +67,20 @@ const ScaleBar = ({ pointsPerMetre }) => {
   );
 };
 
-/** Draws a route without map tiles, fitted to its lines and `followPoint`. */
-export const PlainRouteMap = ({ lines, markers, followPoint }) => {
+/**
+ * Draws a route without map tiles. It fits the lines and `followPoint`, or only
+ * `followRadiusM` around that point.
+ */
+export const PlainRouteMap = ({
+  lines,
+  markers,
+  followPoint,
+  followRadiusM,
+}) => {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const drawing = useMemo(
-    () => buildDrawing(lines, followPoint, size),
-    [lines, followPoint, size],
+    () => buildDrawing({ lines, followPoint, followRadiusM }, size),
+    [lines, followPoint, followRadiusM, size],
   );
 
   return (

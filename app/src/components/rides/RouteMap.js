@@ -16,6 +16,7 @@ export const RouteMap = ({
   lines,
   markers = NO_MARKERS,
   followPoint,
+  followRadiusM,
   isInteractive = false,
   style,
 }) => {
@@ -41,7 +42,7 @@ export const RouteMap = ({
       )}
       {!areTilesLoaded && (
         <Surface name="dark">
-          <PlainRouteMap {...content} />
+          <PlainRouteMap {...content} followRadiusM={followRadiusM} />
         </Surface>
       )}
     </View>

@@ -119,6 +119,14 @@ const createRecorder = async ({ store, services }) => {
     }
   };
 
+  /** Changes the trail of the ride in progress; a null `trailId` follows none. */
+  const setTrail = async trailId => {
+    if (getStatus() !== 'idle') {
+      state.setState({ trailId });
+      await appendEvent({ kind: 'trail', t: clock.getTime(), trailId });
+    }
+  };
+
   /** Returns the new draft. If that fails, the recording stays paused. */
   const finishRide = async () => {
     await pauseRide();
@@ -164,6 +172,7 @@ const createRecorder = async ({ store, services }) => {
     startRide: serializeCommand(startRide),
     pauseRide: serializeCommand(pauseRide),
     resumeRide: serializeCommand(resumeRide),
+    setTrail: serializeCommand(setTrail),
     finishRide: serializeCommand(finishRide),
     countUnsyncedItems: () => (getStatus() === 'idle' ? 0 : 1),
     close: async () => {

@@ -1,5 +1,5 @@
 // The recording in progress is an append-only log of `{kind, t}` events:
-// start, fix, heartbeat, pause and resume. Replaying it restores the ride.
+// start, fix, heartbeat, pause, resume and trail. Replaying it restores the ride.
 import { Mutex } from 'async-mutex';
 
 const EVENTS_PER_QUERY = 5000;
@@ -76,10 +76,12 @@ export const createRecordingLog = database => {
     if (events.length === 0) {
       return null;
     }
+    // The trail can change during a pause, which must not extend a segment.
+    const rideEvents = events.filter(({ kind }) => kind !== 'trail');
     return {
-      trailId: events[0].trailId,
-      isPaused: events[events.length - 1].kind === 'pause',
-      segments: groupSegments(events),
+      trailId: events.findLast(event => 'trailId' in event).trailId,
+      isPaused: rideEvents[rideEvents.length - 1].kind === 'pause',
+      segments: groupSegments(rideEvents),
     };
   };
 

@@ -81,6 +81,7 @@ const createRideDrafts = ({ store }) => {
         id: createUuid(),
         source,
         trailId,
+        trim: null,
         trackVersion: INITIAL_TRACK_VERSION,
         ...figures,
       };
@@ -106,7 +107,12 @@ const createRideDrafts = ({ store }) => {
       );
       return store.createRecord(
         rideType,
-        { source: draft.source, trailId: draft.trailId, ...details },
+        {
+          source: draft.source,
+          trailId: draft.trailId,
+          trim: draft.trim,
+          ...details,
+        },
         {
           id,
           requestFields: { track: trackRow.data },

@@ -21,13 +21,16 @@ export const DELETE_ORPHANED_TRACKS_STATEMENT = [
 const createRideTracks = ({ store, services }) => {
   const { api, database } = store;
 
-  /** Returns the track of a ride or draft, downloading it once per `trackVersion`. */
-  const loadTrack = async ({ id, trackVersion }) => {
+  /**
+   * Returns the track of a ride or draft. The rider's own is the untrimmed one,
+   * which never changes. Another's is downloaded once per `trackVersion`.
+   */
+  const loadTrack = async ({ id, userId, trackVersion }) => {
     const [row] = await database.query(
       'SELECT version, data FROM ride_tracks WHERE ride_id = ?',
       [id],
     );
-    if (row?.version >= trackVersion) {
+    if (row && (userId === store.userId || row.version >= trackVersion)) {
       return decodeTrack(row.data);
     }
     const response = await api.sendRequest({

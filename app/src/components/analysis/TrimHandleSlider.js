@@ -1,0 +1,68 @@
+import Slider from '@react-native-community/slider';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '../../constants/theme.js';
+import { formatStopwatch, formatTime } from '../../utils/format.js';
+import { AppText, IconButton, Row, Stack } from '../index.js';
+
+const STEP_S = 10;
+
+/** `edge` is 'start' or 'end', and `handle` comes from useTrimEditor. */
+export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
+  const { t } = useTranslation('analysis');
+  const { elapsedS, minS, maxS, moveTo } = handle;
+  const isStart = edge === 'start';
+  const removedS = isStart ? elapsedS : totalS - elapsedS;
+
+  return (
+    <Stack gap="xs">
+      <Row justify="space-between" align="baseline" isWrapping>
+        <AppText variant="row">
+          {t(`trim.${edge}.time`, { time: formatTime(timestamp) })}
+        </AppText>
+        {removedS > 0 && (
+          <AppText variant="detail" tone="secondary">
+            {t('trim.removed', { duration: formatStopwatch(removedS) })}
+          </AppText>
+        )}
+      </Row>
+      <Row>
+        <IconButton
+          size="small"
+          icon={ChevronLeft}
+          label={t(`trim.${edge}.earlier`, { seconds: STEP_S })}
+          isDisabled={elapsedS <= minS}
+          onPress={() => moveTo(elapsedS - STEP_S)}
+        />
+        <Slider
+          aria-label={t(`trim.${edge}.label`)}
+          aria-valuemin={0}
+          aria-valuemax={totalS}
+          aria-valuenow={elapsedS}
+          value={elapsedS}
+          maximumValue={totalS}
+          lowerLimit={minS}
+          // Slider requires upperLimit to exceed lowerLimit.
+          upperLimit={Math.max(maxS, minS + 1)}
+          onValueChange={moveTo}
+          tapToSeek
+          thumbTintColor={isStart ? colors.success : colors.danger}
+          minimumTrackTintColor={isStart ? colors.secondary : colors.white}
+          maximumTrackTintColor={isStart ? colors.white : colors.secondary}
+          style={styles.slider}
+        />
+        <IconButton
+          size="small"
+          icon={ChevronRight}
+          label={t(`trim.${edge}.later`, { seconds: STEP_S })}
+          isDisabled={elapsedS >= maxS}
+          onPress={() => moveTo(elapsedS + STEP_S)}
+        />
+      </Row>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: sizes.target } });

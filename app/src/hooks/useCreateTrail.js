@@ -1,0 +1,19 @@
+import { encodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
+import { computeTrailFigures, trailType } from '@hoofspoor/shared/trails.js';
+import { useRecordActions } from './useRecordActions.js';
+
+/** The returned function rejects with an error `code` if `route` cannot be a trail. */
+export const useCreateTrail = () => {
+  const { createRecord } = useRecordActions(trailType);
+
+  return async ({ name, route }) => {
+    const polyline = encodeTrailRoute(route);
+    const { data, error } = trailType.schema.safeParse({ name, polyline });
+    if (error) {
+      throw Object.assign(new Error('route fails the trail schema'), {
+        code: error.issues[0].message,
+      });
+    }
+    return createRecord(data, { localFields: computeTrailFigures(polyline) });
+  };
+};

@@ -1,0 +1,3 @@
+import { defineTable } from './syncedTable.js';
+
+export const trailTable = defineTable({ name: 'trails' });
