@@ -19,7 +19,7 @@ const COLUMNS = [
   { key: 'altM', scale: 5, limit: 10000, deltaOrder: 1, isNullable: true },
   { key: 'speedMs', scale: 10, limit: 30, deltaOrder: 1, isNullable: true },
   { key: 'accuracyM', scale: 1, limit: 100, deltaOrder: 1, isNullable: true },
-  { key: 'accelMag', scale: 10, limit: 1000, deltaOrder: 1, isNullable: true },
+  { key: 'accelMag', scale: 1, limit: 1000, deltaOrder: 1, isNullable: true },
   {
     key: 'stridesPerMin',
     scale: 2,

@@ -11,12 +11,13 @@ const MAX_STEP_S = 3;
 
 const hasMovingSpeed = fix => fix.speedMs >= MIN_MOVING_SPEED_MS;
 
-const getDriftRadiusM = fix => {
+const getDriftRadiusM = (fix, hasReportedSpeed) => {
   const radiusM = Math.max(
     MIN_DRIFT_RADIUS_M,
     DRIFT_RADIUS_PER_ACCURACY * (fix.accuracyM ?? 0),
   );
-  const isReportedStationary = fix.speedMs !== null && !hasMovingSpeed(fix);
+  // Android reports a standstill as a missing speed.
+  const isReportedStationary = hasReportedSpeed && !hasMovingSpeed(fix);
   return isReportedStationary ? 2 * radiusM : radiusM;
 };
 
@@ -29,6 +30,7 @@ export const createDriftFilter = ({ onPoint }) => {
   let lastPoint = null;
   let lastMovingFix = null;
   let buffer = [];
+  let hasReportedSpeed = false;
 
   const emitPoint = fix => {
     lastPoint = fix;
@@ -41,7 +43,8 @@ export const createDriftFilter = ({ onPoint }) => {
       const stepS = (fix.t - lastPoint.t) / 1000;
       const isSlowStep =
         stepS >= MAX_STEP_S && stepM / stepS >= MIN_MOVING_SPEED_MS;
-      if (stepM >= MIN_STEP_M || isSlowStep) {
+      const progressM = Math.min(stepM, (fix.speedMs ?? Infinity) * stepS);
+      if (progressM >= MIN_STEP_M || isSlowStep) {
         emitPoint(fix);
       }
       lastMovingFix = fix;
@@ -50,7 +53,7 @@ export const createDriftFilter = ({ onPoint }) => {
   };
 
   const bufferFix = fix => {
-    const radiusM = getDriftRadiusM(fix);
+    const radiusM = getDriftRadiusM(fix, hasReportedSpeed);
     const windowStartT = fix.t - (radiusM / MIN_MOVING_SPEED_MS) * 1000;
     buffer.push(fix);
     while (buffer[1].t <= windowStartT) {
@@ -73,6 +76,7 @@ export const createDriftFilter = ({ onPoint }) => {
 
   return {
     addFix: fix => {
+      hasReportedSpeed ||= fix.speedMs !== null;
       if (lastPoint === null) {
         buffer = [fix];
         emitPoint(fix);

@@ -13,6 +13,8 @@ export const MAX_MAP_POINTS = 800;
 const MAX_PREVIEW_POINTS = 120;
 const INITIAL_TOLERANCE_M = 1;
 const TOLERANCE_GROWTH = 1.5;
+// Douglas-Peucker takes quadratic time and linear stack depth at worst.
+const MAX_SIMPLIFIER_INPUT_POINTS = 3000;
 
 export const getTrackRoute = track =>
   track.segments.map(({ points }) => points).filter(line => line.length > 1);
@@ -32,13 +34,25 @@ const keepLongestLines = (route, maxLineCount) => {
     .map(({ index }) => route[index]);
 };
 
+const downsampleLines = lines => {
+  const factor = Math.ceil(
+    countRoutePoints(lines) / MAX_SIMPLIFIER_INPUT_POINTS,
+  );
+  return lines.map(line =>
+    line.filter(
+      (_, index) => index % factor === 0 || index === line.length - 1,
+    ),
+  );
+};
+
 /** Returns a subset of `route` with at most `maxPointCount` points. */
 export const simplifyRoute = (route, maxPointCount) => {
   const drawableLines = route.filter(line => line.length > 1);
-  let lines = keepLongestLines(
+  const longestLines = keepLongestLines(
     drawableLines,
     Math.floor(maxPointCount / 2),
-  ).map(line => {
+  );
+  let lines = downsampleLines(longestLines).map(line => {
     const { project } = createProjection(line[0]);
     return line.map(position => {
       const { x, y } = project(position);

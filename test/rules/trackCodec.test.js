@@ -22,7 +22,7 @@ const POINT = {
   altM: 1450.2,
   speedMs: 3.1,
   accuracyM: 5,
-  accelMag: 9.8,
+  accelMag: 10,
   stridesPerMin: 79.5,
 };
 const TRACK = {
@@ -45,7 +45,7 @@ const TRACK = {
   ],
 };
 const VERSION_1_TRACK =
-  '1:Y2k4tHP13PRLKiwMYgdeHwAyH1xhZji84pFE28pHEr++3pf6CcRMDMsKmZjsGJiYuID4CCMDE8M+JgA=';
+  '1:Y2k4tHP13PRLKiwMYgdeHwAyH1xhZji84pFE28pHEr++3pf6CcRMDMsKmZjsGJiYuIBYhIGJYR8TAA==';
 
 const encodePayload = bytes => `1:${deflateRawSync(bytes).toString('base64')}`;
 

@@ -215,3 +215,18 @@ test('the live route stays bounded', () => {
       MAX_LIVE_ROUTE_POINTS,
   );
 });
+
+test('a halt with missing speed after reported movement gains no distance', () => {
+  const fixes = createFixes({
+    durationS: 700,
+    getOverrides: second => (second > 100 ? { y: 300, speedMs: null } : {}),
+  });
+  for (const seed of SEEDS) {
+    const noisyFixes = addPositionNoise(fixes, {
+      seed,
+      deviation: 3,
+      timeConstantS: 20,
+    });
+    assertNear(summarizeFixes(noisyFixes).distanceM, 300, 25);
+  }
+});

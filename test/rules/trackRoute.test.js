@@ -42,3 +42,11 @@ test('simplifyRoute bounds a route with more lines than maxPointCount', () => {
   );
   assert.equal(countRoutePoints(simplifyRoute(route, 200)), 200);
 });
+
+test('simplifyRoute does not overflow the stack on a 100,000-point zigzag', () => {
+  const fixes = createFixes({
+    durationS: 100000,
+    getOverrides: second => ({ x: (second % 2) * 10 }),
+  });
+  assert.ok(countRoutePoints(simplifyRoute([fixes], 200)) <= 200);
+});
