@@ -207,3 +207,30 @@ test('finishing an eleventh ride asks to save or discard one first', async ({
     TEN_MINUTE_TOTALS,
   );
 });
+
+test('a ride can be recorded and saved in Afrikaans with large text', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    user: await createRider(server),
+    locale: 'af-ZA',
+    textScale: 1.3,
+  });
+  const { page } = phone;
+  await phone.openTab('Ry');
+  await clickButton(page, 'Neem rit op');
+  await expect(page.getByRole('button', { name: 'Pouseer' })).toBeVisible();
+  await phone.simulateRide({ minutes: 65 });
+  await phone.checkScreen('record-large-text');
+
+  await clickButton(page, 'Voltooi');
+  await clickButton(page.getByRole('alertdialog'), 'Voltooi rit');
+  await expect(page.getByTestId('ride-draft')).toBeVisible();
+  await phone.checkScreen('unsaved-rides-large-text');
+  await clickButton(page, 'Stoor by ’n perd');
+  await page.getByRole('radio', { name: 'Storm' }).click();
+  await clickButton(page, 'Stoor rit');
+  await expect(page.getByTestId('ride-figures')).toContainText('1:05:');
+  await phone.checkScreen('ride-detail-large-text');
+});

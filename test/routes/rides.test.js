@@ -219,3 +219,32 @@ test("another user's ride and track are not found", async () => {
     [404, 404, 404, 404],
   );
 });
+
+const createRideOnOtherOwnersHorse = async () => {
+  const [rider, owner] = [await createRider(), await createRider()];
+  const ride = await rider.createRide({
+    ...RECORDED_RIDE,
+    notes: 'Private',
+    photoKeys: [randomUUID()],
+  });
+  await server.database.query('UPDATE horses SET owner_id = $1 WHERE id = $2', [
+    owner.id,
+    rider.horseId,
+  ]);
+  return { ride, owner };
+};
+
+test("the horse's team sees figures and route, but not notes or photos", async () => {
+  const { ride, owner } = await createRideOnOtherOwnersHorse();
+  const { body } = await owner.api.get(`/api/rides/${ride.id}`);
+  assert.deepEqual(body.record, { ...ride, notes: null, photoKeys: [] });
+});
+
+test("the horse's owner cannot edit or delete another rider's ride", async () => {
+  const { ride, owner } = await createRideOnOtherOwnersHorse();
+  const update = await owner.api.patch(`/api/rides/${ride.id}`, {
+    isLesson: true,
+  });
+  const deletion = await owner.api.delete(`/api/rides/${ride.id}`);
+  assert.deepEqual([update.status, deletion.status], [403, 403]);
+});

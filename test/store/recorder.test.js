@@ -123,3 +123,20 @@ test('Finish at the draft limit leaves the recording paused', async testContext 
   assert.equal(getRecording(phone).status, 'paused');
   assertNear(getRecording(phone).distanceM, 1000, 40);
 });
+
+test('restartLocation recovers from a location watch that failed to start', async testContext => {
+  const phone = await startRidePhone(testContext, { server });
+  const failWatch = (_onFix, onError) => {
+    onError({ code: 'location_unavailable' });
+    return () => {};
+  };
+  testContext.mock.method(phone.services.location, 'watchFixes', failWatch, {
+    times: 1,
+  });
+  await phone.store.recorder.startRide(RECORDING_OPTIONS);
+  assert.equal(getRecording(phone).locationErrorCode, 'location_unavailable');
+
+  phone.store.recorder.restartLocation();
+  phone.simulateTrot(10);
+  assert.equal(getRecording(phone).locationErrorCode, null);
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRecording } from '../../hooks/useRecorder.js';
+import { useRecorder, useRecording } from '../../hooks/useRecorder.js';
 import { Banner } from '../index.js';
 
 const selectNoticeName = ({ status, hasStorageError, locationErrorCode }) => {
@@ -14,11 +14,14 @@ const selectNoticeName = ({ status, hasStorageError, locationErrorCode }) => {
 
 export const RecordingNotice = () => {
   const { t } = useTranslation('rides');
+  const { restartLocation } = useRecorder();
   const noticeName = useRecording(selectNoticeName);
   return noticeName ? (
     <Banner
       tone={noticeName === 'storageError' ? 'danger' : 'warning'}
       message={t(`notices.${noticeName}`)}
+      actionLabel={t('actions.retry')}
+      onAction={noticeName === 'locationError' ? restartLocation : undefined}
     />
   ) : null;
 };

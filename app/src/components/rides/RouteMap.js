@@ -50,5 +50,5 @@ export const RouteMap = ({
 };
 
 const styles = StyleSheet.create({
-  frame: { height: 260, overflow: 'hidden' },
+  frame: { height: 236, overflow: 'hidden' },
 });

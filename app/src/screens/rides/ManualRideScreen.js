@@ -1,7 +1,6 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { computeManualFigures, rideType } from '@hoofspoor/shared/rides.js';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/index.js';
 import { ManualRideForm } from '../../components/rides/ManualRideForm.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
@@ -22,7 +21,6 @@ export const ManualRideScreen = ({ navigation, route }) => {
         },
       },
     );
-    showToast(t('save.done'));
     navigation.replace('RideDetail', { rideId: ride.id });
   };
 

@@ -49,8 +49,8 @@ export const SaveRideScreen = ({ navigation, route }) => {
 
   const saveRide = async details => {
     await saveDraft(draft.id, details);
-    showToast(t('save.done'));
     if (hasOtherDrafts) {
+      showToast(t('save.done'));
       navigation.goBack();
     } else {
       replaceDraftRoutes(navigation, draft.id);

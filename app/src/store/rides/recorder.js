@@ -80,7 +80,7 @@ const createRecorder = async ({ store, services }) => {
     }
   };
 
-  const { startSensors, stopSensors } = createRideSensors({
+  const { startSensors, restartLocation, stopSensors } = createRideSensors({
     services,
     onFix: handleFix,
     onSample: motionReader.addSample,
@@ -174,6 +174,7 @@ const createRecorder = async ({ store, services }) => {
     resumeRide: serializeCommand(resumeRide),
     setTrail: serializeCommand(setTrail),
     finishRide: serializeCommand(finishRide),
+    restartLocation,
     countUnsyncedItems: () => (getStatus() === 'idle' ? 0 : 1),
     close: async () => {
       await stopSensors();

@@ -12,27 +12,39 @@ export const createRideSensors = ({
   onLocationError,
 }) => {
   const { backgroundTasks, location, motion } = services;
-  let unsubscribers = [];
+  let subscriptions = null;
 
   const startSensors = async notification => {
-    if (unsubscribers.length === 0) {
+    if (subscriptions === null) {
       await backgroundTasks.start('ride', notification);
-      const timerId = setInterval(onHeartbeat, HEARTBEAT_INTERVAL_MS);
-      unsubscribers = [
-        () => clearInterval(timerId),
-        location.watchFixes(onFix, onLocationError),
-        motion.watchSamples(onSample, ignoreMotionError),
-      ];
+      subscriptions = {
+        heartbeatTimerId: setInterval(onHeartbeat, HEARTBEAT_INTERVAL_MS),
+        unsubscribeFixes: location.watchFixes(onFix, onLocationError),
+        unsubscribeSamples: motion.watchSamples(onSample, ignoreMotionError),
+      };
+    }
+  };
+
+  // On Android, a watch that began with location switched off never recovers.
+  const restartLocation = () => {
+    if (subscriptions !== null) {
+      subscriptions.unsubscribeFixes();
+      subscriptions.unsubscribeFixes = location.watchFixes(
+        onFix,
+        onLocationError,
+      );
     }
   };
 
   const stopSensors = async () => {
-    if (unsubscribers.length > 0) {
-      unsubscribers.forEach(unsubscribe => unsubscribe());
-      unsubscribers = [];
+    if (subscriptions !== null) {
+      clearInterval(subscriptions.heartbeatTimerId);
+      subscriptions.unsubscribeFixes();
+      subscriptions.unsubscribeSamples();
+      subscriptions = null;
       await backgroundTasks.stop('ride');
     }
   };
 
-  return { startSensors, stopSensors };
+  return { startSensors, restartLocation, stopSensors };
 };
