@@ -54,12 +54,11 @@ const getPendingFollowUp = (date, previousRecord) => {
   const isPending =
     previousRecord?.nextDue &&
     previousRecord.reminderState === 'scheduled' &&
-    previousRecord.date <= date &&
     countDaysBetween(date, previousRecord.nextDue) > DUE_SOON_DAYS;
   return isPending ? previousRecord.nextDue : null;
 };
 
-/** `previousRecord` is the latest record of the entry's series, if any. May return null. */
+/** `previousRecord` is the record that the entry follows in its series, if any. May return null. */
 export const suggestNextDue = (entry, previousRecord) => {
   const { kind, disease, dose, date } = entry;
   if (kind in ROUTINE_INTERVALS) {
@@ -74,8 +73,11 @@ export const suggestNextDue = (entry, previousRecord) => {
   return getPendingFollowUp(date, previousRecord);
 };
 
-/** Returns the dose that follows `previousRecord`, a vaccination, on `date`. */
-export const suggestDose = (date, previousRecord) => {
+/** Returns the dose that follows that of `previousRecord`, or null without one. */
+export const suggestDose = ({ date }, previousRecord) => {
+  if (!previousRecord?.dose) {
+    return null;
+  }
   const { disease, dose } = previousRecord;
   if (disease === 'ahs') {
     const isCourseInProgress =

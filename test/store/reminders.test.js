@@ -3,14 +3,16 @@ import { test } from 'node:test';
 import { healthRecordType } from '@hoofspoor/shared/health/records.js';
 import { horseType } from '@hoofspoor/shared/horses.js';
 import { listReminders } from '../../app/src/store/health/careQueries.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import {
+  AHS_SECOND_BOTTLE,
+  FLU_BOOSTER,
+  getRelativeDate,
+  postHealthRecord,
+} from '../support/health.js';
 import { postHorse } from '../support/records.js';
 import { setUpStoreSuite } from '../support/storeSuite.js';
 
 const suite = setUpStoreSuite();
-
-const AHS = { kind: 'vaccination', disease: 'ahs', dose: 'bottle_2' };
-const FLU = { kind: 'vaccination', disease: 'influenza', dose: 'booster' };
 
 /** Syncs one horse with a record for each of `entries`, then goes offline. */
 const openOfflinePhone = async entries => {
@@ -49,11 +51,11 @@ const openOfflinePhone = async entries => {
 
 test('a flu vaccination closes the flu reminder and keeps the AHS reminder', async () => {
   const { addRecord, listDueDates } = await openOfflinePhone([
-    { ...AHS, nextDue: getRelativeDate(5) },
-    { ...FLU, nextDue: getRelativeDate(6) },
+    { ...AHS_SECOND_BOTTLE, nextDue: getRelativeDate(5) },
+    { ...FLU_BOOSTER, nextDue: getRelativeDate(6) },
   ]);
 
-  await addRecord({ ...FLU, nextDue: null });
+  await addRecord({ ...FLU_BOOSTER, nextDue: null });
 
   assert.deepEqual(await listDueDates(), [getRelativeDate(5)]);
 });

@@ -12,3 +12,15 @@ export const postHealthRecord = (user, horse, values) =>
     date: getRelativeDate(-30),
     ...values,
   });
+
+export const FLU_BOOSTER = {
+  kind: 'vaccination',
+  disease: 'influenza',
+  dose: 'booster',
+};
+
+export const AHS_SECOND_BOTTLE = {
+  kind: 'vaccination',
+  disease: 'ahs',
+  dose: 'bottle_2',
+};

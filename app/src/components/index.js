@@ -2,6 +2,7 @@ export { AppText } from './layout/AppText.js';
 export { Card } from './layout/Card.js';
 export { Divider } from './layout/Divider.js';
 export { HorizontalScroller } from './layout/HorizontalScroller.js';
+export { ListHeading } from './layout/ListHeading.js';
 export { ListScreen } from './layout/ListScreen.js';
 export { Row } from './layout/Row.js';
 export { ScrollArea } from './layout/ScrollArea.js';

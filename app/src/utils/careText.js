@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@hoofspoor/shared/dates.js';
+import { isReminderOpen } from '@hoofspoor/shared/health/reminders.js';
 import { i18n } from '../i18n/i18n.js';
 
 const MAX_DAYS_SHOWN = 20;
@@ -30,6 +31,11 @@ const formatDaySpan = dayCount => {
   });
 };
 
+export const formatInterval = ({ months, days }) =>
+  months
+    ? i18n.t('health:spans.months', { count: months })
+    : formatDaySpan(days);
+
 /** Returns "Due tomorrow", "Due in 6 weeks" or "3 days overdue", as seen on `today`. */
 export const formatDueStatus = (dueDate, today) => {
   const dayCount = countDaysBetween(today, dueDate);
@@ -44,8 +50,14 @@ export const formatDueStatus = (dueDate, today) => {
   });
 };
 
+export const formatReminderTitle = ({ horseName, record }) =>
+  `${horseName} · ${formatCareName(record)}`;
+
+export const formatReminderStatus = (reminder, today) =>
+  isReminderOpen(reminder)
+    ? formatDueStatus(reminder.dueDate, today)
+    : i18n.t(`health:states.${reminder.state}`);
+
 /** Returns a line such as "Storm · Farrier · Due tomorrow". */
-export const formatReminderLine = ({ horseName, record, dueDate }, today) =>
-  [horseName, formatCareName(record), formatDueStatus(dueDate, today)].join(
-    ' · ',
-  );
+export const formatReminderLine = (reminder, today) =>
+  `${formatReminderTitle(reminder)} · ${formatReminderStatus(reminder, today)}`;

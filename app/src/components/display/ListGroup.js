@@ -1,9 +1,9 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { AppText } from '../layout/AppText.js';
 import { Card } from '../layout/Card.js';
 import { Divider } from '../layout/Divider.js';
+import { ListHeading } from '../layout/ListHeading.js';
 import { Stack } from '../layout/Stack.js';
 
 export const ListGroup = ({ title, style, testID, children }) => {
@@ -13,16 +13,7 @@ export const ListGroup = ({ title, style, testID, children }) => {
   }
   return (
     <Stack gap="sm" style={style} testID={testID}>
-      {title ? (
-        <AppText
-          variant="label"
-          tone="secondary"
-          isHeading
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      ) : null}
+      <ListHeading title={title} />
       <Card isPadded={false} gap="none">
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -36,7 +27,6 @@ export const ListGroup = ({ title, style, testID, children }) => {
 };
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
   // The negative margin makes the dividers around a row that renders nothing coincide.
   divider: { marginHorizontal: spacing.lg, marginBottom: -1 },
 });

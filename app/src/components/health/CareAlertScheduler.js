@@ -1,0 +1,6 @@
+import { useCareAlerts } from '../../hooks/useCareAlerts.js';
+
+export const CareAlertScheduler = () => {
+  useCareAlerts();
+  return null;
+};
