@@ -21,6 +21,7 @@ import {
   rideTable,
   upsertRideTrack,
 } from '../queries/rides.js';
+import { emitHorseUpdate } from '../services/horseEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 import { createNotFoundError } from '../sync/visibleRecords.js';
 
@@ -99,7 +100,7 @@ const rideResource = {
     return { ...fields, userId: user.id };
   },
 
-  async afterCreate({ transaction, record, body }) {
+  async afterCreate({ transaction, context, record, body }) {
     if (record.source !== 'manual') {
       await upsertRideTrack(transaction, record.id, body.track);
     }
@@ -110,6 +111,7 @@ const rideResource = {
         await applyTrim(transaction, record, record.trim),
       );
     }
+    await emitHorseUpdate(transaction, context, record.horseId);
   },
 
   async prepareUpdate(request) {
@@ -132,7 +134,16 @@ const rideResource = {
     };
   },
 
+  async afterUpdate({ transaction, context, record, previous }) {
+    for (const horseId of new Set([previous.horseId, record.horseId])) {
+      await emitHorseUpdate(transaction, context, horseId);
+    }
+  },
+
   prepareDelete: ({ user, record }) => requireSameUser(user, record.userId),
+
+  afterDelete: ({ transaction, context, record }) =>
+    emitHorseUpdate(transaction, context, record.horseId),
 };
 
 export const ridesFeature = {

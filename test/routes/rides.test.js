@@ -248,3 +248,20 @@ test("the horse's owner cannot edit or delete another rider's ride", async () =>
   const deletion = await owner.api.delete(`/api/rides/${ride.id}`);
   assert.deepEqual([update.status, deletion.status], [403, 403]);
 });
+
+test("each create, update and delete notifies the horse's team", async testContext => {
+  const rider = await createRider();
+  const emitToUsers = testContext.mock.method(
+    server.context.realtime,
+    'emitToUsers',
+  );
+  const ride = await rider.createRide(MANUAL_RIDE);
+  await rider.api.patch(`/api/rides/${ride.id}`, { isLesson: true });
+  await rider.api.delete(`/api/rides/${ride.id}`);
+
+  const expectedCall = [[rider.id], 'share:update', { horseId: rider.horseId }];
+  const calls = emitToUsers.mock.calls
+    .map(call => call.arguments)
+    .filter(([, eventName]) => eventName === 'share:update');
+  assert.deepEqual(calls, [expectedCall, expectedCall, expectedCall]);
+});
