@@ -12,6 +12,7 @@ import { plansFeature } from './routes/plans.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
+import { challengesFeature } from './routes/challenges.js';
 import { healthFeature } from './routes/health.js';
 import { trailsFeature } from './routes/trails.js';
 import { syncFeature } from './routes/sync.js';
@@ -50,6 +51,7 @@ export const features = [
   liveryClientsFeature,
   liveryContractsFeature,
   ridesFeature,
+  challengesFeature,
   healthFeature,
   trailsFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
