@@ -15,6 +15,8 @@ import { ridesFeature } from './routes/rides.js';
 import { challengesFeature } from './routes/challenges.js';
 import { healthFeature } from './routes/health.js';
 import { trailsFeature } from './routes/trails.js';
+import { feedFeature } from './routes/feed.js';
+import { followingFeature } from './routes/following.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -54,6 +56,8 @@ export const features = [
   challengesFeature,
   healthFeature,
   trailsFeature,
+  feedFeature,
+  followingFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

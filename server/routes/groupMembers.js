@@ -16,6 +16,22 @@ import {
 const createLastAdminError = () =>
   new ApiError(409, 'last_admin', 'The group would have no admin.');
 
+const requireRemovableMember = async (transaction, { groupId, userId }) => {
+  const others = await countOtherMembers(transaction, groupId, userId);
+  if (others.memberCount > 0 && others.adminCount === 0) {
+    throw createLastAdminError();
+  }
+};
+
+/** An action on the group, so that a phone hides the group as soon as it is queued. */
+export const leaveGroupAction = {
+  async run({ transaction, context, user, id }) {
+    const member = { groupId: id, userId: user.id };
+    await requireRemovableMember(transaction, member);
+    await removeGroupMember(transaction, context, member);
+  },
+};
+
 export const groupMemberResource = {
   type: groupMemberType,
   table: groupMemberTable,
@@ -48,10 +64,7 @@ export const groupMemberResource = {
       // The removed member knows the current code and could join again.
       await renewInviteCode(transaction, groupId);
     }
-    const others = await countOtherMembers(transaction, groupId, userId);
-    if (others.memberCount > 0 && others.adminCount === 0) {
-      throw createLastAdminError();
-    }
+    await requireRemovableMember(transaction, record);
   },
 
   afterDelete: ({ transaction, context, record }) =>

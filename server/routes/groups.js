@@ -17,7 +17,7 @@ import {
   renewInviteCode,
 } from '../services/groups.js';
 import { announcementResource } from './announcements.js';
-import { groupMemberResource } from './groupMembers.js';
+import { groupMemberResource, leaveGroupAction } from './groupMembers.js';
 
 const requireAdmin = async request => {
   await requireGroupAdmin(request, request.id);
@@ -45,6 +45,7 @@ const groupResource = {
   afterDelete: emitGroupUpdate,
 
   actions: {
+    leave: leaveGroupAction,
     'renew-code': {
       async run(request) {
         await requireAdmin(request);

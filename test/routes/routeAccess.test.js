@@ -6,6 +6,7 @@ import { startTestServer } from '../support/testServer.js';
 /** The only routes that may answer a caller who has no session. */
 const PUBLIC_ROUTES = [
   'GET /api/health',
+  'GET /follow/:token',
   'POST /api/accounts',
   'POST /api/password-reset-codes',
   'POST /api/password-resets',
