@@ -1,7 +1,8 @@
 import { groupMemberType, groupType } from '@hoofspoor/shared/groups.js';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from './useAccount.js';
-import { useRecords } from './useRecords.js';
+import { useRecordCount, useRecords } from './useRecords.js';
 
 /** The user's groups, by name. */
 export const useGroups = () => {
@@ -33,4 +34,16 @@ export const useMembership = groupId => {
     prefix: [user.id, groupId],
   });
   return records[0] ?? null;
+};
+
+/** "Yard · 12 members" */
+export const useGroupSubtitle = group => {
+  const { t } = useTranslation('groups');
+  const memberCount = useRecordCount(groupMemberType, {
+    index: 'byGroup',
+    prefix: [group.id],
+  });
+  // The creator's member record arrives only after a new group has synced.
+  const count = Math.max(1, memberCount);
+  return `${t(`kinds.${group.kind}`)} · ${t('memberCount', { count })}`;
 };

@@ -1,5 +1,7 @@
 import { accountsFeature } from '../screens/accounts/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
+import { feedFeature } from '../screens/feed/index.js';
+import { followingFeature } from '../screens/following/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
 import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
@@ -40,6 +42,8 @@ export const features = [
   analysisFeature,
   trailsFeature,
   gpxFeature,
+  feedFeature,
+  followingFeature,
 ];
 
 export const listContributions = key =>

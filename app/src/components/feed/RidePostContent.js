@@ -1,0 +1,46 @@
+import { decodeRoute } from '@hoofspoor/shared/track/route.js';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme.js';
+import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
+import { formatRideTotals } from '../../utils/rideText.js';
+import { AppText, Card, Stack } from '../index.js';
+import { PlainRouteMap } from '../rides/PlainRouteMap.js';
+import { buildRouteLines } from '../rides/routeLayers.js';
+import { formatHorseAndStart } from './sharedRideText.js';
+
+const NO_MARKERS = [];
+
+export const RidePostContent = ({ post: { ride }, group }) => {
+  const openRide = useOpenSharedRide();
+  const lines = useMemo(
+    () => buildRouteLines(decodeRoute(ride.route)),
+    [ride.route],
+  );
+
+  return (
+    <Card
+      isDark
+      isPadded={false}
+      gap="none"
+      onPress={() => openRide(ride.id, group.id)}
+    >
+      {lines.length > 0 && (
+        <View aria-hidden style={styles.map}>
+          <PlainRouteMap lines={lines} markers={NO_MARKERS} />
+        </View>
+      )}
+      <Stack gap="xxs" style={styles.panel}>
+        <AppText variant="detail" tone="secondary">
+          {formatHorseAndStart(ride)}
+        </AppText>
+        <AppText variant="section">{formatRideTotals(ride)}</AppText>
+      </Stack>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { height: 160 },
+  panel: { padding: spacing.lg },
+});

@@ -1,0 +1,93 @@
+import { expect, test } from '../support/flows.js';
+import { createTestGroup } from '../support/groups.js';
+import { clickButton } from '../support/rideFlows.js';
+
+test('a rider creates a group offline, and a friend joins, is promoted and removes them', async ({
+  server,
+  openPhone,
+}) => {
+  const founder = await openPhone({
+    user: await server.createUser({ displayName: 'Annelie van der Merwe' }),
+  });
+  await founder.openTab('Groups');
+  await expect(founder.page.getByText('Ride in good company')).toBeVisible();
+  await founder.checkScreen('groups-empty');
+  await founder.setAirplaneMode(true);
+  await clickButton(founder.page, 'Start your own group');
+  await founder.page.getByLabel('Group name').fill('Sunday Outriders');
+  await founder.checkScreen('group-form');
+  await clickButton(founder.page, 'Create group');
+  await expect(
+    founder.page.getByText('as soon as you have signal'),
+  ).toBeVisible();
+  await founder.setAirplaneMode(false);
+  await clickButton(founder.page, 'Share code');
+  const inviteCode = await founder.page.getByTestId('invite-code').innerText();
+  await expect
+    .poll(founder.listShares)
+    .toMatchObject([{ message: expect.stringContaining(inviteCode) }]);
+
+  const friend = await openPhone({
+    user: await server.createUser({ displayName: 'Lerato Mokoena' }),
+  });
+  await friend.openTab('Groups');
+  await clickButton(friend.page, 'Join with a code');
+  await friend.page.getByLabel('Invite code').fill('0000 0000');
+  await clickButton(friend.page, 'Join group');
+  await expect(friend.page.getByText('No group has this code')).toBeVisible();
+  await friend.checkScreen('group-join-error');
+  await friend.page.getByLabel('Invite code').fill(inviteCode.toLowerCase());
+  await clickButton(friend.page, 'Join group');
+  await expect(friend.page.getByText('Nothing shared yet')).toBeVisible();
+  await friend.checkScreen('group-feed-empty');
+
+  await clickButton(founder.page, 'Leave group');
+  await expect(founder.page.getByText('A group needs an admin')).toBeVisible();
+  await founder.checkScreen('group-members');
+  await clickButton(founder.page, 'Lerato Mokoena');
+  await founder.checkScreen('group-member-options');
+  await clickButton(founder.page, 'Make admin');
+
+  await clickButton(friend.page, 'Members and invite code');
+  await clickButton(friend.page, 'Renew code');
+  await clickButton(friend.page.getByRole('alertdialog'), 'Renew code');
+  await expect(founder.page.getByTestId('invite-code')).not.toHaveText(
+    inviteCode,
+  );
+  await clickButton(friend.page, 'Annelie van der Merwe');
+  await clickButton(friend.page, 'Remove from group');
+  await clickButton(friend.page.getByRole('alertdialog'), 'Remove from group');
+  await expect(founder.page.getByText('Sunday Outriders')).toBeHidden();
+
+  await clickButton(friend.page, 'Delete group');
+  await clickButton(friend.page.getByRole('alertdialog'), 'Delete');
+  await expect(friend.page.getByText('Ride in good company')).toBeVisible();
+});
+
+test('a member leaves offline, in Afrikaans with large text', async ({
+  server,
+  openPhone,
+}) => {
+  const name = 'Kyalami en Beaulieu Sondagoggend-veldritklub';
+  const { member } = await createTestGroup(server, { name });
+  const phone = await openPhone({
+    user: member,
+    locale: 'af-ZA',
+    textScale: 1.3,
+  });
+  const { page } = phone;
+  await phone.openTab('Groepe');
+  await clickButton(page, name);
+  await phone.checkScreen('group-large-text');
+  await phone.setAirplaneMode(true);
+  await clickButton(page, 'Lede en uitnodigingskode');
+  await phone.checkScreen('group-members-large-text');
+  await clickButton(page, 'Verlaat groep');
+  await clickButton(page.getByRole('alertdialog'), 'Verlaat groep');
+  await expect(page.getByText('Ry in goeie geselskap')).toBeVisible();
+
+  await phone.setAirplaneMode(false);
+  await expect
+    .poll(async () => (await member.api.get('/api/groups')).body.records)
+    .toEqual([]);
+});
