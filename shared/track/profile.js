@@ -1,10 +1,9 @@
 import { classifySamples } from './gaits.js';
 import { measureDistanceM } from './geometry.js';
+import { measureStepSpeeds } from './stepSpeeds.js';
 
 const SPEED_HALF_WINDOW_MS = 3000;
 const ALTITUDE_HALF_WINDOW_MS = 7000;
-// Over a longer step, the speeds reported at its ends say little about it.
-const MAX_REPORTED_STEP_S = 4;
 const MIN_EDGE_HALT_MS = 5000;
 
 const createHaltPoint = (point, t) => ({
@@ -28,20 +27,13 @@ const addEdgeHalts = ({ startT, endT, points }) => {
   return leading.concat(points, trailing);
 };
 
-// The receiver's Doppler speed is far less noisy than a difference of positions.
-const measureStepSpeedMs = (previous, point, { stepS, stepM }) => {
-  if (
-    stepS <= MAX_REPORTED_STEP_S &&
-    previous.speedMs > 0 &&
-    point.speedMs > 0
-  ) {
-    return (previous.speedMs + point.speedMs) / 2;
-  }
-  return stepS > 0 ? stepM / stepS : 0;
-};
+/** Like getTrackRoute, but its times also span a halt at either end. */
+export const getTimedRoute = track =>
+  track.segments.filter(({ points }) => points.length > 1).map(addEdgeHalts);
 
 /** Returns the time-weighted mean speed around the middle of each step. */
 const smoothSpeeds = samples => {
+  const stepSpeeds = measureStepSpeeds(samples);
   let firstIndex = 1;
   return samples.map(sample => {
     const middleT = sample.t - (sample.stepS * 1000) / 2;
@@ -59,7 +51,7 @@ const smoothSpeeds = samples => {
     ) {
       const overlapMs =
         Math.min(toT, samples[index].t) - Math.max(fromT, samples[index - 1].t);
-      weightedSum += overlapMs * samples[index].speedMs;
+      weightedSum += overlapMs * stepSpeeds[index];
       totalMs += overlapMs;
     }
     return totalMs > 0 ? weightedSum / totalMs : 0;
@@ -106,7 +98,7 @@ const buildSegmentProfile = (segment, { segmentIndex, offsetS, offsetM }) => {
       distanceM,
       stepS,
       stepM,
-      speedMs: measureStepSpeedMs(previous, point, { stepS, stepM }),
+      speedMs: point.speedMs ?? 0,
       altM: point.altM ?? null,
       stridesPerMin: point.stridesPerMin ?? null,
       gait: null,
