@@ -47,10 +47,10 @@ const countTransitions = profile => {
 /** Returns all that the Analysis screen draws, or null if `track` never moves. */
 export const analyzeTrack = track => {
   const profile = buildTrackProfile(track);
-  const summary = summarizeTrack(track, profile);
-  if (summary.distanceM === 0 || summary.durationS === 0) {
+  if (!profile.some(({ stepM, stepS }) => stepM > 0 && stepS > 0)) {
     return null;
   }
+  const summary = summarizeTrack(track, profile);
   const tempoReadings = listTempoReadings(profile);
   return {
     summary,

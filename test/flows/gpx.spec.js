@@ -1,5 +1,6 @@
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import { writeGpx } from '@hoofspoor/shared/gpx/writeGpx.js';
+import { getTimedRoute } from '@hoofspoor/shared/track/profile.js';
 import { DEMO_TRAILS } from '../../dev/simulation/demoTrails.js';
 import { simulateTrack } from '../../dev/simulation/simulateTrack.js';
 import { expect, test } from '../support/flows.js';
@@ -28,11 +29,13 @@ const chooseFile = (phone, name, content) =>
   );
 
 const createWatchGpx = () => {
-  const [{ points }] = simulateTrack({
-    seed: 4,
-    startT: Date.now() - DAY_MS,
-    durationS: 1800,
-  }).segments;
+  const [points] = getTimedRoute(
+    simulateTrack({
+      seed: 4,
+      startT: Date.now() - DAY_MS,
+      durationS: 1800,
+    }),
+  );
   return writeGpx({
     name: 'Horseback riding',
     route: [points.map(({ t, lat, lng }) => ({ t, lat, lng }))],

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { encodeTrack } from '@hoofspoor/shared/track/codec.js';
+import { decodeTrack, encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { assertNear } from '../support/assertNear.js';
 import { DRIVING, TROT, createGaitFixes } from '../support/gaitFixtures.js';
+import { shareHorse } from '../support/horseShares.js';
 import { postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 import { START_T, buildTrackFromFixes } from '../support/trackFixtures.js';
@@ -40,6 +41,12 @@ const createRide = async values => {
     path,
     patchRide: changes => rider.api.patch(path, changes),
   };
+};
+
+const addCoOwner = async ({ rider, horse }) => {
+  const coOwner = await server.createUser();
+  await shareHorse(rider, horse, coOwner, 'co_owner');
+  return coOwner;
 };
 
 test('a trim recomputes the figures on the server', async () => {
@@ -86,6 +93,27 @@ test('a ride can be created with a trim', async () => {
 test('the rider still downloads the whole track', async () => {
   const { rider, path } = await createRide({ trim: TRIM });
   assert.equal((await rider.api.get(`${path}/track`)).body.track, TRACK);
+});
+
+test("the horse's team downloads only the trimmed track, as a new version", async () => {
+  const created = await createRide();
+  const coOwner = await addCoOwner(created);
+  await created.patchRide({ trim: TRIM });
+  const { body } = await coOwner.api.get(`${created.path}/track`);
+  assert.equal(body.trackVersion, created.ride.trackVersion + 1);
+  assert.equal(
+    decodeTrack(body.track).segments.at(-1).points.at(-1).t,
+    TRIM.endT,
+  );
+});
+
+test('only the rider can trim', async () => {
+  const created = await createRide();
+  const coOwner = await addCoOwner(created);
+  assert.equal(
+    (await coOwner.api.patch(created.path, { trim: TRIM })).status,
+    403,
+  );
 });
 
 test('a manual ride ignores a trim', async () => {

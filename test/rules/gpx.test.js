@@ -5,11 +5,16 @@ import { importGpx } from '@hoofspoor/shared/gpx/importGpx.js';
 import { MAX_GPX_BYTES } from '@hoofspoor/shared/gpx/parseGpx.js';
 import { buildGpxFilename, writeGpx } from '@hoofspoor/shared/gpx/writeGpx.js';
 import { decodeTrack, encodeTrack } from '@hoofspoor/shared/track/codec.js';
-import { getTrackRoute } from '@hoofspoor/shared/track/route.js';
+import { getTimedRoute } from '@hoofspoor/shared/track/profile.js';
 import { summarizeTrack } from '@hoofspoor/shared/track/summary.js';
 import { measureRouteM } from '@hoofspoor/shared/track/trailRoute.js';
 import { assertNear } from '../support/assertNear.js';
-import { CANTER, TROT, createGaitFixes } from '../support/gaitFixtures.js';
+import {
+  CANTER,
+  HALT,
+  TROT,
+  createGaitFixes,
+} from '../support/gaitFixtures.js';
 import {
   START_T,
   buildTrackFromFixes,
@@ -174,6 +179,18 @@ test('segments are ordered by time and not joined', () => {
   assert.equal(summary.durationS, 200);
 });
 
+test('a sparse log keeps the slow steps that a drift filter would drop', () => {
+  const seconds = [0, 4, 9, 18, 23, 41, 67];
+  const line = createLine({
+    getOverrides: second => ({ y: Math.min(3 * second, 65 + second / 5) }),
+  });
+  assertNear(
+    summarizeGpx(writeLines(seconds.map(second => line[second]))).distanceM,
+    78.4,
+    0.5,
+  );
+});
+
 test('one corrupt timestamp does not stretch the ride', () => {
   const line = createLine({
     getOverrides: second => (second === 50 ? { t: START_T + 2 * DAY_MS } : {}),
@@ -187,7 +204,20 @@ test('an exported ride imports with its speed and tempo', () => {
     [CANTER, 60],
   ]).map(fix => ({ ...fix, accuracyM: null }));
   const track = decodeTrack(encodeTrack(buildTrackFromFixes(fixes)));
-  assert.deepEqual(importGpx(writeLines(...getTrackRoute(track))).track, track);
+  assert.deepEqual(importGpx(writeLines(...getTimedRoute(track))).track, track);
+});
+
+test('an exported ride keeps the time of a closing halt', () => {
+  const track = buildTrackFromFixes(
+    createGaitFixes([
+      [TROT, 60],
+      [HALT, 90],
+    ]),
+  );
+  assert.equal(
+    summarizeGpx(writeLines(...getTimedRoute(track))).durationS,
+    150,
+  );
 });
 
 test('markup in an exported name stays text', () => {

@@ -5,7 +5,11 @@ import { MAX_CHART_POINTS } from '@hoofspoor/shared/analysis/chartSeries.js';
 import { MAX_GAIT_LINE_POINTS } from '@hoofspoor/shared/analysis/gaitLines.js';
 import { measureLineM } from '@hoofspoor/shared/track/geometry.js';
 import { summarizeTrack } from '@hoofspoor/shared/track/summary.js';
-import { trimTrack } from '@hoofspoor/shared/track/trim.js';
+import {
+  convertToElapsedS,
+  convertToTimestamp,
+  trimTrack,
+} from '@hoofspoor/shared/track/trim.js';
 import { sum } from 'd3-array';
 import { assertNear } from '../support/assertNear.js';
 import {
@@ -178,6 +182,11 @@ test('a trim removes the time and distance outside it', () => {
   );
   assert.equal(summary.durationS, 300);
   assertNear(summary.distanceM, 900, 3);
+});
+
+test('riding time and timestamps convert across a pause', () => {
+  assert.equal(convertToTimestamp(pausedTrack, 250), START_T + 3650_000);
+  assert.equal(convertToElapsedS(pausedTrack, START_T + 3650_000), 250);
 });
 
 test('a trim drops a segment that lies outside it', () => {

@@ -1,3 +1,4 @@
+import { getTimedRoute } from '@hoofspoor/shared/track/profile.js';
 import {
   MAX_MAP_POINTS,
   decodeRoute,
@@ -47,5 +48,5 @@ export const useRideRoute = ride => {
 export const useRideRouteLoader = ride => {
   const { rideTracks } = useAccountStore();
   return async () =>
-    getTrackRoute(trimTrack(await rideTracks.loadTrack(ride), ride.trim));
+    getTimedRoute(trimTrack(await rideTracks.loadTrack(ride), ride.trim));
 };

@@ -5,6 +5,8 @@ import { Card, LineChart } from '../index.js';
 import { buildChartDefinitions } from './chartDefinitions.js';
 
 const CHART_HEIGHT = 112;
+// Equal axes keep the shared cursor in one column down the screen.
+const Y_AXIS_MIN_WIDTH = 42;
 
 export const AnalysisCharts = ({ analysis, cursorS, onScrub }) => {
   const { t } = useTranslation('analysis');
@@ -18,6 +20,7 @@ export const AnalysisCharts = ({ analysis, cursorS, onScrub }) => {
       <LineChart
         {...chart}
         height={CHART_HEIGHT}
+        yAxisMinWidth={Y_AXIS_MIN_WIDTH}
         formatX={formatStopwatch}
         cursorX={cursorS}
         onScrub={onScrub}

@@ -1,13 +1,9 @@
+import { least } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import {
-  ScrollArea,
-  SegmentedControl,
-  Stack,
-  useBottomInset,
-} from '../index.js';
+import { ScrollArea, SegmentedControl, Stack } from '../index.js';
 import { AnalysisCharts } from './AnalysisCharts.js';
 import { GaitBreakdown } from './GaitBreakdown.js';
 import { GaitMapCard } from './GaitMapCard.js';
@@ -19,12 +15,19 @@ const SECTIONS = ['charts', 'gaits', 'splits'];
 export const AnalysisPanel = ({ analysis }) => {
   const { t } = useTranslation('analysis');
   const [section, setSection] = useState('charts');
-  const [cursorS, setCursorS] = useState(null);
-  const paddingBottom = useBottomInset() + spacing.lg;
+  const [cursorPoint, setCursorPoint] = useState(null);
+
+  const moveCursor = targetS =>
+    setCursorPoint(
+      least(analysis.series, point => Math.abs(point.elapsedS - targetS)),
+    );
 
   return (
     <Stack isFlexible>
-      <GaitMapCard analysis={analysis} cursorS={cursorS} />
+      <GaitMapCard
+        gaitLines={analysis.gaitLines}
+        cursorPoint={cursorPoint ?? analysis.series[0]}
+      />
       <SegmentedControl
         label={t('title')}
         options={SECTIONS.map(value => ({
@@ -34,16 +37,12 @@ export const AnalysisPanel = ({ analysis }) => {
         value={section}
         onChange={setSection}
       />
-      <ScrollArea
-        key={section}
-        isFullHeight
-        contentStyle={[styles.content, { paddingBottom }]}
-      >
+      <ScrollArea key={section} isFullHeight contentStyle={styles.content}>
         {section === 'charts' && (
           <AnalysisCharts
             analysis={analysis}
-            cursorS={cursorS}
-            onScrub={setCursorS}
+            cursorS={cursorPoint?.elapsedS ?? null}
+            onScrub={moveCursor}
           />
         )}
         {section === 'gaits' && <GaitBreakdown analysis={analysis} />}
@@ -53,4 +52,6 @@ export const AnalysisPanel = ({ analysis }) => {
   );
 };
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingBottom: spacing.lg },
+});

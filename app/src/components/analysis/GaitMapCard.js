@@ -9,8 +9,8 @@ import { RouteMap } from '../rides/RouteMap.js';
 
 const MAP_HEIGHT_RATIO = 0.23;
 
-/** The route coloured by gait, with a marker at `cursorS` of riding time. */
-export const GaitMapCard = ({ analysis: { gaitLines, series }, cursorS }) => {
+/** The route coloured by gait, with a marker at `cursorPoint`. */
+export const GaitMapCard = ({ gaitLines, cursorPoint }) => {
   const height = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const lines = useMemo(
     () =>
@@ -27,8 +27,6 @@ export const GaitMapCard = ({ analysis: { gaitLines, series }, cursorS }) => {
     label: formatGait(gait),
     color: gaitColors[gait],
   }));
-  const cursorPoint =
-    series.find(({ elapsedS }) => elapsedS === cursorS) ?? series[0];
 
   return (
     <Card isPadded={false} gap="none">

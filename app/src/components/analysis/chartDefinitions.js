@@ -75,7 +75,9 @@ export const buildChartDefinitions = ({ series, summary }, t) => [
   {
     testID: 'elevation-chart',
     title: t('charts.elevation'),
-    summary: t('charts.climb', { climb: formatMetres(summary.elevGainM) }),
+    summary:
+      series.some(({ altM }) => altM !== null) &&
+      t('charts.climb', { climb: formatMetres(summary.elevGainM) }),
     emptyMessage: t('charts.noElevation'),
     ...buildChartData(series, 'altM', 20),
     color: chartColors.elevation,

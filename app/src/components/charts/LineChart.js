@@ -35,6 +35,7 @@ const LineChartBody = ({
   formatX = formatNumber,
   formatY = formatNumber,
   formatYTick = formatNumber,
+  yAxisMinWidth,
   cursorX,
   onScrub,
   ...scaleOptions
@@ -81,6 +82,7 @@ const LineChartBody = ({
           ticks={yTicks}
           yScale={yScale}
           height={height}
+          minWidth={yAxisMinWidth}
           formatTick={formatYTick}
         />
         <ScrubArea

@@ -7,11 +7,13 @@ import { measureRouteM } from '@hoofspoor/shared/track/trailRoute.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { translateError } from '../../i18n/i18n.js';
 import { formatDateTime } from '../../utils/format.js';
 import { Banner } from '../index.js';
 import { RouteCard } from '../rides/RouteCard.js';
+
+const MAP_HEIGHT_RATIO = 0.28;
 
 const DuplicateBanner = ({ duplicate: { ride, isDraft } }) => {
   const { t } = useTranslation('gpx');
@@ -39,6 +41,7 @@ export const ImportPreview = ({ selection }) => {
   const { t } = useTranslation('gpx');
   const { filename, name, route, track, summary, duplicate, rideErrorCode } =
     selection;
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const mapRoute = useMemo(
     () => simplifyRoute(track ? getTrackRoute(track) : route, MAX_MAP_POINTS),
     [track, route],
@@ -59,10 +62,8 @@ export const ImportPreview = ({ selection }) => {
         title={name}
         distanceM={summary?.distanceM ?? measureRouteM(route)}
         durationS={summary?.durationS}
-        mapStyle={styles.map}
+        mapStyle={{ height: mapHeight }}
       />
     </>
   );
 };
-
-const styles = StyleSheet.create({ map: { height: 180 } });

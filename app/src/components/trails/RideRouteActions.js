@@ -1,4 +1,3 @@
-import { toLocalDate } from '@hoofspoor/shared/dates.js';
 import { MIN_TRIMMED_DURATION_S } from '@hoofspoor/shared/track/trim.js';
 import { trailType } from '@hoofspoor/shared/trails.js';
 import { useNavigation } from '@react-navigation/native';
@@ -14,6 +13,7 @@ import { useGpxExport } from '../../hooks/useGpx.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useRideHorseName } from '../../hooks/useRides.js';
 import { useRideRouteLoader } from '../../hooks/useRideTrack.js';
+import { formatDate } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';
 import { SaveTrailSheet } from './SaveTrailSheet.js';
 
@@ -43,7 +43,7 @@ export const RideRouteActions = ({ ride }) => {
   const openTrailSheet = async () => setTrailRoute(await loadRoute());
   const exportRide = async () =>
     exportGpx({
-      name: `${horseName} ${toLocalDate(ride.startedAt)}`,
+      name: `${horseName} ${formatDate(ride.startedAt)}`,
       route: await loadRoute(),
     });
 

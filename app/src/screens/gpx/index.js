@@ -6,7 +6,7 @@ import { ImportGpxScreen } from './ImportGpxScreen.js';
 export const gpxFeature = {
   name: 'gpx',
   translations: { en, af },
-  screens: { ImportGpx: ImportGpxScreen },
+  fullScreens: { ImportGpx: ImportGpxScreen },
   extensions: {
     'ride.menu': [
       {

@@ -12,6 +12,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   AppText,
   IconButton,
@@ -30,6 +31,8 @@ import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useRecording } from '../../hooks/useRecorder.js';
 import { useTrailCommands } from '../../hooks/useTrailGuide.js';
 import { formatDate } from '../../utils/format.js';
+
+const MAP_HEIGHT_RATIO = 0.27;
 
 const FollowButton = ({ trailId }) => {
   const { t } = useTranslation('trails');
@@ -63,6 +66,7 @@ const TrailDetail = ({ trail, onDeleted }) => {
     () => decodeTrailRoute(trail.polyline),
     [trail.polyline],
   );
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const mapRoute = useMemo(() => simplifyRoute(route, MAX_MAP_POINTS), [route]);
 
   const renameTrail = async values => {
@@ -102,6 +106,7 @@ const TrailDetail = ({ trail, onDeleted }) => {
         caption={t('detail.saved', { date: formatDate(trail.createdAt) })}
         title={trail.name}
         distanceM={trail.distanceM}
+        mapStyle={{ height: mapHeight }}
       >
         <AppText variant="detail" tone="secondary">
           {t('detail.hint', { metres: OFF_ROUTE_M })}
