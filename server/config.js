@@ -20,6 +20,24 @@ const trustProxySetting = z
   )
   .transform(text => (isHopCount(text) ? Number(text) : text));
 
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+/** Parses 'first-last' into a pair whose members both satisfy `isValidBound`. */
+const rangeSetting = (isValidBound, defaultRange) =>
+  z
+    .string()
+    .default(defaultRange)
+    .transform(text =>
+      text
+        .trim()
+        .toLowerCase()
+        .split(/\s*[-–]\s*/),
+    )
+    .refine(
+      bounds => bounds.length === 2 && bounds.every(isValidBound),
+      `must be a range such as ${defaultRange}`,
+    );
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -36,6 +54,16 @@ const environmentSchema = z.object({
     protocol: /^https?$/,
     error: 'must be an http:// or https:// URL',
   }),
+  SUPPORT_EMAIL: z.string().pipe(z.email('must be an e-mail address')),
+  SUPPORT_PHONE: z
+    .string()
+    .regex(/^\+?[\d ]{7,20}$/, 'must be a phone number')
+    .optional(),
+  SUPPORT_DAYS: rangeSetting(day => WEEKDAYS.includes(day), 'mon-fri'),
+  SUPPORT_HOURS: rangeSetting(
+    time => /^([01]\d|2[0-3]):[0-5]\d$/.test(time),
+    '08:00-17:00',
+  ),
   HOST: z.string().default('127.0.0.1'),
   PORT: integerSetting(0, 65535).default(3000),
   TRUST_PROXY: trustProxySetting.default('loopback'),
@@ -70,6 +98,12 @@ export const loadConfig = env => {
     mailFrom: data.MAIL_FROM,
     mediaDirectory: path.resolve(data.MEDIA_DIRECTORY),
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
+    support: {
+      email: data.SUPPORT_EMAIL,
+      phone: data.SUPPORT_PHONE ?? null,
+      weekdayRange: data.SUPPORT_DAYS.map(day => WEEKDAYS.indexOf(day)),
+      timeRange: data.SUPPORT_HOURS,
+    },
     host: data.HOST,
     port: data.PORT,
     trustProxy: data.TRUST_PROXY,

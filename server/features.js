@@ -9,6 +9,7 @@ import { notesFeature } from './routes/notes.js';
 import { noticesFeature } from './routes/notices.js';
 import { photosFeature } from './routes/photos.js';
 import { plansFeature } from './routes/plans.js';
+import { settingsFeature } from './routes/settings.js';
 import { profilesFeature } from './routes/profiles.js';
 import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
@@ -33,6 +34,7 @@ import { liveryContractsFeature } from './routes/liveryContracts.js';
  * - roomQueries: SQL that selects a `room` per row for the user id in $1
  * - constraintErrors: {constraintName: errorCode}, answered with 409
  * - onEmailVerified(transaction, user, context)
+ * - beforeUserDelete(transaction, user, context): removes what foreign keys cannot
  */
 export const features = [
   // Routes are matched in this order.
@@ -43,6 +45,7 @@ export const features = [
   profilesFeature,
   photosFeature,
   plansFeature,
+  settingsFeature,
   horsesFeature,
   horseSharesFeature,
   horseTransfersFeature,

@@ -58,3 +58,10 @@ export const changePasswordSchema = z.object({
   currentPassword: passwordField(),
   newPassword: newPasswordField(),
 });
+
+export const correctEmailSchema = z.object({
+  email: emailField(),
+  password: passwordField(),
+});
+
+export const deleteAccountSchema = z.object({ password: passwordField() });

@@ -1,6 +1,7 @@
 import { seedAccounts } from './accounts.js';
 import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
+import { seedPlans } from './plans.js';
 import { seedRides } from './rides.js';
 
 /**
@@ -11,6 +12,7 @@ import { seedRides } from './rides.js';
 const SEEDERS = [
   // Horses come first, because most other records refer to one.
   seedHorses,
+  seedPlans,
   seedRides,
   seedTrails,
 ];

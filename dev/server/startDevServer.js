@@ -26,6 +26,8 @@ export const startDevServer = async ({ port, publicUrl }) => {
     TOKEN_SECRET: loadTokenSecret(),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
+    SUPPORT_EMAIL: 'support@example.test',
+    SUPPORT_PHONE: '011 555 0100',
     MEDIA_DIRECTORY: path.join(DEV_DATA_DIRECTORY, 'media'),
     PUBLIC_URL: publicUrl,
     HOST: process.env.API_HOST,

@@ -7,7 +7,10 @@ export const createAuthentication =
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
     const session = await sessions.authenticateToken(token);
     if (!session) {
-      throw new ApiError(401, 'session_expired', 'A session is required.');
+      const code = (await sessions.isAccountDeleted(token))
+        ? 'account_deleted'
+        : 'session_expired';
+      throw new ApiError(401, code, 'A session is required.');
     }
     request.user = session.user;
     request.sessionId = session.sessionId;

@@ -49,3 +49,21 @@ export const updateActiveHorses = (transaction, ownerId, horseIds) =>
 
 export const HORSE_SCOPES_QUERY =
   "SELECT 'horse:' || horse_id FROM horse_team WHERE user_id = $1";
+
+/** Includes soft-deleted horses, which HORSE_SCOPES_QUERY omits. */
+export const listOwnedHorseScopes = async (database, ownerId) => {
+  const rows = await database.query(
+    "SELECT 'horse:' || id AS scope FROM horses WHERE owner_id = $1",
+    [ownerId],
+  );
+  return rows.map(row => row.scope);
+};
+
+export const listTeammateIds = async (database, userId) => {
+  const rows = await database.query(
+    `SELECT DISTINCT user_id FROM horse_team
+     WHERE horse_id = ANY (ARRAY(SELECT horse_id FROM horse_team WHERE user_id = $1))`,
+    [userId],
+  );
+  return rows.map(row => row.userId).filter(id => id !== userId);
+};

@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 /** Reserves unknown keys for the user. Returns those of `keys` that are the user's. */
 export const reservePhotos = async (transaction, userId, keys) => {
   if (keys.length === 0) {
@@ -48,4 +50,29 @@ export const listUnknownPhotoIds = async (database, ids) => {
     [ids],
   );
   return rows.map(row => row.id);
+};
+
+export const listUserPhotoIds = async (database, userId) => {
+  const rows = await database.query(
+    'SELECT id FROM photos WHERE uploader_id = $1',
+    [userId],
+  );
+  return rows.map(row => row.id);
+};
+
+/** Removes `photoIds` from the photo_keys of every record that lists one. */
+export const removePhotoKeys = async (transaction, photoIds) => {
+  const links = await transaction.query(
+    `SELECT replace(record_type, '-', '_') AS table_name, array_agg(record_id) AS record_ids
+     FROM photo_links WHERE photo_id = ANY ($1) GROUP BY record_type`,
+    [photoIds],
+  );
+  for (const { tableName, recordIds } of links) {
+    await transaction.query(
+      `UPDATE ${pg.escapeIdentifier(tableName)}
+       SET photo_keys = ARRAY(SELECT key FROM unnest(photo_keys) key WHERE key <> ALL ($1))
+       WHERE id = ANY ($2)`,
+      [photoIds, recordIds],
+    );
+  }
 };

@@ -65,3 +65,20 @@ export const lockRecordId = (transaction, id) =>
   transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
     id,
   ]);
+
+/**
+ * Deletes the entries of each of `scopes` whose subject, such as the horse of
+ * 'horse:<id>', no longer exists. Other scopes keep their tombstones, which
+ * their remaining members have yet to pull.
+ */
+export const deleteOrphanedScopes = async (transaction, scopes) => {
+  // Runs the deferred sync triggers, which would otherwise add entries at commit.
+  await transaction.query('SET CONSTRAINTS ALL IMMEDIATE');
+  await transaction.query(
+    `DELETE FROM sync_entries WHERE scope = ANY (ARRAY(
+       SELECT candidate FROM unnest($1::text[]) candidate
+       WHERE (SELECT bool_and(is_removed) FROM sync_entries
+              WHERE record_id = substring(candidate FROM ':([0-9a-f-]{36})$')::uuid)))`,
+    [scopes],
+  );
+};

@@ -71,3 +71,14 @@ export const lockUser = (transaction, userId) =>
   transaction.query('SELECT 1 FROM users WHERE id = $1 FOR NO KEY UPDATE', [
     userId,
   ]);
+
+/** Returns null when the current address is verified. */
+export const updateUnverifiedEmail = (database, userId, email, now) =>
+  database.queryOne(
+    `UPDATE users SET email = $3 WHERE id = $2 AND email_verified_at IS NULL
+     RETURNING ${USER_COLUMNS}`,
+    [now, userId, email],
+  );
+
+export const deleteUser = (transaction, userId) =>
+  transaction.query('DELETE FROM users WHERE id = $1', [userId]);

@@ -1,11 +1,17 @@
-import { signUpSchema, verifyEmailSchema } from '@hoofspoor/shared/accounts.js';
+import {
+  correctEmailSchema,
+  signUpSchema,
+  verifyEmailSchema,
+} from '@hoofspoor/shared/accounts.js';
 import { ApiError, parseInput } from '../errors.js';
 import { deleteExpiredRowsJob } from '../jobs/deleteExpiredRows.js';
-import { insertUser } from '../queries/users.js';
+import { deleteAccountCode } from '../queries/accountCodes.js';
+import { insertUser, updateUnverifiedEmail } from '../queries/users.js';
 import { getMailLanguage } from '../services/accountCodeMessages.js';
 import {
   redeemAccountCode,
   requestAccountCode,
+  RESET_PASSWORD,
   sendAccountCodeJob,
   VERIFY_EMAIL,
 } from '../services/accountCodes.js';
@@ -14,6 +20,7 @@ import {
   getNetworkKey,
 } from '../services/accountRateLimits.js';
 import { markEmailVerified } from '../services/emailVerification.js';
+import { runWithConfirmedPassword } from '../services/passwordConfirmation.js';
 
 const createEmailTakenError = () =>
   new ApiError(409, 'email_taken', 'email already has an account.', {
@@ -25,6 +32,31 @@ const buildCodeRequest = (request, { email }) => ({
   purpose: VERIFY_EMAIL,
   language: getMailLanguage(request),
 });
+
+/** Only an unverified address can change: shares and invoices refer to a verified one. */
+const correctEmail = async (transaction, { request, email }, context) => {
+  const user = await updateUnverifiedEmail(
+    transaction,
+    request.user.id,
+    email,
+    context.now(),
+  );
+  if (!user) {
+    throw new ApiError(
+      409,
+      'email_already_verified',
+      'A verified email cannot change.',
+    );
+  }
+  await deleteAccountCode(transaction, user.id, VERIFY_EMAIL);
+  await deleteAccountCode(transaction, user.id, RESET_PASSWORD);
+  await requestAccountCode(
+    transaction,
+    buildCodeRequest(request, user),
+    context,
+  );
+  return user;
+};
 
 const registerPublicRoutes = (router, context) => {
   const { database, now, passwords, rateLimits, sessions } = context;
@@ -61,6 +93,16 @@ const registerRoutes = (router, context) => {
     response.json({ user: request.user });
   });
 
+  router.put('/api/account/email', async (request, response) => {
+    const { email, password } = parseInput(correctEmailSchema, request.body);
+    const user = await runWithConfirmedPassword(
+      context,
+      { user: request.user, password, fieldName: 'password' },
+      transaction => correctEmail(transaction, { request, email }, context),
+    );
+    response.json({ user });
+  });
+
   router.post('/api/email-verification-codes', async (request, response) => {
     const codeRequest = buildCodeRequest(request, request.user);
     await requestAccountCode(context.database, codeRequest, context);
@@ -87,4 +129,5 @@ export const accountsFeature = {
   registerPublicRoutes,
   registerRoutes,
   jobs: [sendAccountCodeJob, deleteExpiredRowsJob],
+  constraintErrors: { users_email_key: 'email_in_use' },
 };

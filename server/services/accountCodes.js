@@ -25,9 +25,10 @@ const generateCode = () =>
   );
 
 // Keyed, because an unkeyed hash of six digits is reversed by enumeration.
-const hashCode = (config, { userId, purpose, code }) =>
+// It covers `email`, so that a code cannot verify an address it was not sent to.
+const hashCode = (config, { userId, email, purpose, code }) =>
   createHmac('sha256', config.tokenSecret)
-    .update(`account-code:${userId}:${purpose}:${code}`)
+    .update(`account-code:${userId}:${email}:${purpose}:${code}`)
     .digest('base64url');
 
 const getCodeExpiry = issuedAt =>
@@ -60,7 +61,7 @@ export const sendAccountCodeJob = {
     await upsertAccountCode(database, {
       userId: user.id,
       purpose,
-      codeHash: hashCode(config, { userId: user.id, purpose, code }),
+      codeHash: hashCode(config, { userId: user.id, email, purpose, code }),
       expiresAt: getCodeExpiry(now()),
     });
     await mail.send({
@@ -112,7 +113,7 @@ export const redeemAccountCode = async (
     throw createCodeError();
   }
   const { userId } = attempt;
-  const codeHash = hashCode(config, { userId, purpose, code });
+  const codeHash = hashCode(config, { userId, email, purpose, code });
   return database.runTransaction(async transaction => {
     if (
       !(await deleteMatchingCode(transaction, { userId, purpose, codeHash }))

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { createPool } from '../database.js';
 import { ApiError } from '../errors.js';
+import { deleteRateLimits } from '../queries/rateLimits.js';
 
 /** A rule is `{name, limit, windowS, errorCode?}`; all instances share its counters. */
 export const createRateLimits = ({ config, logger }) => {
@@ -49,6 +50,9 @@ export const createRateLimits = ({ config, logger }) => {
     consume,
     refund: (rule, key) => createLimiter(rule).reward(hashKey(key)),
     reset: (rule, key) => createLimiter(rule).delete(hashKey(key)),
+    /** Deletes the counters of `keys` under every rule. */
+    deleteCounters: (transaction, keys) =>
+      deleteRateLimits(transaction, keys.map(hashKey)),
     close: () => pool.end(),
   };
 };

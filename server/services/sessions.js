@@ -6,6 +6,7 @@ import {
   insertSession,
   updateSessionExpiry,
 } from '../queries/sessions.js';
+import { findUser } from '../queries/users.js';
 
 export const SESSION_LIFETIME_DAYS = 365;
 const TOKEN_ALGORITHM = 'HS256';
@@ -17,22 +18,24 @@ export const createSessions = ({ config, database, now }) => {
 
   const getExpiry = () => addDays(now(), SESSION_LIFETIME_DAYS);
 
-  const readSessionId = token => {
+  const readClaims = token => {
     try {
-      return jwt.verify(token, tokenKey, { algorithms: [TOKEN_ALGORITHM] }).sid;
+      return jwt.verify(token, tokenKey, { algorithms: [TOKEN_ALGORITHM] });
     } catch {
-      return null;
+      return {};
     }
   };
 
   const issueToken = async (transaction, userId) => {
     const { id } = await insertSession(transaction, userId, getExpiry());
-    return jwt.sign({ sid: id }, tokenKey, { algorithm: TOKEN_ALGORITHM });
+    return jwt.sign({ sid: id, sub: userId }, tokenKey, {
+      algorithm: TOKEN_ALGORITHM,
+    });
   };
 
   /** Returns `{sessionId, user}` or null. Extends the session once a day. */
   const authenticateToken = async token => {
-    const sessionId = readSessionId(token);
+    const sessionId = readClaims(token).sid;
     const session =
       sessionId && (await findActiveSession(database, sessionId, now()));
     if (!session) {
@@ -46,5 +49,11 @@ export const createSessions = ({ config, database, now }) => {
     return { sessionId, user };
   };
 
-  return { issueToken, authenticateToken };
+  /** True if this server issued `token` to a user who no longer exists. */
+  const isAccountDeleted = async token => {
+    const userId = readClaims(token).sub;
+    return Boolean(userId) && !(await findUser(database, userId, now()));
+  };
+
+  return { issueToken, authenticateToken, isAccountDeleted };
 };

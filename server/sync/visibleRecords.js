@@ -40,18 +40,21 @@ export const createVisibleRecords = ({ features, now }) => {
     return record;
   };
 
-  const listRecords = async (
+  const listRecordIds = (
     database,
     userId,
-    { type, table },
+    type,
     { afterId = LOWEST_ID, limit },
-  ) => {
-    const ids = await listVisibleIds(database, scopesSql, {
+  ) =>
+    listVisibleIds(database, scopesSql, {
       userId,
       typeName: type.name,
       afterId,
       limit,
     });
+
+  const listRecords = async (database, userId, { type, table }, page) => {
+    const ids = await listRecordIds(database, userId, type, page);
     return loadRecords(database, userId, table, ids);
   };
 
@@ -62,6 +65,7 @@ export const createVisibleRecords = ({ features, now }) => {
     loadRecords,
     findRecord,
     requireRecord,
+    listRecordIds,
     listRecords,
   };
 };

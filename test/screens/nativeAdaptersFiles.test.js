@@ -14,19 +14,24 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     }
     mockContentByPath.set(destination, mockContentByPath.get(source));
   };
+  const listPathsAt = path =>
+    [...mockContentByPath.keys()].filter(
+      key => key === path || key.startsWith(`${path}/`),
+    );
   return {
     CachesDirectoryPath: '/cache',
     DocumentDirectoryPath: '/documents',
     copyFile,
     downloadFile: jest.fn(),
-    exists: async path => mockContentByPath.has(path),
+    exists: async path => listPathsAt(path).length > 0,
     mkdir: async () => {},
     moveFile: async (source, destination) => {
       await copyFile(source, destination);
       mockContentByPath.delete(source);
     },
     readFile: async path => mockContentByPath.get(path),
-    unlink: async path => mockContentByPath.delete(path),
+    unlink: async path =>
+      listPathsAt(path).forEach(key => mockContentByPath.delete(key)),
     writeFile: async (path, content, encoding) =>
       mockContentByPath.set(path, Buffer.from(content, encoding).toString()),
   };
@@ -86,6 +91,13 @@ describe('files', () => {
 });
 
 describe('share', () => {
+  test('clearCache removes a shared document and its copy', async () => {
+    const uri = await files.writeCacheFile('export', 'archive');
+    await createShare().shareFile({ uri, filename: 'hoofspoor.zip' });
+    await files.clearCache();
+    expect(listFiles()).toEqual({});
+  });
+
   test('decodes a data uri into a cache file', async () => {
     await createShare().shareFile({
       uri: 'data:image/png;base64,bWVkYWw=',

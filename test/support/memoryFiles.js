@@ -13,6 +13,7 @@ export const createMemoryFiles = () => {
         .filter(name => name.startsWith(`${directory}/`))
         .forEach(name => contents.delete(name));
     },
+    clearCache: async () => {},
     getUploadPart: async (name, mimeType) =>
       new Blob([contents.get(name)], { type: mimeType }),
     async download({ url, headers, name }) {

@@ -3,7 +3,7 @@ import { startTestPhone } from './testPhone.js';
 import { startTestServer } from './testServer.js';
 
 /** Starts one server for a test file, and stops each test's phones after it. */
-export const setUpStoreSuite = () => {
+export const setUpStoreSuite = serverOptions => {
   const phones = [];
   const suite = {
     async openPhone(user, options) {
@@ -18,7 +18,7 @@ export const setUpStoreSuite = () => {
     },
   };
   before(async () => {
-    suite.server = await startTestServer();
+    suite.server = await startTestServer(serverOptions);
   });
   afterEach(() => Promise.all(phones.splice(0).map(phone => phone.stop())));
   after(() => suite.server.stop());

@@ -51,6 +51,8 @@ export const startTestServer = async ({
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Hoofspoor <no-reply@example.test>',
+    SUPPORT_EMAIL: 'support@example.test',
+    SUPPORT_PHONE: '011 555 0100',
     MEDIA_DIRECTORY: mediaDirectory,
     PUBLIC_URL: 'https://hoofspoor.example.test',
     PORT: '0',

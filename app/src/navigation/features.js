@@ -12,6 +12,7 @@ import { sharingFeature } from '../screens/sharing/index.js';
 import { analysisFeature } from '../screens/analysis/index.js';
 import { gpxFeature } from '../screens/gpx/index.js';
 import { trailsFeature } from '../screens/trails/index.js';
+import { settingsFeature } from '../screens/settings/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
@@ -31,6 +32,7 @@ export const features = [
   dashboardFeature,
   youFeature,
   plansFeature,
+  settingsFeature,
   horsesFeature,
   healthFeature,
   inboxFeature,

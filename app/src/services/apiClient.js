@@ -70,7 +70,7 @@ export const createApiClient = ({
       const error = toRequestError(axiosError);
       // A late 401 for an old token must not end the session that replaced it.
       if (error.status === 401 && token && token === getToken()) {
-        await onUnauthorized();
+        await onUnauthorized(error);
       }
       throw error;
     }

@@ -138,6 +138,7 @@ export const openAccountStore = async ({
       if (shouldErase) {
         await services.sqlite.deleteDatabase(databaseName);
         await services.files.removeDirectory(photoDirectory);
+        await services.files.clearCache();
       }
     },
   };

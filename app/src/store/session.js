@@ -40,9 +40,19 @@ export const createSession = ({
     }
   };
 
-  const expireSession = async () => {
+  let isDeletingAccount = false;
+
+  const expireSession = async error => {
+    // The deletion itself causes this 401, and deleteAccount ends the session.
+    if (isDeletingAccount) {
+      return;
+    }
     state.setState({ status: 'expired', token: null });
     await saveCredentials(state.getState());
+    // Unsynced work stays, because a server restored from a backup sends this code too.
+    if (error.code === 'account_deleted') {
+      await signOut();
+    }
   };
 
   const openStore = userId => {
@@ -132,6 +142,24 @@ export const createSession = ({
       .catch(() => {});
   };
 
+  /** Deletes the account on the server, then erases its data on this phone. */
+  const deleteAccount = async ({ password }) => {
+    isDeletingAccount = true;
+    try {
+      await state
+        .getState()
+        .store.api.post('/api/account/deletion', { password });
+    } catch (error) {
+      // account_deleted: an earlier attempt succeeded and its response was lost.
+      if (error.code !== 'account_deleted') {
+        throw error;
+      }
+    } finally {
+      isDeletingAccount = false;
+    }
+    await endSession({ shouldErase: true });
+  };
+
   return {
     state,
     anonymousApi: createApiClient(apiOptions),
@@ -139,7 +167,6 @@ export const createSession = ({
     startSession,
     updateUser,
     signOut,
-    /** Removes a deleted account's data from the phone. */
-    eraseAccount: () => endSession({ shouldErase: true }),
+    deleteAccount,
   };
 };

@@ -61,5 +61,7 @@ export const files = {
   },
   writeCacheFile: async (name, text) =>
     URL.createObjectURL(new File([text], name)),
+  // Cache files are object URLs, which are never stored.
+  clearCache: async () => {},
   readText: async uri => (await readBlob(uri)).text(),
 };

@@ -71,6 +71,7 @@ const createFiles = () => {
     download: mockAsync({ status: 404 }),
     downloadToCache: mockAsync({ status: 404, uri: null }),
     writeCacheFile: writeFile,
+    clearCache: mockAsync(),
     readText: async uri => contentsByName.get(uri.replace(toUri(''), '')),
   };
 };

@@ -6,12 +6,13 @@ import { getNextFieldProps } from '../../components/accounts/returnKeyProps.js';
 import {
   CheckboxField,
   FormScreen,
+  TextButton,
   TextField,
   useSchemaForm,
 } from '../../components/index.js';
 import { useAuthenticationActions } from '../../hooks/useAccountActions.js';
 
-export const SignUpScreen = ({ route }) => {
+export const SignUpScreen = ({ navigation, route }) => {
   const { t } = useTranslation('accounts');
   const { signUp } = useAuthenticationActions();
   const form = useSchemaForm({
@@ -41,6 +42,10 @@ export const SignUpScreen = ({ route }) => {
       <EmailField {...getNextFieldProps(form, 'password')} />
       <NewPasswordField name="password" label={t('fields.password')} />
       <CheckboxField name="hasConsent" label={t('signUp.consent')} />
+      <TextButton
+        label={t('settings:privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </FormScreen>
   );
 };

@@ -7,6 +7,7 @@ import { getSubmitFieldProps } from '../../components/accounts/returnKeyProps.js
 import {
   FormScreen,
   showToast,
+  TextButton,
   useSchemaForm,
 } from '../../components/index.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
@@ -36,6 +37,10 @@ export const VerifyEmailScreen = ({ navigation }) => {
       <CodeSentCard email={email} message={t('verify.sent')} />
       <AccountCodeField {...getSubmitFieldProps(form)} />
       <ResendCodeButton onResend={requestVerificationCode} />
+      <TextButton
+        label={t('settings:email.wrongAddress')}
+        onPress={() => navigation.navigate('CorrectEmail')}
+      />
     </FormScreen>
   );
 };

@@ -16,11 +16,13 @@ import {
   prepareDestination,
   removePath,
 } from './filePaths.js';
+import { SHARE_DIRECTORY } from './share.js';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/documents`;
 
 const getDocumentPath = name => `${DocumentDirectoryPath}/${name}`;
-const getCachePath = name => `${CachesDirectoryPath}/${name}`;
+const getCachePath = name => `${CACHE_DIRECTORY}/${name}`;
 
 const requestFile = ({ url, headers, path }) =>
   new Promise((resolve, reject) => {
@@ -47,7 +49,7 @@ const replaceFile = (sourcePath, destinationPath) =>
 
 // Writes to a temporary file first, so that `path` never holds a partial download.
 const downloadAtomically = async ({ url, headers, path }) => {
-  const temporaryPath = getCachePath(`${createUuid()}.download`);
+  const temporaryPath = `${CachesDirectoryPath}/${createUuid()}.download`;
   try {
     const { statusCode } = await requestFile({
       url,
@@ -101,6 +103,12 @@ export const createFiles = () => ({
     await prepareDestination(path);
     await writeFile(path, text, 'utf8');
     return convertPathToUri(path);
+  },
+
+  /** Removes cached documents, such as an export, and the share sheet's copies. */
+  async clearCache() {
+    await removePath(CACHE_DIRECTORY);
+    await removePath(SHARE_DIRECTORY);
   },
 
   readText: uri => readFile(convertUriToPath(uri), 'utf8'),

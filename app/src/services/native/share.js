@@ -10,7 +10,7 @@ import {
   prepareDestination,
 } from './filePaths.js';
 
-const SHARE_DIRECTORY = `${CachesDirectoryPath}/share-sheet`;
+export const SHARE_DIRECTORY = `${CachesDirectoryPath}/share-sheet`;
 
 // Android shares files from the cache only, under the name they have on disk.
 const copyToShareDirectory = async (uri, filename) => {

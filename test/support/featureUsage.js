@@ -1,0 +1,113 @@
+import { attachPhoto, postTrackedRide } from './accountData.js';
+import { postHealthRecord } from './health.js';
+import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
+import { createReceipt } from './plans.js';
+import { postHorse, postRecord } from './records.js';
+import { createYard, STABLE_VALUES } from './yard.js';
+
+// Each function makes `user` use one feature, with `friend` where it involves
+// another person. The properties that it returns are passed to later functions.
+
+const addAccountData = async ({ user }) => {
+  await attachPhoto(user, 'users', user);
+  await user.api.post('/api/purchases', {
+    receipt: createReceipt('professional_annual'),
+  });
+  await user.api.get('/api/account/export');
+};
+
+const addHorses = async ({ user, friend }) => {
+  const horse = await postHorse(user);
+  const friendHorse = await postHorse(friend, { name: 'Pepper' });
+  const deletedHorse = await postHorse(user, { name: 'Bles' });
+  await attachPhoto(user, 'horses', horse);
+  await attachPhoto(user, 'horses', deletedHorse);
+  await user.api.delete(`/api/horses/${deletedHorse.id}`);
+  const friendPhotoKey = await attachPhoto(friend, 'horses', friendHorse);
+  return { horse, friendHorse, deletedHorse, friendPhotoKey };
+};
+
+const addShares = async ({ user, friend, horse, friendHorse }) => {
+  await shareHorse(user, horse, friend);
+  await shareHorse(friend, friendHorse, user, 'co_owner');
+  await attachPhoto(user, 'horses', friendHorse);
+  const offeredHorse = await postHorse(friend, { name: 'Jakkals' });
+  await inviteToHorse(friend, offeredHorse, user.email);
+  await offerHorse(friend, offeredHorse, user.email);
+};
+
+const addRides = async ({ user, friend, horse, friendHorse }) => {
+  const ride = await postTrackedRide(user, friendHorse);
+  await attachPhoto(user, 'rides', ride);
+  return { ride, friendRide: await postTrackedRide(friend, horse) };
+};
+
+const addHealthRecords = async ({ user, horse, friendHorse }) => {
+  await postHealthRecord(user, horse);
+  const careEntry = await postHealthRecord(user, friendHorse, {
+    notes: 'Front shoes',
+  });
+  await attachPhoto(user, 'health-records', careEntry);
+  return { careEntry };
+};
+
+const addGroups = async ({ user, friend }) => {
+  await postRecord(user, 'groups', { name: 'Solo', kind: 'friends' });
+  const group = await postRecord(user, 'groups', {
+    name: 'Outriders',
+    kind: 'yard',
+  });
+  await friend.api.post('/api/groups/join', { inviteCode: group.inviteCode });
+  await postRecord(user, 'announcements', {
+    groupId: group.id,
+    body: 'Gate code changed',
+  });
+  return { group };
+};
+
+const addNotes = async ({ user, friend, group }) => {
+  await postRecord(user, 'notes', {
+    body: 'Spooks at bins',
+    sharedUserIds: [friend.id],
+    sharedGroupIds: [group.id],
+  });
+  return {
+    friendNote: await postRecord(friend, 'notes', {
+      body: 'Long rein',
+      sharedUserIds: [user.id],
+    }),
+  };
+};
+
+const addStables = async ({ server, user }) => {
+  await postRecord(user, 'stables', STABLE_VALUES);
+  const yard = await createYard(server);
+  return { yard };
+};
+
+const FEATURE_USAGES = [
+  addAccountData,
+  addHorses,
+  addShares,
+  addRides,
+  addHealthRecords,
+  addGroups,
+  addNotes,
+  addStables,
+];
+
+/** Creates a `user` who has used every feature, and a `friend` involved in most. */
+export const createUserOfEveryFeature = async server => {
+  const fixture = {
+    server,
+    user: await server.createUser({ displayName: 'Nomvula Zwane' }),
+    friend: await server.createUser({
+      tier: 'professional',
+      displayName: 'Pieter Smit',
+    }),
+  };
+  for (const addUsage of FEATURE_USAGES) {
+    Object.assign(fixture, await addUsage(fixture));
+  }
+  return fixture;
+};
