@@ -15,6 +15,7 @@ import { groupsFeature } from './routes/groups.js';
 import { ridesFeature } from './routes/rides.js';
 import { challengesFeature } from './routes/challenges.js';
 import { healthFeature } from './routes/health.js';
+import { outingsFeature } from './routes/outings.js';
 import { trailsFeature } from './routes/trails.js';
 import { feedFeature } from './routes/feed.js';
 import { followingFeature } from './routes/following.js';
@@ -58,6 +59,7 @@ export const features = [
   ridesFeature,
   challengesFeature,
   healthFeature,
+  outingsFeature,
   trailsFeature,
   feedFeature,
   followingFeature,

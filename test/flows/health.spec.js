@@ -1,4 +1,9 @@
-import { DAY_MS, toSastInstant } from '@hoofspoor/shared/dates.js';
+import { DAY_MS } from '@hoofspoor/shared/dates.js';
+import {
+  chooseOption,
+  getAlertInstant,
+  listAlertInstants,
+} from '../support/careFlows.js';
 import { expect, test } from '../support/flows.js';
 import {
   FLU_BOOSTER,
@@ -6,24 +11,8 @@ import {
   postHealthRecord,
 } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-
-const chooseOption = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).click();
-
-const openHorseProfile = async ({ page, openTab }) => {
-  await openTab('Horses');
-  await pressButton(page, /Storm/);
-};
-
-const listAlertInstants = async phone =>
-  (await phone.listScheduledAlerts()).map(alert =>
-    new Date(alert.fireAt).toISOString(),
-  );
-
-const getAlertInstant = dayCount =>
-  toSastInstant(getRelativeDate(dayCount), '08:00');
+import { clickButton } from '../support/rideFlows.js';
+import { confirmDialog, openHorseProfile } from '../support/sharingFlows.js';
 
 test('acceptance 8: a vaccination due in 8 days schedules a reminder for 7 days before', async ({
   server,
@@ -34,17 +23,17 @@ test('acceptance 8: a vaccination due in 8 days schedules a reminder for 7 days 
   const phone = await openPhone({ user });
   const { page } = phone;
 
-  await openHorseProfile(phone);
-  await pressButton(page, /^History/);
+  await openHorseProfile(phone, 'Storm');
+  await clickButton(page, /^History/);
   await expect(page.getByText('No health records yet')).toBeVisible();
   await phone.checkScreen('health-empty');
-  await pressButton(page, 'Add health record');
+  await clickButton(page, 'Add health record');
   await chooseOption(page, 'Vaccination');
   await chooseOption(page, 'Flu');
   await chooseOption(page, 'Booster');
   await phone.pickDate('Next due', getRelativeDate(8));
   await phone.checkScreen('health-form-vaccination');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect
     .poll(() => listAlertInstants(phone))
@@ -71,23 +60,23 @@ test('one offline entry with a photo creates a record for each chosen horse', as
   });
   const phone = await openPhone({ user });
   const { page } = phone;
-  await openHorseProfile(phone);
+  await openHorseProfile(phone, 'Storm');
   await expect(page.getByText('2 days overdue')).toBeVisible();
   await phone.setAirplaneMode(true);
 
-  await pressButton(page, 'Add health record');
+  await clickButton(page, 'Add health record');
   await page.getByRole('checkbox', { name: 'Bles' }).click();
   await chooseOption(page, 'Farrier');
   await expect(page.getByText('Replaces the reminder for')).toBeVisible();
   await phone.checkScreen('health-form');
-  await pressButton(page, 'Add photo');
+  await clickButton(page, 'Add photo');
   await phone.choosePhoto(
     page.getByRole('button', { name: 'Choose from library' }),
   );
   await expect(
     page.getByRole('button', { name: 'Photo 1', exact: true }),
   ).toBeVisible();
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByText('Due in 6 weeks')).toBeVisible();
   await phone.setAirplaneMode(false);
 
@@ -118,18 +107,18 @@ test('alerts follow an edit and a deletion of their record', async ({
     .poll(() => listAlertInstants(phone))
     .toEqual([getAlertInstant(2)]);
 
-  await openHorseProfile(phone);
-  await pressButton(page, /Farrier/);
-  await pressButton(page, 'Edit record');
+  await openHorseProfile(phone, 'Storm');
+  await clickButton(page, /Farrier/);
+  await clickButton(page, 'Edit record');
   await phone.pickDate('Next due', getRelativeDate(20));
   await phone.checkScreen('health-edit');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect
     .poll(() => listAlertInstants(phone))
     .toEqual([13, 19].map(getAlertInstant));
 
-  await pressButton(page, 'Delete record');
-  await pressButton(page.getByRole('alertdialog'), 'Delete');
+  await clickButton(page, 'Delete record');
+  await confirmDialog(page, 'Delete');
   await expect.poll(() => listAlertInstants(phone)).toEqual([]);
 });
 
@@ -154,17 +143,17 @@ test('the timeline is filtered by kind and shared as a PDF', async ({
   const phone = await openPhone({ user });
   const { page } = phone;
 
-  await openHorseProfile(phone);
+  await openHorseProfile(phone, 'Storm');
   await expect(page.getByText('3 days overdue')).toBeVisible();
   await phone.checkScreen('health-profile');
-  await pressButton(page, /^History/);
+  await clickButton(page, /^History/);
   await expect(page.getByText('Full set · Thabo Nkosi')).toBeVisible();
   await phone.checkScreen('health-timeline');
   await chooseOption(page, 'Vaccination');
   await expect(page.getByText('Full set · Thabo Nkosi')).toBeHidden();
   await expect(page.getByText('Booster · Dr Botha')).toBeVisible();
 
-  await pressButton(page, 'Share medical history');
+  await clickButton(page, /Share medical history/);
   await expect.poll(phone.listShares).toHaveLength(1);
   const [share] = await phone.listShares();
   expect(share.filename).toBe('Storm-medical-history.pdf');
@@ -179,8 +168,8 @@ test('a Free user sees the health timeline locked', async ({
   await postHorse(user);
   const phone = await openPhone({ user });
 
-  await openHorseProfile(phone);
-  await pressButton(phone.page, /^Health/);
+  await openHorseProfile(phone, 'Storm');
+  await clickButton(phone.page, /^Health/);
 
   await expect(phone.page.getByText('Never miss a due date')).toBeVisible();
   await phone.checkScreen('health-locked');

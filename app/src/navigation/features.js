@@ -5,6 +5,7 @@ import { followingFeature } from '../screens/following/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
 import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
+import { outingsFeature } from '../screens/outings/index.js';
 import { plansFeature } from '../screens/plans/index.js';
 import { inboxFeature } from '../screens/inbox/index.js';
 import { notesFeature } from '../screens/notes/index.js';
@@ -35,6 +36,7 @@ export const features = [
   settingsFeature,
   horsesFeature,
   healthFeature,
+  outingsFeature,
   inboxFeature,
   sharingFeature,
   notesFeature,

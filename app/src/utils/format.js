@@ -39,6 +39,8 @@ export const formatDate = value => formatPattern(value, 'd MMM yyyy');
 
 export const formatDayNumber = value => formatPattern(value, 'd');
 
+export const formatYear = value => formatPattern(value, 'yyyy');
+
 export const formatDayMonth = value => formatPattern(value, 'd MMM');
 
 export const formatShortDate = value =>

@@ -3,7 +3,6 @@ import {
   HEALTH_KINDS,
   isHealthUnlocked,
 } from '@hoofspoor/shared/health/records.js';
-import { getYear } from '@hoofspoor/shared/health/vaccinations.js';
 import { horseType } from '@hoofspoor/shared/horses.js';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -26,15 +25,12 @@ import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useHealthTimeline } from '../../hooks/useHealthRecords.js';
 import { useShareDownload } from '../../hooks/useShareDownload.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { formatYear } from '../../utils/format.js';
+import { getGroupHeading } from '../../utils/groupHeading.js';
 
 const RESERVED_FILENAME_CHARACTERS = /[\\/:*?"<>|#%\s]+/g;
 
-const getYearHeading = (records, index) => {
-  const year = getYear(records[index].date);
-  const isFirstOfYear =
-    index === 0 || getYear(records[index - 1].date) !== year;
-  return isFirstOfYear ? String(year) : null;
-};
+const formatRecordYear = record => formatYear(record.date);
 
 const HealthTimeline = ({ horse, initialKind = null, navigation }) => {
   const { t } = useTranslation('health');
@@ -89,7 +85,7 @@ const HealthTimeline = ({ horse, initialKind = null, navigation }) => {
       renderItem={({ item, index }) => (
         <HealthTimelineRow
           record={item}
-          heading={getYearHeading(records, index)}
+          heading={getGroupHeading(records, index, formatRecordYear)}
         />
       )}
       isLoading={isLoading}

@@ -54,6 +54,7 @@ export const healthFeature = {
         order: 5,
         icon: BellRing,
         titleKey: 'health:reminders.title',
+        subtitleKey: 'health:reminders.menuSubtitle',
         screen: 'Reminders',
       },
     ],

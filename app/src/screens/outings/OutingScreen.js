@@ -1,0 +1,78 @@
+import { outingType } from '@hoofspoor/shared/outings.js';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { VaccinationCheck } from '../../components/health/VaccinationCheck.js';
+import { IconButton, PillButton, Screen } from '../../components/index.js';
+import { PackingListCard } from '../../components/outings/PackingListCard.js';
+import { ReadinessAdvice } from '../../components/outings/ReadinessAdvice.js';
+import { ReadinessCard } from '../../components/outings/ReadinessCard.js';
+import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
+import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useHorses } from '../../hooks/useHorses.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatRelativeDay } from '../../utils/format.js';
+import { formatOutingType } from '../../utils/outingText.js';
+
+const OutingResult = ({ outing, navigation }) => {
+  const { t } = useTranslation('outings');
+  const { guardAction } = useFeatureGate('outings');
+  const confirmDelete = useConfirmedDelete(outingType);
+  const horse = useHorses().horsesById.get(outing.horseId);
+  const isUpcoming = outing.date >= useToday();
+
+  const openForm = guardAction(step =>
+    navigation.navigate('OutingForm', { outingId: outing.id, step }),
+  );
+
+  const deleteOuting = async () => {
+    const isDeleted = await confirmDelete(outing, {
+      title: t('delete.title'),
+      message: t('delete.message'),
+    });
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <Screen
+      title={formatOutingType(outing)}
+      subtitle={[horse?.name, formatRelativeDay(outing.date), outing.venue]
+        .filter(Boolean)
+        .join(' · ')}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('edit')}
+          onPress={() => openForm('details')}
+        />
+      }
+    >
+      <ReadOnlyBanner feature="outings" />
+      <ReadinessCard
+        score={outing.score}
+        onReassess={() => openForm('readiness')}
+      />
+      <PackingListCard outing={outing} />
+      <ReadinessAdvice answers={outing.answers} />
+      {horse && isUpcoming ? (
+        <VaccinationCheck horse={horse} date={outing.date} />
+      ) : null}
+      <PillButton
+        variant="danger"
+        icon={Trash}
+        label={t('delete.action')}
+        onPress={deleteOuting}
+      />
+    </Screen>
+  );
+};
+
+export const OutingScreen = ({ navigation, route }) => (
+  <RecordLoader recordType={outingType} id={route.params.outingId}>
+    {outing => <OutingResult outing={outing} navigation={navigation} />}
+  </RecordLoader>
+);
