@@ -25,15 +25,19 @@ CREATE FUNCTION get_sync_scopes(post feed_posts) RETURNS text[] LANGUAGE sql STA
   SELECT ARRAY['user:' || post.author_id]
 $$;
 CALL enable_sync('feed_posts');
+CALL resync_on_change('feed_posts', 'ride_id', 'rides', 'revision');
+CALL resync_on_change('feed_posts', 'medal_id', 'medals', 'revision');
 
--- A synced change makes a phone fetch its feeds again. This covers cascaded
--- deletes, which emit no event, and phones whose socket is disconnected.
+-- A synced change makes a phone fetch its feeds again. This covers changes to a
+-- post's subject, which emit no event, and phones whose socket is disconnected.
 CREATE FUNCTION resync_post_groups() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE groups SET revision = revision WHERE id IN (SELECT group_id FROM changed_posts);
   RETURN NULL;
 END $$;
 CREATE TRIGGER resync_groups_on_insert AFTER INSERT ON feed_posts
+  REFERENCING NEW TABLE AS changed_posts EXECUTE FUNCTION resync_post_groups();
+CREATE TRIGGER resync_groups_on_update AFTER UPDATE ON feed_posts
   REFERENCING NEW TABLE AS changed_posts EXECUTE FUNCTION resync_post_groups();
 CREATE TRIGGER resync_groups_on_delete AFTER DELETE ON feed_posts
   REFERENCING OLD TABLE AS changed_posts EXECUTE FUNCTION resync_post_groups();

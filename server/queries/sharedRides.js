@@ -13,7 +13,7 @@ import { defineTable } from './syncedTable.js';
 export const loadSharedRides = async (database, rideIds) => {
   const rides = await database.query(
     `SELECT rides.id, rides.user_id, source, started_at, duration_s, distance_m,
-       avg_speed_kmh, max_speed_kmh, elev_gain_m, gait_seconds, is_lesson, route,
+       avg_speed_kmh, max_speed_kmh, elev_gain_m, is_lesson, route,
        horses.name AS horse_name, rider.display_name AS rider_name
      FROM rides
      JOIN users rider ON rider.id = rides.user_id

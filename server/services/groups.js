@@ -11,6 +11,7 @@ import {
   promoteEarliestMember,
   upsertMember,
 } from '../queries/groups.js';
+import { updateRiderMedals } from './medals.js';
 
 export const getGroupRoom = groupId => `group:${groupId}`;
 
@@ -45,6 +46,8 @@ export const addGroupMember = async (
 ) => {
   await lockGroup(transaction, groupId);
   await upsertMember(transaction, { groupId, userId, isAdmin });
+  // Earlier rides count towards the group's running challenges.
+  await updateRiderMedals(transaction, context, userId);
   transaction.afterCommit(() =>
     context.realtime.joinRoom(userId, getGroupRoom(groupId)),
   );
