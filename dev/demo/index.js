@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.js';
+import { seedGroups } from './groups.js';
 import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
@@ -14,6 +15,7 @@ const SEEDERS = [
   seedHorses,
   seedPlans,
   seedRides,
+  seedGroups,
   seedTrails,
 ];
 
