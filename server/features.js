@@ -23,6 +23,9 @@ import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
 import { liveryContractsFeature } from './routes/liveryContracts.js';
+import { feedStockFeature } from './routes/feedStock.js';
+import { arenasFeature } from './routes/arenas.js';
+import { yardEventsFeature } from './routes/yardEvents.js';
 
 /**
  * Every key of a feature is optional:
@@ -63,6 +66,9 @@ export const features = [
   trailsFeature,
   feedFeature,
   followingFeature,
+  feedStockFeature,
+  arenasFeature,
+  yardEventsFeature,
   // Last, because a resource's /:id route also matches fixed paths beside it.
   syncFeature,
 ];

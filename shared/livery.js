@@ -117,3 +117,7 @@ export const getContractStatus = ({ status, endDate }, today) => {
   }
   return endDate && endDate < today ? 'ended' : 'active';
 };
+
+/** True while the yard still owns the profile that it created for the client's horse. */
+export const hasYardProfile = contract =>
+  contract.isYardProfile && contract.isHorseShared;

@@ -7,6 +7,21 @@ export const liveryClientTable = defineTable({
     FROM livery_clients JOIN stables ON stables.id = livery_clients.stable_id`,
 });
 
+const IS_INVITEE =
+  'users.email = client.email AND users.email_verified_at IS NOT NULL';
+
+export const liveryInvitationTable = defineTable({
+  name: 'livery_invitations',
+  select: `
+    SELECT livery_invitations.*, client.stable_id, client.name AS client_name,
+      stables.name AS stable_name,
+      EXISTS (SELECT 1 FROM users WHERE users.id = viewer.id AND ${IS_INVITEE}) AS is_invitee
+    FROM livery_invitations
+    CROSS JOIN viewer
+    JOIN livery_clients client ON client.id = livery_invitations.client_id
+    JOIN stables ON stables.id = client.stable_id`,
+});
+
 export const liveryContractTable = defineTable({
   name: 'livery_contracts',
   select: `
@@ -21,6 +36,48 @@ export const liveryContractTable = defineTable({
 export const findLiveryClient = (database, clientId) =>
   database.queryOne('SELECT * FROM livery_clients WHERE id = $1', [clientId]);
 
+/** Does not check access. */
+export const findLiveryContract = (database, contractId) =>
+  database.queryOne('SELECT * FROM livery_contracts WHERE id = $1', [
+    contractId,
+  ]);
+
+export const findInviteeId = async (database, email) => {
+  const invitee = await database.queryOne(
+    'SELECT id FROM users WHERE email = $1 AND email_verified_at IS NOT NULL',
+    [email],
+  );
+  return invitee?.id ?? null;
+};
+
+export const deleteClientInvitation = (transaction, clientId) =>
+  transaction.query('DELETE FROM livery_invitations WHERE client_id = $1', [
+    clientId,
+  ]);
+
+/** Also withdraws the access to horses that the linked user had granted. */
+export const unlinkClient = (transaction, client) =>
+  transaction.query(
+    `WITH unlinked AS (UPDATE livery_clients SET user_id = NULL WHERE id = $1)
+     UPDATE livery_contracts SET consent_user_id = NULL
+     WHERE client_id = $1 AND consent_user_id = $2`,
+    [client.id, client.userId],
+  );
+
+export const anonymizeLinkedClients = (transaction, userId) =>
+  transaction.query(
+    `UPDATE livery_clients
+     SET name = 'Former client', email = NULL, phone = NULL, address = NULL, vat_number = NULL
+     WHERE user_id = $1`,
+    [userId],
+  );
+
+export const moveHealthRecords = (transaction, sourceHorseId, targetHorseId) =>
+  transaction.query(
+    'UPDATE health_records SET horse_id = $2 WHERE horse_id = $1',
+    [sourceHorseId, targetHorseId],
+  );
+
 export const endExpiredContracts = (database, today) =>
   database.query(
     `UPDATE livery_contracts
@@ -31,3 +88,10 @@ export const endExpiredContracts = (database, today) =>
 
 export const CLIENT_SCOPES_QUERY =
   "SELECT 'client:' || id FROM livery_clients WHERE user_id = $1";
+
+export const INVITATION_SCOPES_QUERY = `
+  SELECT 'livery-invitation:' || invitation.id
+  FROM users
+  JOIN livery_clients client ON ${IS_INVITEE}
+  JOIN livery_invitations invitation ON invitation.client_id = client.id
+  WHERE users.id = $1`;

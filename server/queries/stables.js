@@ -28,6 +28,8 @@ export const stableStaffTable = defineTable({
     FROM stable_staff JOIN users ON users.id = stable_staff.user_id`,
 });
 
+export const yardEventTable = defineTable({ name: 'yard_events' });
+
 /** Does not check access. */
 export const findStable = (database, stableId) =>
   database.queryOne('SELECT * FROM stables WHERE id = $1', [stableId]);

@@ -1,6 +1,7 @@
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import {
   getContractStatus,
+  linkHorseSchema,
   liveryContractType,
 } from '@hoofspoor/shared/livery.js';
 import { requireHorsePermission } from '../access/horses.js';
@@ -9,8 +10,16 @@ import {
   requireStableClient,
   requireStableManager,
 } from '../access/stables.js';
+import { endExpiredContractsJob } from '../jobs/endExpiredContracts.js';
+import { sendPdf } from '../pdf/document.js';
+import { renderContractPdf } from '../pdf/liveryContract.js';
+import { listContractPlans } from '../queries/feedStock.js';
 import { horseTable } from '../queries/horses.js';
-import { endExpiredContracts, liveryContractTable } from '../queries/livery.js';
+import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
+import { findStable } from '../queries/stables.js';
+import { postFeedUsage } from '../services/feedStock.js';
+import { linkHorse, unlinkHorse } from '../services/horseConsent.js';
+import { parseRecordId } from '../sync/resourceRoutes.js';
 
 /** Returns who consents to the managers' access to the new contract's horse, or null. */
 const resolveConsentUserId = async (request, stable) => {
@@ -46,8 +55,9 @@ const contractResource = {
   },
 
   async prepareUpdate(request) {
-    const { context, record, values } = request;
+    const { transaction, context, record, values } = request;
     await requireStableManager(request, record.stableId);
+    await postFeedUsage(transaction, context, record.stableId);
     // An activated contract never returns to onboarding.
     const requestedStatus =
       record.status === 'onboarding' ? values.status : 'active';
@@ -61,18 +71,37 @@ const contractResource = {
   },
 
   async prepareDelete(request) {
-    await requireManagerRole(request, request.record.stableId);
+    const { transaction, context, record } = request;
+    await requireManagerRole(request, record.stableId);
+    await postFeedUsage(transaction, context, record.stableId);
   },
-};
 
-export const endExpiredContractsJob = {
-  name: 'end-expired-contracts',
-  cron: '1 0 * * *',
-  run: ({ database, now }) => endExpiredContracts(database, toSastDate(now())),
+  actions: {
+    'link-horse': { schema: linkHorseSchema, run: linkHorse },
+    'unlink-horse': { run: unlinkHorse },
+  },
 };
 
 export const liveryContractsFeature = {
   resources: [contractResource],
   jobs: [endExpiredContractsJob],
   constraintErrors: { livery_contracts_no_overlap: 'contract_overlap' },
+
+  registerRoutes(router, { database, records }) {
+    router.get('/api/livery-contracts/:id/pdf', async (request, response) => {
+      const contract = await records.requireRecord(
+        database,
+        request.user.id,
+        liveryContractTable,
+        parseRecordId(request.params),
+      );
+      const content = await renderContractPdf({
+        contract,
+        stable: await findStable(database, contract.stableId),
+        client: await findLiveryClient(database, contract.clientId),
+        plans: await listContractPlans(database, contract.id),
+      });
+      sendPdf(response, 'Livery contract.pdf', content);
+    });
+  },
 };

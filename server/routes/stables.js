@@ -2,6 +2,7 @@ import { stableStaffType, stableType } from '@hoofspoor/shared/stables.js';
 import { requireStableManager, requireYardMember } from '../access/stables.js';
 import { requireFeature, requireSameUser } from '../access/users.js';
 import { ApiError } from '../errors.js';
+import { arenaBookingTable } from '../queries/arenas.js';
 import {
   listYardMemberIds,
   STABLE_SCOPES_QUERY,
@@ -14,6 +15,22 @@ import { emitToYard } from '../services/stableEvents.js';
 
 const createYardGroup = ({ transaction, context, user }, name) =>
   createGroup(transaction, context, { name, kind: 'yard', adminId: user.id });
+
+/** Makes the manager an admin of the yard group again, or replaces a deleted group. */
+const restoreYardGroup = async request => {
+  const { transaction, context, user, id } = request;
+  const { groupId, name } = await requireStableManager(request, id);
+  if (groupId) {
+    await addGroupMember(transaction, context, {
+      groupId,
+      userId: user.id,
+      isAdmin: true,
+    });
+  } else {
+    const group = await createYardGroup(request, name);
+    await stableTable.updateRow(transaction, id, { groupId: group.id });
+  }
+};
 
 const stableResource = {
   type: stableType,
@@ -32,25 +49,13 @@ const stableResource = {
 
   prepareDelete: ({ user, record }) => requireSameUser(user, record.ownerId),
 
-  actions: {
-    // Replaces a yard group that was deleted.
-    'create-group': {
-      async run(request) {
-        const stable = await requireStableManager(request, request.id);
-        if (!stable.groupId) {
-          const group = await createYardGroup(request, stable.name);
-          await stableTable.updateRow(request.transaction, stable.id, {
-            groupId: group.id,
-          });
-        }
-      },
-    },
-  },
+  actions: { 'restore-group': { run: restoreYardGroup } },
 };
 
 /** Sends again the records that are masked according to the viewer's role. */
 const publishRoleChange = async ({ transaction, context, record }) => {
   await stableTable.resyncRows(transaction, 'id', record.stableId);
+  await arenaBookingTable.resyncRows(transaction, 'stableId', record.stableId);
   await emitToYard(transaction, context, record.stableId);
 };
 

@@ -1,3 +1,4 @@
+import { toSastInstant } from '@hoofspoor/shared/dates.js';
 import { postHorse, postRecord } from './records.js';
 
 export const STABLE_VALUES = {
@@ -10,6 +11,12 @@ export const STABLE_VALUES = {
   bankAccountNumber: '62001234567',
   bankBranchCode: '250655',
 };
+
+export const buildBookingValues = (arena, date, startTime, endTime) => ({
+  arenaId: arena.id,
+  startsAt: toSastInstant(date, startTime),
+  endsAt: toSastInstant(date, endTime),
+});
 
 /** Creates a Premium manager with a stable. `stableValues` override STABLE_VALUES. */
 export const createYard = async (server, stableValues) => {
@@ -60,6 +67,41 @@ export const createYard = async (server, stableValues) => {
       ...values,
     });
 
+  /** Returns a user who is in the yard group but is not a client. */
+  const addGroupMember = async ({ isAdmin = false, ...userOptions } = {}) => {
+    const user = await server.createUser(userOptions);
+    await server.database.query(
+      'INSERT INTO group_members (group_id, user_id, is_admin) VALUES ($1, $2, $3)',
+      [stable.groupId, user.id, isAdmin],
+    );
+    return user;
+  };
+
+  const addFeedItem = values =>
+    addRecord('feed-items', {
+      name: '12% meal',
+      packKind: 'bag',
+      packKg: 40,
+      reorderPackCount: 2,
+      ...values,
+    });
+
+  const addFeedPlan = (item, values) =>
+    addRecord('feed-plans', {
+      feedItemId: item.id,
+      amountPerFeedKg: 2,
+      meals: ['morning', 'evening'],
+      ...values,
+    });
+
+  const addArena = values =>
+    addRecord('arenas', {
+      name: 'Dressage arena',
+      openingTime: '06:00',
+      closingTime: '19:00',
+      ...values,
+    });
+
   return {
     manager,
     stable,
@@ -67,5 +109,9 @@ export const createYard = async (server, stableValues) => {
     addClient,
     addLinkedClient,
     addContract,
+    addGroupMember,
+    addFeedItem,
+    addFeedPlan,
+    addArena,
   };
 };

@@ -1,0 +1,95 @@
+import { formatTimeRange } from '@hoofspoor/shared/arenas.js';
+import { toSastDate } from '@hoofspoor/shared/dates.js';
+import { formatLongDate } from '../pdf/format.js';
+import { findInviteeId } from '../queries/livery.js';
+import { listManagerIds } from '../queries/stables.js';
+import { notifyUser } from './notices.js';
+
+const BOOKING_VERBS = {
+  arena_booked: 'made',
+  arena_moved: 'moved',
+  arena_cancelled: 'cancelled',
+};
+
+/** Notifies each manager except the notice's actor. */
+export const notifyManagers = async (
+  transaction,
+  context,
+  stableId,
+  notice,
+) => {
+  const managerIds = await listManagerIds(transaction, stableId);
+  for (const userId of managerIds.filter(id => id !== notice.actorId)) {
+    await notifyUser(transaction, context, { ...notice, userId });
+  }
+};
+
+export const notifyLowStock = (transaction, context, item) =>
+  notifyManagers(transaction, context, item.stableId, {
+    kind: 'feed_low',
+    params: { feedName: item.name },
+    screen: 'FeedItem',
+    screenParams: { feedItemId: item.id },
+    mail: {
+      subject: `Time to reorder ${item.name}`,
+      text: `Your stock of ${item.name} has fallen below its reorder level. Open Feed in the Hoofspoor stable hub to see how many days are left.`,
+    },
+  });
+
+/** Tells the managers what a rider did, or the rider what a manager did. */
+export const notifyBookingChange = async (
+  { transaction, context, user },
+  booking,
+  kind,
+) => {
+  const { stableId, arenaName, startsAt, endsAt, userId } = booking;
+  if (booking.kind === 'block' || new Date(endsAt) < context.now()) {
+    return;
+  }
+  const date = toSastDate(startsAt);
+  const verb = BOOKING_VERBS[kind];
+  const notice = {
+    kind,
+    actorId: user.id,
+    params: { actorName: user.displayName, arenaName, startsAt, endsAt },
+    screen: 'Arenas',
+    screenParams: { stableId, date },
+    mail: {
+      subject: `Arena booking ${verb}: ${arenaName}`,
+      text: `${user.displayName} ${verb} a booking: ${arenaName}, ${formatLongDate(date)}, ${formatTimeRange(booking)}.`,
+    },
+  };
+  if (userId === user.id) {
+    await notifyManagers(transaction, context, stableId, notice);
+  } else {
+    await notifyUser(transaction, context, { ...notice, userId });
+  }
+};
+
+/** Mails the invitation, and also puts it in the inbox of a verified account. */
+export const notifyInvitee = async (
+  { transaction, context, user },
+  stable,
+  client,
+) => {
+  const mail = {
+    subject: `${stable.name} invites you to Hoofspoor`,
+    text: [
+      `${stable.name} keeps its livery records in the Hoofspoor app. There you can read your contract, feed plan and invoices, and book arenas, free of charge.`,
+      'Sign in with this e-mail address, verify it, and accept the invitation under My yard. The yard sees nothing from your account unless you agree to share it.',
+    ].join('\n\n'),
+  };
+  const inviteeId = await findInviteeId(transaction, client.email);
+  if (inviteeId) {
+    await notifyUser(transaction, context, {
+      userId: inviteeId,
+      actorId: user.id,
+      kind: 'livery_invited',
+      params: { stableName: stable.name },
+      screen: 'MyYard',
+      mail,
+    });
+  } else {
+    await context.mail.enqueue(transaction, { to: client.email, ...mail });
+  }
+};
