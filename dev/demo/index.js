@@ -3,6 +3,7 @@ import { seedGroups } from './groups.js';
 import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
+import { seedStable } from './stable.js';
 import { seedRides } from './rides.js';
 
 /**
@@ -14,6 +15,7 @@ const SEEDERS = [
   // Horses come first, because most other records refer to one.
   seedHorses,
   seedPlans,
+  seedStable,
   seedRides,
   seedGroups,
   seedTrails,
