@@ -2,6 +2,7 @@ import {
   getContractStatus,
   liveryClientType,
   liveryContractType,
+  liveryInvitationType,
 } from '@hoofspoor/shared/livery.js';
 import { useCurrentUser } from './useAccount.js';
 import { useRecords } from './useRecords.js';
@@ -47,3 +48,6 @@ export const useClientContracts = clientId =>
     prefix: [clientId],
     isDescending: true,
   }).records;
+
+export const useReceivedInvitations = () =>
+  useRecords(liveryInvitationType, { index: 'received' }).records;

@@ -1,7 +1,7 @@
 import { stableType } from '@hoofspoor/shared/stables.js';
 import { sort } from 'd3-array';
 import { useCurrentUser } from './useAccount.js';
-import { useRecords } from './useRecords.js';
+import { useRecord, useRecords } from './useRecords.js';
 
 /** Every yard that the user belongs to. In `managedStables` the user's own comes first. */
 export const useStables = () => {
@@ -16,3 +16,6 @@ export const useStables = () => {
     isLoading,
   };
 };
+
+/** Null while loading, and for a former client who is no longer a yard member. */
+export const useStable = stableId => useRecord(stableType, stableId).record;

@@ -18,6 +18,9 @@ import { ridesFeature } from '../screens/rides/index.js';
 import { syncFeature } from '../screens/sync/index.js';
 import { youFeature } from '../screens/you/index.js';
 import { stableFeature } from '../screens/stable/index.js';
+import { feedStockFeature } from '../screens/feedStock/index.js';
+import { liveryFeature } from '../screens/livery/index.js';
+import { arenasFeature } from '../screens/arenas/index.js';
 
 /**
  * A manifest has a `name` (its i18next namespace), `translations`, and any of:
@@ -48,6 +51,9 @@ export const features = [
   gpxFeature,
   feedFeature,
   followingFeature,
+  feedStockFeature,
+  liveryFeature,
+  arenasFeature,
 ];
 
 export const listContributions = key =>

@@ -10,13 +10,13 @@ import {
   Screen,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { ContactCard } from '../../components/stable/ContactCard.js';
 import { ManagersSection } from '../../components/stable/ManagersSection.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useStables } from '../../hooks/useStables.js';
 
-const CONTACT_FIELDS = ['address', 'phone', 'email'];
 const BANK_FIELDS = [
   'bankName',
   'bankAccountName',
@@ -33,10 +33,6 @@ const StableSettings = ({ stable, navigation }) => {
   const isOwner = stable.ownerId === user.id;
   const hasOwnStable =
     isOwner || managedStables.some(({ ownerId }) => ownerId === user.id);
-
-  const renderField = field => (
-    <DetailRow key={field} label={t(`fields.${field}`)} value={stable[field]} />
-  );
 
   const deleteStable = async () => {
     const isDeleted = await confirmDelete(stable, {
@@ -61,17 +57,23 @@ const StableSettings = ({ stable, navigation }) => {
         />
       }
     >
-      <Card title={stable.name}>{CONTACT_FIELDS.map(renderField)}</Card>
+      <ContactCard title={stable.name} party={stable} />
       <Card title={t('form.billing')}>
         <DetailRow
-          label={t('fields.vatNumber')}
-          value={stable.vatNumber ?? t('settings.notRegistered')}
+          label={t('settings.vatRegistered')}
+          value={t(stable.vatNumber ? 'labels.yes' : 'labels.no')}
         />
         <DetailRow
           label={t('fields.paymentTermDays')}
           value={t('dayCount', { count: stable.paymentTermDays })}
         />
-        {BANK_FIELDS.map(renderField)}
+        {BANK_FIELDS.map(field => (
+          <DetailRow
+            key={field}
+            label={t(`fields.${field}`)}
+            value={stable[field]}
+          />
+        ))}
       </Card>
       <ManagersSection stable={stable} />
       {hasOwnStable ? null : (

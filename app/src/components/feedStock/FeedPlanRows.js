@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useRecipientPlans } from '../../hooks/useFeedStock.js';
+import { describeMeals, formatKilograms } from '../../utils/feedText.js';
+import { AppText, ListGroup, ListRow } from '../index.js';
+
+/** One horse's plan. The rows are read-only without `onSelect(plan)`. */
+export const FeedPlanRows = ({ recipientId, onSelect }) => {
+  const { t } = useTranslation('feedStock');
+  const plans = useRecipientPlans(recipientId);
+  if (plans.length === 0) {
+    return <AppText tone="secondary">{t('plan.empty')}</AppText>;
+  }
+  return (
+    <ListGroup>
+      {plans.map(plan => (
+        <ListRow
+          key={plan.id}
+          title={plan.feedName}
+          subtitle={describeMeals(plan.meals)}
+          value={t('plan.perFeed', {
+            amount: formatKilograms(plan.amountPerFeedKg),
+          })}
+          onPress={onSelect && (() => onSelect(plan))}
+        />
+      ))}
+    </ListGroup>
+  );
+};

@@ -1,0 +1,63 @@
+import { feedPlanType, MEALS } from '@hoofspoor/shared/feedStock.js';
+import { useTranslation } from 'react-i18next';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { ChipsField, FormSheet, NumberField } from '../index.js';
+
+const DEFAULT_MEALS = ['morning', 'evening'];
+
+/** Adds one of `items` to the plan of `recipient`, or edits `plan`. */
+export const FeedPlanSheet = ({ recipient, items, plan, onClose }) => {
+  const { t } = useTranslation('feedStock');
+  const confirmDelete = useConfirmedDelete(feedPlanType);
+  const form = useRecordForm({
+    recordType: feedPlanType,
+    record: plan,
+    defaultValues: { ...recipient, meals: DEFAULT_MEALS },
+    getLocalFields: ({ feedItemId }) => ({
+      ...recipient,
+      feedName: items.find(item => item.id === feedItemId).name,
+    }),
+    onSaved: onClose,
+  });
+
+  const deletePlan = async () => {
+    const isDeleted = await confirmDelete(plan, {
+      title: t('plan.deleteTitle', { name: plan.feedName }),
+      message: t('plan.deleteMessage', { name: plan.horseName }),
+    });
+    if (isDeleted) {
+      onClose();
+    }
+  };
+
+  return (
+    <FormSheet
+      title={t(plan ? 'plan.edit' : 'plan.add')}
+      subtitle={recipient.horseName}
+      form={form}
+      onClose={onClose}
+      onDelete={plan ? deletePlan : undefined}
+    >
+      <ChipsField
+        name="feedItemId"
+        label={t('plan.feed')}
+        options={items.map(item => ({ value: item.id, label: item.name }))}
+      />
+      <NumberField
+        name="amountPerFeedKg"
+        label={t('plan.amount')}
+        unit={t('units.kg')}
+      />
+      <ChipsField
+        name="meals"
+        label={t('plan.meals')}
+        isMultiple
+        options={MEALS.map(meal => ({
+          value: meal,
+          label: t(`meals.${meal}`),
+        }))}
+      />
+    </FormSheet>
+  );
+};

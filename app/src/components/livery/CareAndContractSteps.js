@@ -1,0 +1,106 @@
+import { toContractRecipient } from '@hoofspoor/shared/feedStock.js';
+import { liveryContractType } from '@hoofspoor/shared/livery.js';
+import {
+  findUsualFeeCents,
+  vaccinationStepSchema,
+} from '@hoofspoor/shared/liveryOnboarding.js';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHorses } from '../../hooks/useHorses.js';
+import { useCurrentContracts } from '../../hooks/useLivery.js';
+import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { FeedPlanEditor } from '../feedStock/FeedPlanEditor.js';
+import { useSchemaForm } from '../index.js';
+import { ContractFields } from './ContractFields.js';
+import { LatestVaccinations } from './LatestVaccinations.js';
+import { OnboardingStep } from './OnboardingStep.js';
+import { VaccinationCheckField } from './VaccinationCheckField.js';
+
+/** Keeps the field `name` at `suggestion` until the user enters something else. */
+const useSuggestedValue = ({ getValues, setValue }, name, suggestion) => {
+  const previousSuggestionRef = useRef(null);
+  useEffect(() => {
+    if (getValues(name) === previousSuggestionRef.current) {
+      setValue(name, suggestion);
+    }
+    previousSuggestionRef.current = suggestion;
+  }, [getValues, setValue, name, suggestion]);
+};
+
+/** The last three steps, which complete a saved `contract` and activate it. */
+export const CareAndContractSteps = ({ contract, onActivated }) => {
+  const { t } = useTranslation('livery');
+  const [step, setStep] = useState(
+    contract.vaccinationCheck ? 'feed' : 'vaccination',
+  );
+  const { contracts } = useCurrentContracts(contract.stableId);
+  const { updateRecord } = useRecordActions(liveryContractType);
+  const isHorseVisible = useHorses().horsesById.has(contract.horseId);
+
+  const vaccinationForm = useSchemaForm({
+    schema: vaccinationStepSchema,
+    defaultValues: { vaccinationCheck: contract.vaccinationCheck },
+    async onSubmit(values) {
+      await updateRecord(contract, values);
+      setStep('feed');
+    },
+  });
+  const contractForm = useSchemaForm({
+    schema: liveryContractType.schema,
+    defaultValues: { ...contract, monthlyFeeCents: null, terms: null },
+    async onSubmit(values) {
+      const { vaccinationCheck } = contract;
+      await updateRecord(contract, {
+        ...values,
+        vaccinationCheck,
+        status: 'active',
+      });
+      onActivated();
+    },
+  });
+  const type = contractForm.watch('type');
+  useSuggestedValue(
+    contractForm,
+    'monthlyFeeCents',
+    findUsualFeeCents(contracts, type),
+  );
+  useSuggestedValue(
+    contractForm,
+    'terms',
+    `${t(`templates.${type}`)}\n\n${t('templates.general')}`,
+  );
+
+  const stepProps = { step, horseName: contract.horseName };
+  if (step === 'vaccination') {
+    return (
+      <OnboardingStep {...stepProps} form={vaccinationForm}>
+        {isHorseVisible ? (
+          <LatestVaccinations horseId={contract.horseId} />
+        ) : null}
+        <VaccinationCheckField />
+      </OnboardingStep>
+    );
+  }
+  if (step === 'feed') {
+    return (
+      <OnboardingStep
+        {...stepProps}
+        form={contractForm}
+        onSubmit={() => setStep('contract')}
+        onBack={() => setStep('vaccination')}
+      >
+        <FeedPlanEditor recipient={toContractRecipient(contract)} />
+      </OnboardingStep>
+    );
+  }
+  return (
+    <OnboardingStep
+      {...stepProps}
+      form={contractForm}
+      submitLabel={t('onboarding.activate')}
+      onBack={() => setStep('feed')}
+    >
+      <ContractFields />
+    </OnboardingStep>
+  );
+};

@@ -1,0 +1,30 @@
+import { formatRand } from '@hoofspoor/shared/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useToday.js';
+import { getContractBadge } from '../../utils/liveryText.js';
+import { ListRow } from '../index.js';
+
+export const ContractRow = ({ contract, hasClientName = false }) => {
+  const { t } = useTranslation('livery');
+  const navigation = useNavigation();
+  const today = useToday();
+  const typeName = t(`types.${contract.type}`);
+  const isOnboarding = contract.status === 'onboarding';
+  const details = [
+    hasClientName && contract.clientName,
+    !isOnboarding && typeName,
+  ];
+
+  return (
+    <ListRow
+      title={contract.horseName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={isOnboarding ? undefined : formatRand(contract.monthlyFeeCents)}
+      badge={getContractBadge(contract, today)}
+      onPress={() =>
+        navigation.navigate('LiveryContract', { contractId: contract.id })
+      }
+    />
+  );
+};

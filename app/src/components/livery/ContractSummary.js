@@ -1,0 +1,43 @@
+import { formatRand } from '@hoofspoor/shared/money.js';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/useToday.js';
+import { formatDate } from '../../utils/format.js';
+import { getContractBadge } from '../../utils/liveryText.js';
+import { Badge, Card, DetailRow, Figure, Row } from '../index.js';
+
+export const ContractSummary = ({ contract }) => {
+  const { t } = useTranslation('livery');
+  const today = useToday();
+  const { endDate, depositCents } = contract;
+  return (
+    <Card isDark>
+      <Row justify="space-between" align="flex-start" isWrapping>
+        <Figure
+          label={t('contract.fee')}
+          value={formatRand(contract.monthlyFeeCents)}
+        />
+        <Badge {...getContractBadge(contract, today)} />
+      </Row>
+      <DetailRow
+        label={t('contract.type')}
+        value={t(`types.${contract.type}`)}
+      />
+      <DetailRow
+        label={t('contract.startDate')}
+        value={formatDate(contract.startDate)}
+      />
+      <DetailRow
+        label={t('contract.endDate')}
+        value={endDate && formatDate(endDate)}
+      />
+      <DetailRow
+        label={t('contract.deposit')}
+        value={depositCents ? formatRand(depositCents) : null}
+      />
+      <DetailRow
+        label={t('contract.notice')}
+        value={t('stable:dayCount', { count: contract.noticeDays })}
+      />
+    </Card>
+  );
+};

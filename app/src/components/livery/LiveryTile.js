@@ -1,0 +1,24 @@
+import { formatRand } from '@hoofspoor/shared/money.js';
+import { sum } from 'd3-array';
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import { useTranslation } from 'react-i18next';
+import { useCurrentContracts } from '../../hooks/useLivery.js';
+import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { StatusTile } from '../index.js';
+
+export const LiveryTile = ({ stable }) => {
+  const { t } = useTranslation('livery');
+  const { contracts } = useCurrentContracts(stable.id);
+  const openLiveryTab = useOpenStableTab(stable.id, 'livery');
+  const monthlyCents = sum(contracts, contract => contract.monthlyFeeCents);
+  return (
+    <StatusTile
+      icon={ChessKnight}
+      tone="accent"
+      title={t('tab')}
+      value={t('stable:horseCount', { count: contracts.length })}
+      detail={t('monthlyAmount', { amount: formatRand(monthlyCents) })}
+      onPress={openLiveryTab}
+    />
+  );
+};

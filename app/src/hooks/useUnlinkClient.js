@@ -1,0 +1,22 @@
+import { liveryClientType } from '@hoofspoor/shared/livery.js';
+import { useTranslation } from 'react-i18next';
+import { confirmAction } from '../components/index.js';
+import { useRecordActions } from './useRecordActions.js';
+
+/** Returns a function that asks with `message`, then unlinks the client's account. */
+export const useUnlinkClient = () => {
+  const { t } = useTranslation('livery');
+  const { runAction } = useRecordActions(liveryClientType);
+
+  return async (client, message) => {
+    const isConfirmed = await confirmAction({
+      title: t('link.unlinkTitle'),
+      message,
+      confirmLabel: t('link.unlink'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runAction(client, 'unlink', { localFields: { userId: null } });
+    }
+  };
+};

@@ -1,0 +1,95 @@
+import { liveryClientType } from '@hoofspoor/shared/livery.js';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
+import {
+  IconButton,
+  ListGroup,
+  PillButton,
+  Screen,
+  Section,
+} from '../../components/index.js';
+import { ClientLinkBanner } from '../../components/livery/ClientLinkBanner.js';
+import { ContractRow } from '../../components/livery/ContractRow.js';
+import { OnboardButton } from '../../components/livery/OnboardButton.js';
+import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { ContactCard } from '../../components/stable/ContactCard.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useClientContracts } from '../../hooks/useLivery.js';
+import { useStable } from '../../hooks/useStables.js';
+import { useRefresh } from '../../hooks/useSyncStatus.js';
+
+const LiveryClient = ({ client, navigation }) => {
+  const { t } = useTranslation('livery');
+  const { guardAction } = useFeatureGate('stable');
+  const confirmDelete = useConfirmedDelete(liveryClientType);
+  const refresh = useRefresh();
+  const stable = useStable(client.stableId);
+  const contracts = useClientContracts(client.id);
+
+  const deleteClient = async () => {
+    const isDeleted = await confirmDelete(client, {
+      title: t('client.deleteTitle', { name: client.name }),
+      message: t('client.deleteMessage'),
+    });
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <Screen
+      title={client.name}
+      onRefresh={refresh}
+      actions={
+        <IconButton
+          icon={Pencil}
+          label={t('client.edit')}
+          onPress={guardAction(() =>
+            navigation.navigate('LiveryClientForm', { clientId: client.id }),
+          )}
+        />
+      }
+    >
+      <ListGroup>
+        {contracts.map(contract => (
+          <ContractRow key={contract.id} contract={contract} />
+        ))}
+      </ListGroup>
+      {stable ? (
+        <>
+          <OnboardButton
+            stable={stable}
+            clientId={client.id}
+            variant="secondary"
+          />
+          <ExtensionSlot
+            slot="liveryClient.sections"
+            stable={stable}
+            client={client}
+          />
+        </>
+      ) : null}
+      <Section title={t('client.details')}>
+        <ContactCard party={client} />
+        <ClientLinkBanner client={client} />
+      </Section>
+      {contracts.length === 0 ? (
+        <PillButton
+          variant="danger"
+          icon={Trash}
+          label={t('client.delete')}
+          onPress={deleteClient}
+        />
+      ) : null}
+    </Screen>
+  );
+};
+
+export const LiveryClientScreen = ({ navigation, route }) => (
+  <RecordLoader recordType={liveryClientType} id={route.params.clientId}>
+    {client => <LiveryClient client={client} navigation={navigation} />}
+  </RecordLoader>
+);
