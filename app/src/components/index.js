@@ -47,6 +47,7 @@ export { RowText } from './display/RowText.js';
 export { StatusTile } from './display/StatusTile.js';
 
 export { Banner } from './feedback/Banner.js';
+export { DialogFrame } from './feedback/DialogFrame.js';
 export { EmptyState } from './feedback/EmptyState.js';
 export { ErrorBoundary } from './feedback/ErrorBoundary.js';
 export { ErrorState } from './feedback/ErrorState.js';
