@@ -151,7 +151,6 @@ export const challengeType = defineRecordType({
 export const challengeEntryType = defineRecordType({
   name: 'challenge-entries',
   schema: z.object({ groupId: idField(), ...seriesFields }),
-  indexes: { byGroup: entry => [entry.groupId] },
 });
 
 export const boardQuerySchema = z.object({

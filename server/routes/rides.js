@@ -21,6 +21,7 @@ import {
   rideTable,
   upsertRideTrack,
 } from '../queries/rides.js';
+import { updateChallengeProgress } from '../services/challengeProgress.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 import { createNotFoundError } from '../sync/visibleRecords.js';
@@ -104,13 +105,15 @@ const rideResource = {
     if (record.source !== 'manual') {
       await upsertRideTrack(transaction, record.id, body.track);
     }
-    if (record.trim) {
-      await rideTable.updateRow(
-        transaction,
-        record.id,
-        await applyTrim(transaction, record, record.trim),
-      );
+    const trimmedFields =
+      record.trim && (await applyTrim(transaction, record, record.trim));
+    if (trimmedFields) {
+      await rideTable.updateRow(transaction, record.id, trimmedFields);
     }
+    await updateChallengeProgress(transaction, context, {
+      ...record,
+      ...trimmedFields,
+    });
     await emitHorseUpdate(transaction, context, record.horseId);
   },
 
@@ -135,6 +138,7 @@ const rideResource = {
   },
 
   async afterUpdate({ transaction, context, record, previous }) {
+    await updateChallengeProgress(transaction, context, record, previous);
     for (const horseId of new Set([previous.horseId, record.horseId])) {
       await emitHorseUpdate(transaction, context, horseId);
     }
@@ -142,8 +146,10 @@ const rideResource = {
 
   prepareDelete: ({ user, record }) => requireSameUser(user, record.userId),
 
-  afterDelete: ({ transaction, context, record }) =>
-    emitHorseUpdate(transaction, context, record.horseId),
+  async afterDelete({ transaction, context, record }) {
+    await updateChallengeProgress(transaction, context, record);
+    await emitHorseUpdate(transaction, context, record.horseId);
+  },
 };
 
 export const ridesFeature = {

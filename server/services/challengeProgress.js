@@ -7,24 +7,24 @@ import { updateRiderMedals } from './medals.js';
 
 const COUNTED_RIDE_FIELDS = ['startedAt', 'distanceM', 'durationS'];
 
-/** The ride resource's hook after a create, an update (with `previous`) or a delete. */
-export const updateChallengeProgress = async ({
+/** Call after `ride` was created, deleted, or updated from `previousRide`. */
+export const updateChallengeProgress = async (
   transaction,
   context,
-  record,
-  previous,
-}) => {
+  ride,
+  previousRide,
+) => {
   if (
-    previous &&
-    COUNTED_RIDE_FIELDS.every(field => previous[field] === record[field])
+    previousRide &&
+    COUNTED_RIDE_FIELDS.every(field => previousRide[field] === ride[field])
   ) {
     return;
   }
-  const instants = [record, previous]
-    .filter(Boolean)
-    .map(ride => ride.startedAt);
-  await updateRiderMedals(transaction, context, record.userId, instants);
-  for (const groupId of await listBoardGroupIds(transaction, record.userId)) {
+  const instants = previousRide
+    ? [ride.startedAt, previousRide.startedAt]
+    : [ride.startedAt];
+  await updateRiderMedals(transaction, context, ride.userId, instants);
+  for (const groupId of await listBoardGroupIds(transaction, ride.userId)) {
     emitGroupEvent(transaction, context, groupId, 'group:update');
   }
 };
