@@ -39,6 +39,29 @@ export const toneColors = {
   danger: colors.danger,
 };
 
+const defineFinish = (highlight, light, base, shade, engraving) => ({
+  highlight,
+  light,
+  base,
+  shade,
+  engraving,
+});
+
+/** One metal finish per medal level, and a matt one for a medal not yet earned. */
+export const medalColors = {
+  bronze: defineFinish('#FFE3C7', '#EDAA74', '#C2733B', '#8C4820', '#4F250C'),
+  silver: defineFinish('#FFFFFF', '#DDE0E4', '#9FA5AD', '#6E747D', '#363A41'),
+  gold: defineFinish('#FFF8D1', '#FBDA6B', '#E0A519', '#A86F06', '#5C3A00'),
+  platinum: defineFinish('#FFFFFF', '#D9F1FB', '#7FB5DC', '#557FB8', '#22396B'),
+  unearned: defineFinish('#F5F5F5', '#EFEFEF', '#E2E2E2', '#D0D0D0', '#666666'),
+};
+
+export const ribbonColors = {
+  band: colors.accent,
+  shade: '#16308F',
+  stripe: colors.white,
+};
+
 export const kindColors = {
   ride: colors.accent,
   lunge: hues.cyan,
@@ -49,6 +72,7 @@ export const kindColors = {
   show: hues.pink,
   booking: colors.ink,
   invoice: hues.grey,
+  medal: medalColors.gold.base,
 };
 
 export const chartColors = {

@@ -1,4 +1,5 @@
 import { accountsFeature } from '../screens/accounts/index.js';
+import { challengesFeature } from '../screens/challenges/index.js';
 import { dashboardFeature } from '../screens/dashboard/index.js';
 import { feedFeature } from '../screens/feed/index.js';
 import { followingFeature } from '../screens/following/index.js';
@@ -46,6 +47,7 @@ export const features = [
   groupsFeature,
   stableFeature,
   ridesFeature,
+  challengesFeature,
   analysisFeature,
   trailsFeature,
   gpxFeature,
