@@ -127,6 +127,11 @@ describe('notifications', () => {
     expect(await notifications.listScheduled()).toEqual([REMINDER]);
   });
 
+  test('escapes text, which Android renders as HTML', async () => {
+    await createNotifications().display({ ...REMINDER, body: '<Storm>\nBles' });
+    expect(getLastDisplayed().body).toBe('&lt;Storm&gt;<br>Bles');
+  });
+
   test('displays immediately when fireAt is in the past', async () => {
     await createNotifications().schedule({ ...REMINDER, fireAt: 0 });
     expect(nativeModule.createTriggerNotification).not.toHaveBeenCalled();

@@ -1,15 +1,21 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import { Linking, Platform } from 'react-native';
 import { prepareAndroidChannel } from './notificationChannel.js';
 import { observeNotificationPresses } from './notificationPresses.js';
 
-// Notifee does not return a notification's channel name, so `channel` and
-// `fireAt` are serialized under one data key for listScheduled().
+// Notifee renders a title and body as HTML on Android, and as plain text on iOS.
+const encodeText = text =>
+  Platform.OS === 'android' ? escapeHtml(text).replaceAll('\n', '<br>') : text;
+
+// Notifee does not return the channel name or the unencoded text, so the request
+// is serialized under one data key for listScheduled().
 const buildNotification = async ({
   id,
   channel,
@@ -19,13 +25,17 @@ const buildNotification = async ({
   data = {},
 }) => ({
   id,
-  title,
-  body,
-  data: { payload: JSON.stringify({ channel, fireAt, data }) },
-  android: await prepareAndroidChannel({
-    ...channel,
-    importance: AndroidImportance.HIGH,
-  }),
+  title: encodeText(title),
+  body: encodeText(body),
+  data: { payload: JSON.stringify({ channel, title, body, fireAt, data }) },
+  android: {
+    ...(await prepareAndroidChannel({
+      ...channel,
+      importance: AndroidImportance.HIGH,
+    })),
+    // The default style truncates the body to one line.
+    style: { type: AndroidStyle.BIGTEXT, text: encodeText(body) },
+  },
   ios: { sound: 'default' },
 });
 
@@ -52,10 +62,8 @@ const displayNotification = async request => {
 
 const listScheduled = async () => {
   const triggers = await notifee.getTriggerNotifications();
-  return triggers.map(({ notification: { id, title, body, data } }) => ({
+  return triggers.map(({ notification: { id, data } }) => ({
     id,
-    title,
-    body,
     ...parsePayload(data),
   }));
 };
