@@ -1,11 +1,23 @@
 import { MAX_READINESS_SCORE } from '@hoofspoor/shared/outings.js';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, PillButton, Row, ScoreRing, Stack } from '../index.js';
+import {
+  AppText,
+  Banner,
+  Card,
+  PillButton,
+  Row,
+  ScoreRing,
+  Stack,
+} from '../index.js';
 import { getReadinessBadge } from './readinessAppearance.js';
 
 const RING_SIZE = 120;
 
-export const ReadinessCard = ({ score, onReassess }) => {
+export const ReadinessCard = ({
+  score,
+  vaccinationWarningCount,
+  onReassess,
+}) => {
   const { t } = useTranslation('outings');
   const { label, tone } = getReadinessBadge(score);
   return (
@@ -33,6 +45,14 @@ export const ReadinessCard = ({ score, onReassess }) => {
           />
         </Stack>
       </Row>
+      {vaccinationWarningCount > 0 ? (
+        <Banner
+          tone="warning"
+          message={t('readiness.vaccinationWarnings', {
+            count: vaccinationWarningCount,
+          })}
+        />
+      ) : null}
     </Card>
   );
 };

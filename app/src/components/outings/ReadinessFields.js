@@ -3,21 +3,41 @@ import {
   READINESS_QUESTIONS,
 } from '@hoofspoor/shared/outings.js';
 import { useTranslation } from 'react-i18next';
-import { SegmentedField } from '../index.js';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme.js';
+import {
+  AppText,
+  FieldFrame,
+  SegmentedControl,
+  useFormField,
+} from '../index.js';
 
-export const ReadinessFields = () => {
+const QuestionField = ({ question }) => {
   const { t } = useTranslation('outings');
-  const options = READINESS_ANSWERS.map(value => ({
-    value,
-    label: t(`answers.${value}`),
-  }));
-  return READINESS_QUESTIONS.map(question => (
-    <SegmentedField
-      key={question}
-      name={`answers.${question}`}
-      label={t(`questions.${question}.label`)}
-      hint={t(`questions.${question}.prompt`)}
-      options={options}
-    />
-  ));
+  const name = `answers.${question}`;
+  const label = t(`questions.${question}.label`);
+  const { value, onChange } = useFormField(name);
+  return (
+    <FieldFrame name={name} label={label}>
+      <AppText style={styles.prompt}>
+        {t(`questions.${question}.prompt`)}
+      </AppText>
+      <SegmentedControl
+        label={label}
+        value={value}
+        onChange={onChange}
+        options={READINESS_ANSWERS.map(answer => ({
+          value: answer,
+          label: t(`answers.${answer}`),
+        }))}
+      />
+    </FieldFrame>
+  );
 };
+
+export const ReadinessFields = () =>
+  READINESS_QUESTIONS.map(question => (
+    <QuestionField key={question} question={question} />
+  ));
+
+const styles = StyleSheet.create({ prompt: { marginHorizontal: spacing.xs } });

@@ -11,6 +11,7 @@ import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useVaccinationWarnings } from '../../hooks/useHealthRecords.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatRelativeDay } from '../../utils/format.js';
@@ -21,7 +22,13 @@ const OutingResult = ({ outing, navigation }) => {
   const { guardAction } = useFeatureGate('outings');
   const confirmDelete = useConfirmedDelete(outingType);
   const horse = useHorses().horsesById.get(outing.horseId);
-  const isUpcoming = outing.date >= useToday();
+  const today = useToday();
+  const { warnings, isLoading } = useVaccinationWarnings(
+    outing.horseId,
+    outing.date,
+  );
+  const hasVaccinationCheck =
+    Boolean(horse) && outing.date >= today && !isLoading;
 
   const openForm = guardAction(step =>
     navigation.navigate('OutingForm', { outingId: outing.id, step }),
@@ -54,11 +61,12 @@ const OutingResult = ({ outing, navigation }) => {
       <ReadOnlyBanner feature="outings" />
       <ReadinessCard
         score={outing.score}
+        vaccinationWarningCount={hasVaccinationCheck ? warnings.length : 0}
         onReassess={() => openForm('readiness')}
       />
       <PackingListCard outing={outing} />
       <ReadinessAdvice answers={outing.answers} />
-      {horse && isUpcoming ? (
+      {hasVaccinationCheck ? (
         <VaccinationCheck horse={horse} date={outing.date} />
       ) : null}
       <PillButton
