@@ -1,3 +1,4 @@
+import { updateTier } from '../../server/queries/users.js';
 import { chooseOption } from '../support/careFlows.js';
 import { expect, test } from '../support/flows.js';
 import {
@@ -169,9 +170,7 @@ test('after a downgrade an outing stays readable and deletable', async ({
   openPhone,
 }) => {
   const { user } = await createUserWithOuting(server);
-  await server.database.query("UPDATE users SET tier = 'free' WHERE id = $1", [
-    user.id,
-  ]);
+  await updateTier(server.database, user.id, { tier: 'free' });
   const phone = await openPhone({ user });
   const { page } = phone;
 
