@@ -1,6 +1,6 @@
 import { createProjection } from '@hoofspoor/shared/track/geometry.js';
 import { range } from 'd3-array';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -52,6 +52,26 @@ const buildDrawing = ({ lines, followPoint, followRadiusM }, size) => {
   };
 };
 
+// Its own Svg, so that moving a marker does not draw every line again.
+const LineLayer = memo(({ drawing, size }) => (
+  <Svg width={size.width} height={size.height}>
+    <Path d={buildGridPath(size)} stroke={colors.white} strokeOpacity={0.06} />
+    {drawing?.paths.map(({ path, color, width, isDashed }, index) => (
+      <Path
+        key={index}
+        testID="route-line"
+        d={path}
+        fill="none"
+        stroke={color}
+        strokeWidth={width}
+        strokeDasharray={isDashed ? [width * 2, width * 2.5] : undefined}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    ))}
+  </Svg>
+));
+
 const ScaleBar = ({ pointsPerMetre }) => {
   const { t } = useTranslation();
   const lengthM = chooseScaleLengthM(MAX_SCALE_WIDTH / pointsPerMetre);
@@ -88,25 +108,8 @@ export const PlainRouteMap = ({
       style={styles.canvas}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
-      <Svg width={size.width} height={size.height}>
-        <Path
-          d={buildGridPath(size)}
-          stroke={colors.white}
-          strokeOpacity={0.06}
-        />
-        {drawing?.paths.map(({ path, color, width, isDashed }, index) => (
-          <Path
-            key={index}
-            testID="route-line"
-            d={path}
-            fill="none"
-            stroke={color}
-            strokeWidth={width}
-            strokeDasharray={isDashed ? [width * 2, width * 2.5] : undefined}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
+      <LineLayer drawing={drawing} size={size} />
+      <Svg width={size.width} height={size.height} style={styles.markerLayer}>
         {drawing &&
           markers.map(marker => {
             const { x, y } = drawing.viewport.projectToScreen(marker);
@@ -136,6 +139,7 @@ const styles = StyleSheet.create({
     height: '100%',
     backgroundColor: colors.mapCanvas,
   },
+  markerLayer: { position: 'absolute' },
   scale: { position: 'absolute', left: spacing.xl, bottom: spacing.md },
   scaleBar: {
     height: 5,
