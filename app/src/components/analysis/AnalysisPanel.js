@@ -15,12 +15,10 @@ const SECTIONS = ['charts', 'gaits', 'splits'];
 export const AnalysisPanel = ({ analysis }) => {
   const { t } = useTranslation('analysis');
   const [section, setSection] = useState('charts');
-  const [cursorPoint, setCursorPoint] = useState(null);
-
-  const moveCursor = targetS =>
-    setCursorPoint(
-      least(analysis.series, point => Math.abs(point.elapsedS - targetS)),
-    );
+  const [scrub, setScrub] = useState(null);
+  const cursorPoint =
+    scrub &&
+    least(analysis.series, point => Math.abs(point.elapsedS - scrub.targetS));
 
   return (
     <Stack isFlexible>
@@ -42,7 +40,8 @@ export const AnalysisPanel = ({ analysis }) => {
           <AnalysisCharts
             analysis={analysis}
             cursorS={cursorPoint?.elapsedS ?? null}
-            onScrub={moveCursor}
+            scrubbedTitle={scrub?.chartTitle}
+            onScrub={setScrub}
           />
         )}
         {section === 'gaits' && <GaitBreakdown analysis={analysis} />}
