@@ -28,8 +28,8 @@ CALL enable_sync('feed_posts');
 CALL resync_on_change('feed_posts', 'ride_id', 'rides', 'revision');
 CALL resync_on_change('feed_posts', 'medal_id', 'medals', 'revision');
 
--- A synced change makes a phone fetch its feeds again. This covers changes to a
--- post's subject, which emit no event, and phones whose socket is disconnected.
+-- A synced change makes a phone fetch its feeds again. This covers cascaded
+-- changes that emit no event, and phones whose socket is disconnected.
 CREATE FUNCTION resync_post_groups() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE groups SET revision = revision WHERE id IN (SELECT group_id FROM changed_posts);

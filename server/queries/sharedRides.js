@@ -57,3 +57,10 @@ export const deleteRideShare = (transaction, { rideId, recipientId }) =>
     'DELETE FROM ride_shares WHERE ride_id = $1 AND recipient_id = $2',
     [rideId, recipientId],
   );
+
+export const findRideAudience = (database, rideId) =>
+  database.queryOne(
+    `SELECT ARRAY(SELECT group_id FROM feed_posts WHERE ride_id = $1) AS group_ids,
+       ARRAY(SELECT recipient_id FROM ride_shares WHERE ride_id = $1) AS recipient_ids`,
+    [rideId],
+  );

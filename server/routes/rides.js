@@ -23,6 +23,7 @@ import {
 } from '../queries/rides.js';
 import { updateChallengeProgress } from '../services/challengeProgress.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
+import { emitSharedRideUpdate } from '../services/sharedRideEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 import { createNotFoundError } from '../sync/visibleRecords.js';
 
@@ -142,9 +143,14 @@ const rideResource = {
     for (const horseId of new Set([previous.horseId, record.horseId])) {
       await emitHorseUpdate(transaction, context, horseId);
     }
+    await emitSharedRideUpdate(transaction, context, record.id);
   },
 
-  prepareDelete: ({ user, record }) => requireSameUser(user, record.userId),
+  async prepareDelete({ transaction, context, user, record }) {
+    requireSameUser(user, record.userId);
+    // Runs before the delete, which cascades to the ride's posts and shares.
+    await emitSharedRideUpdate(transaction, context, record.id);
+  },
 
   async afterDelete({ transaction, context, record }) {
     await updateChallengeProgress(transaction, context, record);

@@ -81,3 +81,12 @@ test('a removal also applies to a socket on another instance', async testContext
     ['share:update', 'sentinel'],
   );
 });
+
+test('deleting a shared ride notifies the group', async testContext => {
+  const { admin, member, group } = await createTestGroup(server);
+  const post = await shareRide(admin, group);
+  const socket = await connectSocket(testContext, server.url, member.token);
+  const payload = waitForEvent(socket, 'group:update');
+  await admin.api.delete(`/api/rides/${post.rideId}`);
+  assert.deepEqual(await payload, { groupId: group.id });
+});

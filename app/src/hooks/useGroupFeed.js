@@ -1,4 +1,5 @@
 import { feedPostType } from '@hoofspoor/shared/feed.js';
+import { min } from 'd3-array';
 import { useApi, useCurrentUser } from './useAccount.js';
 import { getFeedPath, useFeedPages } from './useFeedPages.js';
 import { useRecordActions } from './useRecordActions.js';
@@ -13,7 +14,7 @@ export const useGroupFeed = groupId => {
   const ownPosts = useRecords(feedPostType, {
     index: 'byGroup',
     prefix: [groupId],
-    from: feed.posts[feed.posts.length - 1]?.createdAt,
+    from: min(feed.posts, post => post.createdAt),
     shouldKeepPrevious: true,
   });
   const ownPostsById = new Map(ownPosts.records.map(post => [post.id, post]));
