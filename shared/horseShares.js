@@ -1,11 +1,15 @@
 import { z } from 'zod';
-import { emailField, enumField, idField } from './fields.js';
+import { emailField, enumField, idField, optionalField } from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const SHARE_ROLES = ['co_owner', 'rider', 'stable'];
 
 // An invitation is a share or a transfer whose status is 'pending'.
-const invitationFields = { horseId: idField(), email: emailField() };
+const invitationFields = {
+  horseId: idField(),
+  // Null in the copy that other team members receive.
+  email: optionalField(emailField()),
+};
 
 const invitationIndexes = {
   byHorse: record => [record.horseId, record.createdAt],
@@ -25,9 +29,11 @@ export const horseTransferType = defineRecordType({
   indexes: invitationIndexes,
 });
 
-/** Extends a share's or transfer's `schema` to refuse the address of `sender`. */
-export const rejectOwnEmail = (schema, sender) =>
-  schema.refine(({ email }) => email !== sender.email, {
-    path: ['email'],
-    message: 'own_email',
-  });
+/** Extends `schema` for a new invitation: it needs an address other than that of `sender`. */
+export const buildInvitationSchema = (schema, sender) =>
+  schema
+    .extend({ email: emailField() })
+    .refine(({ email }) => email !== sender.email, {
+      path: ['email'],
+      message: 'own_email',
+    });

@@ -22,7 +22,8 @@ CALL enable_sync('notes');
 CALL resync_on_change('notes', 'owner_id', 'users', 'display_name');
 CALL resync_on_change('notes', 'horse_id', 'horses', 'name');
 
--- Array elements cannot have foreign keys, so triggers remove the stale ids.
+-- Array elements cannot have foreign keys, so a trigger removes a deleted user's id.
+-- Group ids follow the note's feed posts: see 0016_feed.sql.
 CREATE FUNCTION unshare_notes_from_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE notes SET shared_user_ids = array_remove(shared_user_ids, OLD.id)
@@ -31,12 +32,3 @@ BEGIN
 END $$;
 CREATE TRIGGER unshare_notes AFTER DELETE ON users
   FOR EACH ROW EXECUTE FUNCTION unshare_notes_from_user();
-
-CREATE FUNCTION unshare_notes_from_group() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  UPDATE notes SET shared_group_ids = array_remove(shared_group_ids, OLD.group_id)
-  WHERE owner_id = OLD.user_id AND OLD.group_id = ANY (shared_group_ids);
-  RETURN NULL;
-END $$;
-CREATE TRIGGER unshare_notes AFTER DELETE ON group_members
-  FOR EACH ROW EXECUTE FUNCTION unshare_notes_from_group();

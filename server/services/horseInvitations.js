@@ -1,5 +1,5 @@
 // Steps common to shares and transfers. `request.record` is either of the two.
-import { rejectOwnEmail } from '@hoofspoor/shared/horseShares.js';
+import { buildInvitationSchema } from '@hoofspoor/shared/horseShares.js';
 import { requireHorsePermission } from '../access/horses.js';
 import { createForbiddenError } from '../access/users.js';
 import { parseInput } from '../errors.js';
@@ -21,7 +21,7 @@ export const prepareInvitation = async (request, { schema }, permission) => {
   // The lock keeps a concurrent transfer from changing the owner after the check.
   await horseTable.lockRow(transaction, values.horseId);
   await requireHorsePermission(request, values.horseId, permission);
-  parseInput(rejectOwnEmail(schema, user), values);
+  parseInput(buildInvitationSchema(schema, user), values);
   await context.rateLimits.consume(INVITATION_RATE_LIMIT, user.id);
   return { senderId: user.id };
 };

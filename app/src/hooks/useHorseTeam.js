@@ -2,8 +2,10 @@ import {
   horseShareType,
   horseTransferType,
 } from '@hoofspoor/shared/horseShares.js';
+import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { useCurrentUser } from './useAccount.js';
 import { useRecords } from './useRecords.js';
+import { useStables } from './useStables.js';
 
 const isPendingInvitation = record => record.status === 'pending';
 
@@ -19,6 +21,19 @@ export const useHorseTeam = horseId => {
     pendingTransfer: transfers.find(isPendingInvitation),
     isLoading,
   };
+};
+
+/** The stables whose managers have access to the horse through a livery contract. */
+export const useLiveryStables = horseId => {
+  const { stables } = useStables();
+  const { records: contracts } = useRecords(liveryContractType, {
+    index: 'byHorse',
+    prefix: [horseId],
+  });
+  const stableIds = contracts
+    .filter(contract => contract.isHorseShared && contract.status !== 'ended')
+    .map(contract => contract.stableId);
+  return stables.filter(stable => stableIds.includes(stable.id));
 };
 
 /** The addresses with which the user shares any horse. */

@@ -25,7 +25,7 @@ export const notesFeature = {
   fullScreens: { NoteForm: NoteFormScreen },
   extensions: {
     'you.ridingMenu': [menuLink],
-    'horse.menu': [menuLink],
+    'horse.menu': [{ ...menuLink, titleKey: 'notes:horseMenuTitle' }],
     'dashboard.agenda': [noteAgendaSource],
     'inbox.kinds': [
       {

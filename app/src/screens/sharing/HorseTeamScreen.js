@@ -1,4 +1,5 @@
 import { hasHorsePermission, horseType } from '@hoofspoor/shared/horses.js';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -16,42 +17,22 @@ import {
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { LeaveTeamButton } from '../../components/sharing/LeaveTeamButton.js';
 import { ShareSheet } from '../../components/sharing/ShareSheet.js';
-import { TeamMemberRow } from '../../components/sharing/TeamMemberRow.js';
-import { TransferSection } from '../../components/sharing/TransferSection.js';
-import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
+import { TeamList } from '../../components/sharing/TeamList.js';
+import { TransferBanner } from '../../components/sharing/TransferBanner.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useHorseTeam } from '../../hooks/useHorseTeam.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 
-const MemberList = ({ horse, shares, onSelectShare }) => (
-  <>
-    <ListGroup>
-      <TeamMemberRow
-        userId={horse.ownerId}
-        displayName={horse.ownerName}
-        role="owner"
-      />
-      {shares.map(share => (
-        <TeamMemberRow
-          key={share.id}
-          userId={share.userId}
-          displayName={share.displayName}
-          role={share.role}
-          onPress={onSelectShare ? () => onSelectShare(share) : undefined}
-        />
-      ))}
-    </ListGroup>
-    <ExtensionSlot slot="horseTeam.sections" horse={horse} />
-  </>
-);
-
-const OwnerView = ({ horse, team }) => {
+const OwnerView = ({ horse, team, navigation }) => {
   const { t } = useTranslation('sharing');
   const [selectedShare, setSelectedShare] = useState(null);
   return (
     <>
       <ReadOnlyHorseBanner horse={horse} />
-      <MemberList
+      {team.pendingTransfer ? (
+        <TransferBanner transfer={team.pendingTransfer} />
+      ) : null}
+      <TeamList
         horse={horse}
         shares={team.acceptedShares}
         onSelectShare={setSelectedShare}
@@ -78,7 +59,18 @@ const OwnerView = ({ horse, team }) => {
           message={t('team.emptyMessage')}
         />
       ) : null}
-      <TransferSection horse={horse} pendingTransfer={team.pendingTransfer} />
+      {team.pendingTransfer ? null : (
+        <ListGroup title={t('transfer.section')}>
+          <ListRow
+            icon={ArrowRightLeft}
+            title={t('transfer.action')}
+            subtitle={t('transfer.actionSubtitle')}
+            onPress={() =>
+              navigation.navigate('TransferHorse', { horseId: horse.id })
+            }
+          />
+        </ListGroup>
+      )}
       {selectedShare ? (
         <ShareSheet
           horse={horse}
@@ -97,7 +89,7 @@ const MemberView = ({ horse, team }) => {
   const ownShare = team.acceptedShares.find(share => share.userId === user.id);
   return (
     <>
-      <MemberList horse={horse} shares={team.acceptedShares} />
+      <TeamList horse={horse} shares={team.acceptedShares} />
       <Banner
         icon={Users}
         title={t('team.ownRole', { role: t(`horses:roles.${horse.role}`) })}
@@ -131,7 +123,9 @@ const HorseTeam = ({ horse, navigation }) => {
         ) : null
       }
     >
-      {team.isLoading ? null : <TeamView horse={horse} team={team} />}
+      {team.isLoading ? null : (
+        <TeamView horse={horse} team={team} navigation={navigation} />
+      )}
     </Screen>
   );
 };

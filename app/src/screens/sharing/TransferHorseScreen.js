@@ -1,7 +1,7 @@
 import { horseType } from '@hoofspoor/shared/horses.js';
 import {
   horseTransferType,
-  rejectOwnEmail,
+  buildInvitationSchema,
 } from '@hoofspoor/shared/horseShares.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Lock from 'lucide-react-native/icons/lock';
@@ -32,7 +32,7 @@ const TransferHorseForm = ({ horse, navigation }) => {
   const user = useCurrentUser();
   const { createRecord } = useRecordActions(horseTransferType);
   const form = useSchemaForm({
-    schema: rejectOwnEmail(formSchema, user),
+    schema: buildInvitationSchema(formSchema, user),
     defaultValues: { horseId: horse.id, email: '', isConfirmed: false },
     async onSubmit({ horseId, email }) {
       await createRecord(
