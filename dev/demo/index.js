@@ -5,6 +5,7 @@ import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
 import { seedStable } from './stable.js';
 import { seedRides } from './rides.js';
+import { seedSharing } from './sharing.js';
 
 /**
  * Seeders run in this order. Each receives {accounts, context, database} and
@@ -18,6 +19,7 @@ const SEEDERS = [
   seedStable,
   seedRides,
   seedGroups,
+  seedSharing,
   seedTrails,
 ];
 
