@@ -110,3 +110,22 @@ test('a shared note reaches the other phone, and leaves it when unshared', async
   await clickButton(page, 'Stop sharing with Lerato Mokoena');
   await expect(readerPhone.page.getByText('no longer here')).toBeVisible();
 });
+
+test('a recipient removes a note from their own list', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, member } = await createSharedHorse(server);
+  await postRecord(owner, 'notes', {
+    body: NOTE_BODY,
+    sharedUserIds: [member.id],
+  });
+  const phone = await openPhone({ user: member });
+  await openNotes(phone);
+  await clickButton(phone.page, 'Stiff on the left rein');
+
+  await clickButton(phone.page, 'Remove from my notes');
+  await confirmDialog(phone.page, 'Remove');
+
+  await expect.poll(() => listRecords(member, 'notes')).toEqual([]);
+});

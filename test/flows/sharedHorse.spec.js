@@ -1,5 +1,10 @@
 import { expect, test } from '../support/flows.js';
-import { createSharedHorse, revokeShare } from '../support/horseShares.js';
+import {
+  addHorsePhoto,
+  createOwnerAndMember,
+  createSharedHorse,
+  revokeShare,
+} from '../support/horseShares.js';
 import { listRecords, postHorse } from '../support/records.js';
 import {
   clickButton,
@@ -7,7 +12,7 @@ import {
   recordRide,
   saveNewestDraft,
 } from '../support/rideFlows.js';
-import { openHorseProfile } from '../support/sharingFlows.js';
+import { confirmDialog, openHorseProfile } from '../support/sharingFlows.js';
 
 const editHorseNotesOffline = async (phone, notes) => {
   await openHorseProfile(phone, 'Storm');
@@ -17,6 +22,73 @@ const editHorseNotesOffline = async (phone, notes) => {
   await clickButton(phone.page, 'Save');
   await expect(phone.page.getByText('1 change waiting')).toBeVisible();
 };
+
+test('a rider is invited, logs a ride and a farrier visit, and is revoked', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, member, horse } = await createOwnerAndMember(server);
+  await addHorsePhoto(owner, horse);
+  const ownerPhone = await openPhone({ user: owner });
+  const riderPhone = await openPhone({ user: member });
+  const ownerPage = ownerPhone.page;
+  const riderPage = riderPhone.page;
+
+  await test.step('the owner invites the rider', async () => {
+    await openHorseProfile(ownerPhone, 'Storm');
+    await clickButton(ownerPage, 'Share horse');
+    await clickButton(ownerPage, 'Invite someone');
+    await ownerPage.getByLabel('E-mail address').fill(member.email);
+    await clickButton(ownerPage, 'Send invitation');
+  });
+
+  await test.step('the rider accepts', async () => {
+    await expect(riderPage.getByText('invitation is waiting')).toBeVisible();
+    await riderPhone.checkScreen('dashboard-invitation');
+    await clickButton(riderPage, 'Inbox, 1');
+    await expect(riderPage.getByText('invites you as a rider')).toBeVisible();
+    await riderPhone.checkScreen('inbox-invitation');
+    await clickButton(riderPage, 'Accept');
+    await expect(ownerPage.getByText('Lerato Mokoena')).toBeVisible();
+  });
+
+  await test.step('the rider logs a farrier visit and a ride', async () => {
+    await openHorseProfile(riderPhone, 'Storm');
+    await clickButton(riderPage, 'Add health record');
+    await riderPage.getByRole('radio', { name: 'Farrier' }).click();
+    await clickButton(riderPage, 'Save');
+    await recordRide(riderPhone, { minutes: 3, gait: 'trot' });
+    await saveNewestDraft(riderPhone, 'Storm');
+    await expect.poll(riderPhone.listScheduledAlerts).toHaveLength(2);
+    await expect.poll(riderPhone.listStoredFiles).not.toEqual([]);
+  });
+
+  await test.step('the owner sees both', async () => {
+    await clickButton(ownerPage, 'Back');
+    await expect(
+      ownerPage.getByRole('button', { name: 'Farrier' }).first(),
+    ).toBeVisible();
+    await expect(
+      ownerPage.getByRole('button', { name: /Lerato Mokoena/ }),
+    ).toContainText('km');
+  });
+
+  await test.step('the owner revokes the share', async () => {
+    await clickButton(ownerPage, 'Share horse');
+    await clickButton(ownerPage, 'Lerato Mokoena');
+    await clickButton(ownerPage, 'Remove from team');
+    await ownerPhone.checkScreen('share-revoke');
+    await confirmDialog(ownerPage, 'Remove');
+  });
+
+  await test.step('the horse, its photos and its reminders leave the phone', async () => {
+    await expect.poll(riderPhone.listScheduledAlerts).toEqual([]);
+    await expect.poll(riderPhone.listStoredFiles).toEqual([]);
+    await riderPhone.openTab('Horses');
+    await clickButton(riderPage, 'Go back');
+    await expect(riderPage.getByText('No horses yet')).toBeVisible();
+  });
+});
 
 test('of two offline edits the later one wins, and the other editor sees a toast', async ({
   server,

@@ -5,6 +5,8 @@ import {
   createSharedHorse,
   inviteToHorse,
   listNoticeKinds,
+  offerHorse,
+  shareHorse,
 } from '../support/horseShares.js';
 import { listHorseNames, listRecords, postHorse } from '../support/records.js';
 import { clickButton } from '../support/rideFlows.js';
@@ -13,6 +15,7 @@ import {
   openHorseProfile,
   openInbox,
 } from '../support/sharingFlows.js';
+import { createYard } from '../support/yard.js';
 
 test('an invitation and its change of role are queued offline', async ({
   server,
@@ -155,4 +158,52 @@ test('the bell counts notices as they arrive, until they are read', async ({
 
   await expect(page.getByText('Nothing new')).toBeVisible();
   await expect.poll(() => listNoticeKinds(owner)).toEqual([]);
+});
+
+test('a transfer is withdrawn in Afrikaans with large text', async ({
+  server,
+  openPhone,
+}) => {
+  const { owner, member, horse } = await createSharedHorse(server, 'stable');
+  await offerHorse(owner, horse, member.email);
+  const otherHorse = await postHorse(member, {
+    name: 'Bergsig Kaptein van die Noordwesgrens II',
+  });
+  await inviteToHorse(member, otherHorse, owner.email, 'co_owner');
+  const phone = await openPhone({
+    user: owner,
+    locale: 'af-ZA',
+    textScale: 1.3,
+  });
+  const { page } = phone;
+  await clickButton(page, 'Inkassie, 2');
+  await expect(page.getByText('nooi jou as mede-eienaar')).toBeVisible();
+  await phone.checkScreen('inbox-afrikaans');
+  await clickButton(page, 'se span aangesluit');
+  await expect(page.getByText('Oordrag wag')).toBeVisible();
+  await phone.checkScreen('team-afrikaans');
+
+  await clickButton(page, 'Trek oordrag terug');
+  await confirmDialog(page, 'Trek terug');
+
+  await expect.poll(() => listRecords(owner, 'horse-transfers')).toEqual([]);
+  await clickButton(page, 'Nooi iemand');
+  await phone.checkScreen('share-form-afrikaans');
+});
+
+test('the team lists a yard that has access through a livery contract', async ({
+  server,
+  openPhone,
+}) => {
+  const yard = await createYard(server);
+  const { client, user } = await yard.addLinkedClient();
+  const horse = await postHorse(user);
+  await shareHorse(user, horse, yard.manager, 'stable');
+  await yard.addContract(client, { horseId: horse.id });
+  const phone = await openPhone({ user });
+
+  await openHorseProfile(phone, 'Storm');
+  await clickButton(phone.page, 'Share horse');
+
+  await expect(phone.page.getByText(yard.stable.name)).toBeVisible();
 });

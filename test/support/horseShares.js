@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { createGeotaggedJpeg, uploadPhoto } from './images.js';
 import { listRecords, postHorse, postRecord } from './records.js';
 
 const acceptInvitation = async (user, typeName, invitation) => {
@@ -58,3 +60,25 @@ export const createSharedHorse = async (server, role = 'rider') => {
 
 export const listNoticeKinds = async user =>
   (await listRecords(user, 'notices')).map(notice => notice.kind).sort();
+
+export const listHorseRoles = async user =>
+  (await listRecords(user, 'horses')).map(horse => horse.role).sort();
+
+export const buildManualRide = horse => ({
+  horseId: horse.id,
+  source: 'manual',
+  startedAt: '2024-05-04T06:00:00.000Z',
+  durationS: 2700,
+  distanceM: 7500,
+});
+
+export const postManualRide = (user, horse) =>
+  postRecord(user, 'rides', buildManualRide(horse));
+
+/** Returns the key of the uploaded photo. */
+export const addHorsePhoto = async (owner, horse) => {
+  const photoKey = randomUUID();
+  await owner.api.patch(`/api/horses/${horse.id}`, { photoKeys: [photoKey] });
+  await uploadPhoto(owner, photoKey, await createGeotaggedJpeg());
+  return photoKey;
+};

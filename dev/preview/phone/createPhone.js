@@ -13,7 +13,7 @@ import {
   share,
   sound,
 } from '../services/device.js';
-import { files } from '../services/files.js';
+import { files, listStoredFiles } from '../services/files.js';
 import {
   deliverDueAlerts,
   notifications,
@@ -98,6 +98,7 @@ export const createPhone = () => {
       setAirplaneMode,
       setPermission: changeSystemSetting,
       openAlert,
+      listStoredFiles,
       setRoute: sensorFeed.setRoute,
       fastForward: sensorFeed.fastForward,
       advanceClock: durationMs => {

@@ -5,6 +5,8 @@ const objectUrlsByName = new Map();
 
 export const readBlob = async uri => (await fetch(uri)).blob();
 
+export const listStoredFiles = () => keys(fileStore);
+
 const writeFile = async (name, blob) => {
   await set(name, blob, fileStore);
   objectUrlsByName.delete(name);

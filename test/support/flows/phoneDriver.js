@@ -100,6 +100,7 @@ export const createPhoneDriver = page => {
     openAlert: id => callControl('openAlert', id),
     listShares: async () =>
       Promise.all((await readDeviceState('shares')).map(readShare)),
+    listStoredFiles: () => callControl('listStoredFiles'),
     countTones: () => readDeviceState('toneCount'),
   };
 };

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { notifyUser } from '../../server/services/notices.js';
+import { waitForEmptyQueue } from '../support/accounts.js';
+import { listRecords } from '../support/records.js';
+import { connectSocket, waitForEvent } from '../support/sockets.js';
+import { startTestServer } from '../support/testServer.js';
+
+const MAIL = { subject: 'Lesson booked', text: 'Saturday at 09:00.' };
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.stop());
+
+const sendNotice = async (user, options) => {
+  await server.database.runTransaction(transaction =>
+    notifyUser(transaction, server.context, {
+      userId: user.id,
+      kind: 'note_shared',
+      ...options,
+    }),
+  );
+  const [notice] = await listRecords(user, 'notices');
+  return notice;
+};
+
+test('a notice emits inbox:new', async testContext => {
+  const user = await server.createUser();
+  const socket = await connectSocket(testContext, server.url, user.token);
+  const payload = waitForEvent(socket, 'inbox:new');
+
+  const notice = await sendNotice(user);
+
+  assert.deepEqual(await payload, { noticeId: notice.id });
+});
+
+test('a notice with mail is sent to a verified address', async () => {
+  const user = await server.createUser();
+
+  await sendNotice(user, { mail: MAIL });
+
+  const mail = await server.mailbox.waitForMessage({ to: user.email });
+  assert.equal(mail.subject, MAIL.subject);
+});
+
+test('a notice is not mailed to an unverified address', async () => {
+  const user = await server.createUser({ isEmailVerified: false });
+
+  await sendNotice(user, { mail: MAIL });
+  await waitForEmptyQueue(server.database, 'send-mail');
+
+  assert.deepEqual(
+    server.mailbox.messages.filter(mail => mail.to === user.email),
+    [],
+  );
+});
+
+test('a notice can be marked read', async () => {
+  const user = await server.createUser();
+  const notice = await sendNotice(user);
+
+  const { body } = await user.api.post(`/api/notices/${notice.id}/read`);
+
+  assert.deepEqual([notice.isRead, body.record.isRead], [false, true]);
+});
+
+test('a notice is not visible to its actor', async () => {
+  const actor = await server.createUser();
+  const { id } = await sendNotice(await server.createUser(), {
+    actorId: actor.id,
+  });
+
+  assert.equal((await actor.api.get(`/api/notices/${id}`)).status, 404);
+});
+
+test('a notice is deleted with its actor', async () => {
+  const user = await server.createUser();
+  const actor = await server.createUser();
+  await sendNotice(user, { actorId: actor.id });
+
+  await server.database.query('DELETE FROM users WHERE id = $1', [actor.id]);
+
+  assert.deepEqual(await listRecords(user, 'notices'), []);
+});
