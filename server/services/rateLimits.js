@@ -4,7 +4,11 @@ import { createPool } from '../database.js';
 import { ApiError } from '../errors.js';
 import { deleteRateLimits } from '../queries/rateLimits.js';
 
-/** A rule is `{name, limit, windowS, errorCode?}`; all instances share its counters. */
+/**
+ * A rule is `{name, limit, windowS, errorCode?}`; all instances share its counters.
+ * A rule on a queued write needs an `errorCode`, which is answered with 403:
+ * phones retry a 429, and that would block the rest of their outbox.
+ */
 export const createRateLimits = ({ config, logger }) => {
   // A separate pool, so that a call inside a transaction cannot deadlock
   // waiting for a second connection from the main pool.
@@ -35,14 +39,16 @@ export const createRateLimits = ({ config, logger }) => {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;
       }
-      throw new ApiError(
-        429,
-        rule.errorCode ?? 'rate_limited',
-        'Too many requests.',
-        {
-          retryAfterS: Math.ceil(rejection.msBeforeNext / 1000),
-        },
-      );
+      if (rule.errorCode) {
+        throw new ApiError(
+          403,
+          rule.errorCode,
+          `Quota "${rule.name}" of ${rule.limit} requests is exceeded.`,
+        );
+      }
+      throw new ApiError(429, 'rate_limited', 'Too many requests.', {
+        retryAfterS: Math.ceil(rejection.msBeforeNext / 1000),
+      });
     }
   };
 

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/flows.js';
+import { attachPhoto } from '../support/accountData.js';
 import {
-  addHorsePhoto,
   createOwnerAndMember,
   createSharedHorse,
   revokeShare,
@@ -28,7 +28,7 @@ test('a rider is invited, logs a ride and a farrier visit, and is revoked', asyn
   openPhone,
 }) => {
   const { owner, member, horse } = await createOwnerAndMember(server);
-  await addHorsePhoto(owner, horse);
+  await attachPhoto(owner, 'horses', horse);
   const ownerPhone = await openPhone({ user: owner });
   const riderPhone = await openPhone({ user: member });
   const ownerPage = ownerPhone.page;

@@ -6,7 +6,6 @@ import {
   inviteToHorse,
   listNoticeKinds,
   offerHorse,
-  shareHorse,
 } from '../support/horseShares.js';
 import { listHorseNames, listRecords, postHorse } from '../support/records.js';
 import { clickButton } from '../support/rideFlows.js';
@@ -198,8 +197,10 @@ test('the team lists a yard that has access through a livery contract', async ({
   const yard = await createYard(server);
   const { client, user } = await yard.addLinkedClient();
   const horse = await postHorse(user);
-  await shareHorse(user, horse, yard.manager, 'stable');
-  await yard.addContract(client, { horseId: horse.id });
+  const contract = await yard.addContract(client);
+  await user.api.post(`/api/livery-contracts/${contract.id}/link-horse`, {
+    horseId: horse.id,
+  });
   const phone = await openPhone({ user });
 
   await openHorseProfile(phone, 'Storm');

@@ -229,6 +229,6 @@ test('invitations are rate limited, withdrawn ones included', async () => {
 
   assert.deepEqual(
     [status, body.error.code],
-    [429, 'invitation_limit_reached'],
+    [403, 'invitation_limit_reached'],
   );
 });

@@ -4,8 +4,8 @@ import { after, before, test } from 'node:test';
 import { SHARE_ROLES } from '@hoofspoor/shared/horseShares.js';
 import { createEmail } from '../support/accounts.js';
 import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import { attachPhoto } from '../support/accountData.js';
 import {
-  addHorsePhoto,
   buildManualRide,
   createOwnerAndMember,
   inviteToHorse,
@@ -86,7 +86,7 @@ const getHorsePath = ({ horse }) => `/api/horses/${horse.id}`;
 const getHistoryPath = fixture => `${getHorsePath(fixture)}/medical-history`;
 
 const createPhoto = async ({ owner, horse }) => {
-  const photoKey = await addHorsePhoto(owner, horse);
+  const photoKey = await attachPhoto(owner, 'horses', horse);
   return `/api/photos/${photoKey}/full`;
 };
 

@@ -8,8 +8,8 @@ import { rideType } from '@hoofspoor/shared/rides.js';
 import { inboxStoreModule } from '../../app/src/store/inbox.js';
 import { updateTier } from '../../server/queries/users.js';
 import { INVITATION_RATE_LIMIT } from '../../server/services/horseInvitations.js';
+import { attachPhoto } from '../support/accountData.js';
 import {
-  addHorsePhoto,
   createOwnerAndMember,
   createSharedHorse,
   inviteToHorse,
@@ -78,7 +78,7 @@ test('a revoked rider keeps only their own rides', async () => {
 
 test('revoking deletes the downloaded photo files', async () => {
   const { owner, member, horse, share } = await createSharedHorse(suite.server);
-  const photoKey = await addHorsePhoto(owner, horse);
+  const photoKey = await attachPhoto(owner, 'horses', horse);
   const phone = await openSyncedPhone(member);
   await phone.store.photos.loadPhotoUri(photoKey, 'full');
   assert.equal(phone.services.files.contents.size, 1);

@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { createGeotaggedJpeg, uploadPhoto } from './images.js';
 import { listRecords, postHorse, postRecord } from './records.js';
 
 const acceptInvitation = async (user, typeName, invitation) => {
@@ -74,11 +72,3 @@ export const buildManualRide = horse => ({
 
 export const postManualRide = (user, horse) =>
   postRecord(user, 'rides', buildManualRide(horse));
-
-/** Returns the key of the uploaded photo. */
-export const addHorsePhoto = async (owner, horse) => {
-  const photoKey = randomUUID();
-  await owner.api.patch(`/api/horses/${horse.id}`, { photoKeys: [photoKey] });
-  await uploadPhoto(owner, photoKey, await createGeotaggedJpeg());
-  return photoKey;
-};
