@@ -84,12 +84,15 @@ const measureOverspeedMs = ({ fixes }) => {
   return overspeedMs;
 };
 
-const countBackwardSteps = ({ fixes }) =>
+const countBackwardSteps = fixes =>
   fixes.filter((fix, index) => index > 0 && fix.t < fixes[index - 1].t).length;
 
-const findTimingError = (segments, nowMs) => {
-  const fixCount = sum(segments, ({ fixes }) => fixes.length);
-  if (sum(segments, countBackwardSteps) > MAX_BACKWARD_STEP_RATIO * fixCount) {
+const findTimingError = ({ timedLines, segments }, nowMs) => {
+  const fixCount = countRoutePoints(timedLines);
+  if (
+    sum(timedLines, countBackwardSteps) >
+    MAX_BACKWARD_STEP_RATIO * fixCount
+  ) {
     return 'gpx_unordered_times';
   }
   const { endT } = segments[segments.length - 1];
@@ -113,7 +116,7 @@ const buildRideTrack = (lines, nowMs) => {
     countRoutePoints(timedLines) >=
       MIN_TIMED_POINT_RATIO * countRoutePoints(lines);
   const rideErrorCode = hasTimes
-    ? findTimingError(segments, nowMs)
+    ? findTimingError({ timedLines, segments }, nowMs)
     : 'gpx_no_times';
   if (rideErrorCode) {
     return { track: null, rideErrorCode };

@@ -143,6 +143,14 @@ const TRAIL_ONLY_FILES = [
     writeLines([...createLine(), ...createLine().reverse()]),
     'gpx_unordered_times',
   ],
+  [
+    'a track with a reversed segment',
+    writeLines(
+      createLine(),
+      createLine({ startT: START_T + 600_000 }).reverse(),
+    ),
+    'gpx_unordered_times',
+  ],
   ['a drive', writeLines(createLine({ speedMs: 33 })), 'gpx_too_fast'],
   [
     'a device archive',
