@@ -57,7 +57,11 @@ export const Board = ({ groupId, challenge }) => {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
 
   if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <Card>
+        <ErrorState isCompact error={error} onRetry={refetch} />
+      </Card>
+    );
   }
   if (!board) {
     return <LoadingState />;

@@ -1,16 +1,7 @@
-import {
-  challengeEntryType,
-  challengeType,
-  isSameSeries,
-} from '@hoofspoor/shared/challenges.js';
+import { challengeType } from '@hoofspoor/shared/challenges.js';
 import { toSastInstant } from '@hoofspoor/shared/dates.js';
-import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Route from 'lucide-react-native/icons/route';
-import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,16 +9,12 @@ import {
   useCustomChallenges,
   useJoinedChallenges,
   useOpenChallenge,
-  useStandardChallenges,
 } from '../../hooks/useChallenges.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { usePagedRecords } from '../../hooks/useRecords.js';
 import { useSastToday } from '../../hooks/useSastToday.js';
 import {
   formatAmount,
   formatChallengeDates,
-  formatChallengeTitle,
 } from '../../utils/challengeText.js';
 import {
   DetailRow,
@@ -35,15 +22,12 @@ import {
   EmptyState,
   ListGroup,
   ListRow,
-  OptionSheet,
   PillButton,
-  Screen,
   TextButton,
 } from '../index.js';
+import { AddChallengeSheet } from './AddChallengeSheet.js';
 import { BoardSwitch } from './BoardSwitch.js';
 import { ChallengeCard } from './ChallengeCard.js';
-
-const METRIC_ICONS = { distance: Route, rides: Repeat, duration: Timer };
 
 const GroupChallengeCard = ({ challenge }) => {
   const { t } = useTranslation('challenges');
@@ -61,47 +45,6 @@ const GroupChallengeCard = ({ challenge }) => {
         </>
       )}
     </ChallengeCard>
-  );
-};
-
-const AddChallengeSheet = ({ groupId, joinedChallenges, isOpen, onClose }) => {
-  const { t } = useTranslation('challenges');
-  const navigation = useNavigation();
-  const { createRecord } = useRecordActions(challengeEntryType);
-  const { isUnlocked, openPaywall } = useFeatureGate('basicChallenges');
-  const availableChallenges = useStandardChallenges().filter(
-    challenge =>
-      !joinedChallenges.some(joined => isSameSeries(joined, challenge)),
-  );
-
-  const buildJoinOption = ({ period, metric, tierRequired }) => {
-    const isLocked = tierRequired !== 'free' && !isUnlocked;
-    return {
-      icon: METRIC_ICONS[metric],
-      label: formatChallengeTitle({ period, metric }),
-      subtitle: t(`periods.${period}.join`),
-      isLocked,
-      onPress: isLocked
-        ? openPaywall
-        : () => createRecord({ groupId, period, metric }),
-    };
-  };
-
-  return (
-    <OptionSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('group.add')}
-      options={[
-        {
-          icon: Pencil,
-          label: t('group.create'),
-          subtitle: t('group.createDetail'),
-          onPress: () => navigation.navigate('ChallengeForm', { groupId }),
-        },
-        ...availableChallenges.map(buildJoinOption),
-      ]}
-    />
   );
 };
 
@@ -132,7 +75,7 @@ const PastChallenges = ({ groupId }) => {
   ) : null;
 };
 
-export const GroupChallengesTab = ({ group, screenProps }) => {
+export const GroupChallengesTab = ({ group }) => {
   const { t } = useTranslation('challenges');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isInGroup = challenge => challenge.groupId === group.id;
@@ -142,32 +85,35 @@ export const GroupChallengesTab = ({ group, screenProps }) => {
     ...joinedChallenges,
   ];
 
+  const openSheet = () => setIsSheetOpen(true);
+
   return (
-    <Screen
-      {...screenProps}
-      footer={
-        group.isAdmin && (
-          <PillButton
-            icon={Plus}
-            label={t('group.add')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )
-      }
-    >
+    <>
       {challenges.length === 0 ? (
         <EmptyState
           isCompact
           icon={Flag}
           title={t('group.emptyTitle')}
           message={t(group.isAdmin ? 'group.emptyAdmin' : 'group.emptyMember')}
+          actionLabel={group.isAdmin ? t('group.add') : undefined}
+          onAction={group.isAdmin ? openSheet : undefined}
         />
       ) : (
-        <BoardSwitch groupId={group.id} />
+        <>
+          <BoardSwitch groupId={group.id} />
+          {challenges.map(challenge => (
+            <GroupChallengeCard key={challenge.id} challenge={challenge} />
+          ))}
+          {group.isAdmin && (
+            <PillButton
+              variant="secondary"
+              icon={Plus}
+              label={t('group.add')}
+              onPress={openSheet}
+            />
+          )}
+        </>
       )}
-      {challenges.map(challenge => (
-        <GroupChallengeCard key={challenge.id} challenge={challenge} />
-      ))}
       <PastChallenges groupId={group.id} />
       <AddChallengeSheet
         groupId={group.id}
@@ -175,6 +121,6 @@ export const GroupChallengesTab = ({ group, screenProps }) => {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       />
-    </Screen>
+    </>
   );
 };

@@ -50,7 +50,7 @@ export const challengesFeature = {
         order: 3,
         key: 'challenges',
         titleKey: 'challenges:title',
-        ListComponent: GroupChallengesTab,
+        Component: GroupChallengesTab,
       },
     ],
     'feed.cards': [{ kind: 'medal', Component: MedalPostContent }],
