@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.js';
+import { seedChallenges } from './challenges.js';
 import { seedGroups } from './groups.js';
 import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
@@ -20,6 +21,7 @@ const SEEDERS = [
   seedRides,
   seedGroups,
   seedSharing,
+  seedChallenges,
   seedTrails,
 ];
 
