@@ -6,3 +6,8 @@ export const listTrackedRides = (database, userId) =>
      ORDER BY rides.started_at`,
     [userId],
   );
+
+export const listOwnedTrails = (database, userId) =>
+  database.query('SELECT id, name, polyline FROM trails WHERE owner_id = $1', [
+    userId,
+  ]);

@@ -7,6 +7,7 @@ import {
   upsertPurchase,
 } from '../queries/entitlements.js';
 import { lockUser, updateTier } from '../queries/users.js';
+import { updateRiderMedals } from './medals.js';
 
 /** How long a tier outlives its entitlements while the renewal job cannot check them. */
 export const LAPSE_GRACE_MS = DAY_MS;
@@ -49,6 +50,7 @@ export const changeEntitlements = ({ database, now }, userId, applyChange) =>
       tier,
       expiresAt: getTierExpiry(entitlements),
     });
+    await updateRiderMedals(transaction, { now }, userId);
     return tier;
   });
 

@@ -11,9 +11,10 @@ import { updateTier } from '../../server/queries/users.js';
 import { EXPORT_RATE_LIMIT } from '../../server/routes/settings.js';
 import { attachPhoto, postTrackedRide } from '../support/accountData.js';
 import { collectStatuses } from '../support/accounts.js';
+import { TRAIL_VALUES } from '../support/featureValues.js';
 import { postHealthRecord } from '../support/health.js';
 import { shareHorse } from '../support/horseShares.js';
-import { postHorse } from '../support/records.js';
+import { postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 
 let server;
@@ -23,7 +24,7 @@ before(async () => {
   server = await startTestServer();
 });
 beforeEach(async () => {
-  user = await server.createUser();
+  user = await server.createUser({ tier: 'basic' });
   horse = await postHorse(user, { name: 'Reën' });
 });
 after(() => server.stop());
@@ -55,6 +56,12 @@ test('a tracked ride is exported as GPX with every point', async () => {
   assert.equal(gpx.match(/<trkpt /g).length, 601);
 });
 
+test('a trail is exported as GPX', async () => {
+  const trail = await postRecord(user, 'trails', TRAIL_VALUES);
+  const gpx = strFromU8((await downloadExport())[`trails/${trail.id}.gpx`]);
+  assert.match(gpx, /<name>Koppie loop<\/name>.*<trkpt /s);
+});
+
 test('an uploaded photo is exported under its key', async () => {
   const photoKey = await attachPhoto(user, 'horses', horse);
   const { width } = await sharp(
@@ -69,7 +76,6 @@ test('a photo that was never uploaded is left out', async () => {
 });
 
 test('records from a lapsed tier are exported on Free', async () => {
-  await updateTier(server.database, user.id, { tier: 'basic' });
   await postHealthRecord(user, horse, { notes: 'Front shoes' });
   await updateTier(server.database, user.id, { tier: 'free' });
   assert.equal(

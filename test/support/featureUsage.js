@@ -1,8 +1,10 @@
+import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { attachPhoto, postTrackedRide } from './accountData.js';
+import { buildOutingValues, TRAIL_VALUES } from './featureValues.js';
 import { postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
 import { createReceipt } from './plans.js';
-import { postHorse, postRecord } from './records.js';
+import { listRecords, postHorse, postRecord } from './records.js';
 import { createYard, STABLE_VALUES } from './yard.js';
 
 // Each function makes `user` use one feature, with `friend` where it involves
@@ -79,6 +81,53 @@ const addNotes = async ({ user, friend, group }) => {
   };
 };
 
+const addTrailsAndOutings = async ({ user, friendHorse }) => {
+  await postRecord(user, 'trails', TRAIL_VALUES);
+  const outing = await postRecord(
+    user,
+    'outings',
+    buildOutingValues(friendHorse),
+  );
+  await postRecord(user, 'packing-items', {
+    outingId: outing.id,
+    category: 'rider',
+    label: 'Gloves',
+  });
+};
+
+const addRideSharing = async ({ user, friend, group, ride, friendRide }) => {
+  await postRecord(user, 'feed-posts', { groupId: group.id, rideId: ride.id });
+  await postRecord(user, 'ride-shares', {
+    rideId: ride.id,
+    recipientId: friend.id,
+  });
+  await postRecord(friend, 'ride-shares', {
+    rideId: friendRide.id,
+    recipientId: user.id,
+  });
+  await postRecord(user, 'follow-links');
+};
+
+const addMedals = async ({ user, horse, group }) => {
+  await postRecord(user, 'challenge-entries', {
+    groupId: group.id,
+    period: 'weekly',
+    metric: 'distance',
+  });
+  await postRecord(user, 'rides', {
+    horseId: horse.id,
+    source: 'manual',
+    startedAt: new Date(Date.now() - 3 * HOUR_MS).toISOString(),
+    durationS: 7200,
+    distanceM: 21000,
+  });
+  const [medal] = await listRecords(user, 'medals');
+  await postRecord(user, 'feed-posts', {
+    groupId: group.id,
+    medalId: medal.id,
+  });
+};
+
 const addStables = async ({ server, user }) => {
   await postRecord(user, 'stables', STABLE_VALUES);
   const yard = await createYard(server);
@@ -93,6 +142,9 @@ const FEATURE_USAGES = [
   addHealthRecords,
   addGroups,
   addNotes,
+  addTrailsAndOutings,
+  addRideSharing,
+  addMedals,
   addStables,
 ];
 

@@ -34,7 +34,7 @@ export const TierPicker = ({ plans, period, value, onChange }) => {
             onPress={() => onChange(tier)}
             style={styles.tile}
           >
-            <AppText variant="button">{t(`tiers.${tier}`)}</AppText>
+            <AppText variant="row">{t(`tiers.${tier}`)}</AppText>
             <AppText variant="detail" tone="secondary">
               {describeTier(tier)}
             </AppText>

@@ -1,7 +1,9 @@
 import { deleteAccountSchema } from '@hoofspoor/shared/accounts.js';
 import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useSession } from '../../hooks/useSession.js';
 import {
+  Banner,
   Form,
   PasswordField,
   Sheet,
@@ -13,6 +15,7 @@ import {
 export const DeleteAccountSheet = ({ onClose }) => {
   const { t } = useTranslation('settings');
   const { deleteAccount } = useSession();
+  const { tier } = useCurrentUser();
   const form = useSchemaForm({
     schema: deleteAccountSchema,
     defaultValues: { password: '' },
@@ -35,6 +38,9 @@ export const DeleteAccountSheet = ({ onClose }) => {
         />
       }
     >
+      {tier === 'free' ? null : (
+        <Banner tone="warning" message={t('deletion.subscription')} />
+      )}
       <Form form={form}>
         <PasswordField name="password" label={t('deletion.password')} />
       </Form>

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Banner,
   Card,
   ListGroup,
   ListRow,
@@ -13,12 +12,10 @@ import {
 } from '../../components/index.js';
 import { DeleteAccountSheet } from '../../components/settings/DeleteAccountSheet.js';
 import { ExportRow } from '../../components/settings/ExportRow.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useHorses } from '../../hooks/useHorses.js';
 
 export const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');
-  const { tier } = useCurrentUser();
   const { horses } = useHorses('transfer');
   const [isChoosingHorse, setIsChoosingHorse] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -37,6 +34,9 @@ export const DeleteAccountScreen = ({ navigation }) => {
       <Card title={t('deletion.removedTitle')} gap="sm">
         <AppText>{t('deletion.removed')}</AppText>
       </Card>
+      <Card title={t('deletion.keptTitle')} gap="sm">
+        <AppText>{t('deletion.kept')}</AppText>
+      </Card>
       <ListGroup title={t('deletion.before')}>
         <ExportRow />
         {horses.length > 0 ? (
@@ -48,12 +48,6 @@ export const DeleteAccountScreen = ({ navigation }) => {
           />
         ) : null}
       </ListGroup>
-      <Card title={t('deletion.keptTitle')} gap="sm">
-        <AppText>{t('deletion.kept')}</AppText>
-      </Card>
-      {tier === 'free' ? null : (
-        <Banner tone="warning" message={t('deletion.subscription')} />
-      )}
       <OptionSheet
         isOpen={isChoosingHorse}
         onClose={() => setIsChoosingHorse(false)}

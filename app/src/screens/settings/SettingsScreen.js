@@ -9,6 +9,7 @@ import {
   PillButton,
   Screen,
 } from '../../components/index.js';
+import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner.js';
 import { AccountRows } from '../../components/settings/AccountRows.js';
 import { ExportRow } from '../../components/settings/ExportRow.js';
 import { NotificationRows } from '../../components/settings/NotificationRows.js';
@@ -27,6 +28,7 @@ export const SettingsScreen = ({ navigation }) => {
       <AccountRows />
       <PreferenceRows />
       <NotificationRows />
+      <NotificationPermissionBanner />
       <SupportRows />
       <ListGroup title={t('sections.data')}>
         <ListRow

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, test } from 'node:test';
+import { FEATURE_TIERS, TIERS } from '@hoofspoor/shared/tiers.js';
+import { updateTier } from '../../server/queries/users.js';
+import { buildOutingValues, TRAIL_VALUES } from '../support/featureValues.js';
+import { postHorse, postRecord } from '../support/records.js';
+import { startTestServer } from '../support/testServer.js';
+import { STABLE_VALUES } from '../support/yard.js';
+
+const FROM_BASIC = ['basic', 'premium', 'professional'];
+const FROM_PREMIUM = ['premium', 'professional'];
+
+// These use only the phone's own data, so the server has no request to refuse.
+const PHONE_ONLY_FEATURES = ['rideAnalysis', 'exercises'];
+
+const buildPost = (typeName, values) => ({
+  method: 'post',
+  path: `/api/${typeName}`,
+  body: { id: randomUUID(), ...values },
+});
+
+const postStable = user => postRecord(user, 'stables', STABLE_VALUES);
+
+/**
+ * Rows are `[feature, action, allowedTiers, prepareRequest]`. `prepareRequest`
+ * runs while the user is Professional; its request is sent on the tier under test.
+ */
+const GATES = [
+  [
+    'unlimitedHorses',
+    'add a third horse',
+    FROM_BASIC,
+    async user => {
+      await postHorse(user);
+      await postHorse(user);
+      return buildPost('horses', { name: 'Bles', sex: 'mare' });
+    },
+  ],
+  [
+    'health',
+    'add a health record',
+    FROM_BASIC,
+    async user =>
+      buildPost('health-records', {
+        horseId: (await postHorse(user)).id,
+        kind: 'farrier',
+        date: '2026-03-14',
+      }),
+  ],
+  [
+    'trails',
+    'save a trail',
+    FROM_BASIC,
+    () => buildPost('trails', TRAIL_VALUES),
+  ],
+  [
+    'outings',
+    'plan an outing',
+    FROM_BASIC,
+    async user =>
+      buildPost('outings', buildOutingValues(await postHorse(user))),
+  ],
+  [
+    'outings',
+    'add a packing item',
+    FROM_BASIC,
+    async user => {
+      const outing = await postRecord(
+        user,
+        'outings',
+        buildOutingValues(await postHorse(user)),
+      );
+      return buildPost('packing-items', {
+        outingId: outing.id,
+        category: 'rider',
+        label: 'Gloves',
+      });
+    },
+  ],
+  [
+    'basicChallenges',
+    'enter a group in a Basic challenge',
+    FROM_BASIC,
+    async user => {
+      const group = await postRecord(user, 'groups', {
+        name: 'Outriders',
+        kind: 'friends',
+      });
+      return buildPost('challenge-entries', {
+        groupId: group.id,
+        period: 'weekly',
+        metric: 'rides',
+      });
+    },
+  ],
+  [
+    'achievements',
+    'read achievements',
+    FROM_BASIC,
+    () => ({ method: 'get', path: '/api/achievements' }),
+  ],
+  [
+    'stable',
+    'create a stable',
+    FROM_PREMIUM,
+    () => buildPost('stables', STABLE_VALUES),
+  ],
+  [
+    'stable',
+    'add a livery client',
+    FROM_PREMIUM,
+    async user =>
+      buildPost('livery-clients', {
+        stableId: (await postStable(user)).id,
+        name: 'Zoë le Roux',
+      }),
+  ],
+];
+
+let server;
+before(async () => {
+  server = await startTestServer();
+});
+after(() => server.stop());
+
+for (const [, action, allowedTiers, prepareRequest] of GATES) {
+  for (const tier of TIERS) {
+    const isAllowed = allowedTiers.includes(tier);
+
+    test(`${tier} ${isAllowed ? 'can' : 'cannot'} ${action}`, async () => {
+      const user = await server.createUser({ tier: 'professional' });
+      const request = await prepareRequest(user, server);
+      await updateTier(server.database, user.id, { tier });
+
+      const { status, body } = await user.api[request.method](
+        request.path,
+        request.body,
+      );
+
+      if (isAllowed) {
+        assert.ok(status < 300, JSON.stringify(body));
+      } else {
+        assert.deepEqual(
+          [status, body.error.requiredTier],
+          [403, allowedTiers[0]],
+        );
+      }
+    });
+  }
+}
+
+const coveredFeatures = [
+  ...PHONE_ONLY_FEATURES,
+  ...GATES.map(([feature]) => feature),
+];
+for (const feature of Object.keys(FEATURE_TIERS)) {
+  if (!coveredFeatures.includes(feature)) {
+    test.todo(`feature "${feature}" has a row in GATES`);
+  }
+}
