@@ -1,6 +1,6 @@
 /**
  * Remote notifications, passed to `App` as `services.push`. It is optional:
- * every notice also arrives through sync.
+ * every notice also arrives through sync. hooks/usePushMessages.js consumes it.
  *
  * @typedef {object} PushService
  * @property {() => Promise<unknown>} register Registers this phone with the
@@ -9,8 +9,4 @@
  *   Subscribes to messages and returns the unsubscribe function.
  */
 
-/** Registers `push` and subscribes `onMessage`. Returns the unsubscribe function. */
-export const connectPushService = (push, { onMessage, onError }) => {
-  push.register().catch(onError);
-  return push.onMessage(onMessage);
-};
+export {};

@@ -1,6 +1,5 @@
 import Crown from 'lucide-react-native/icons/crown';
 import { HorseLimitBanner } from '../../components/plans/HorseLimitBanner.js';
-import { PushConnection } from '../../components/plans/PushConnection.js';
 import af from '../../i18n/af/plans.json';
 import en from '../../i18n/en/plans.json';
 import { receiptsModule } from '../../store/receipts.js';
@@ -13,7 +12,6 @@ export const plansFeature = {
   storeModules: [receiptsModule],
   fullScreens: { Paywall: PaywallScreen, ActiveHorses: ActiveHorsesScreen },
   extensions: {
-    'app.background': [{ Component: PushConnection }],
     'dashboard.alerts': [{ order: 80, Component: HorseLimitBanner }],
     'you.accountMenu': [
       { order: 10, icon: Crown, titleKey: 'plans:yourPlan', screen: 'Paywall' },

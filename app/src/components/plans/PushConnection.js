@@ -1,6 +1,0 @@
-import { usePushConnection } from '../../hooks/usePushConnection.js';
-
-export const PushConnection = () => {
-  usePushConnection();
-  return null;
-};
