@@ -4,6 +4,7 @@ import {
   requireHorsePermission,
 } from '../access/horses.js';
 import { HORSE_SCOPES_QUERY, horseTable } from '../queries/horses.js';
+import { emitHorseUpdate } from '../services/horseEvents.js';
 
 const horseResource = {
   type: horseType,
@@ -16,10 +17,12 @@ const horseResource = {
 
   async prepareUpdate(request) {
     await requireHorsePermission(request, request.id, 'editProfile');
+    await emitHorseUpdate(request.transaction, request.context, request.id);
   },
 
   async prepareDelete(request) {
     await requireHorsePermission(request, request.id, 'delete');
+    await emitHorseUpdate(request.transaction, request.context, request.id);
   },
 
   // A read-only horse may become writable in the deleted one's stead.

@@ -1,4 +1,8 @@
-import { getLocalToday, MINUTE_MS } from '@hoofspoor/shared/dates.js';
+import {
+  getLocalToday,
+  MINUTE_MS,
+  toSastDate,
+} from '@hoofspoor/shared/dates.js';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
@@ -14,3 +18,9 @@ const subscribeToClock = listener => {
 /** The phone's date, which moves on when the app stays open past midnight. */
 export const useToday = () =>
   useSyncExternalStore(subscribeToClock, getLocalToday);
+
+const getSastToday = () => toSastDate(Date.now());
+
+/** The date in South Africa, whatever the phone's time zone. */
+export const useSastToday = () =>
+  useSyncExternalStore(subscribeToClock, getSastToday);

@@ -34,6 +34,7 @@ const TabButton = ({ tab, isSelected, onPress }) => {
           tab={tab}
           color={isSelected ? colors.white : colors.onDarkSecondary}
         />
+        <ExtensionSlot slot={`tabBar.badges.${tab.name}`} />
       </View>
       <AppText
         variant="caption"
