@@ -1,6 +1,8 @@
 import { seedAccounts } from './accounts.js';
 import { seedChallenges } from './challenges.js';
 import { seedGroups } from './groups.js';
+import { seedHealth } from './health.js';
+import { seedOutings } from './outings.js';
 import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
@@ -23,6 +25,9 @@ const SEEDERS = [
   seedSharing,
   seedChallenges,
   seedTrails,
+  seedOutings,
+  // After the seeders that add horses.
+  seedHealth,
 ];
 
 const runSeeders = async server => {
