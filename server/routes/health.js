@@ -12,7 +12,7 @@ import { healthRecordTable, listHealthRecords } from '../queries/health.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 
-export const MEDICAL_HISTORY_RATE_LIMIT = {
+const MEDICAL_HISTORY_RATE_LIMIT = {
   name: 'medical-history',
   limit: 60,
   windowS: 60 * 60,

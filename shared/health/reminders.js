@@ -4,17 +4,21 @@ import { addDaysToDate, toLocalInstant } from '../dates.js';
 import { dateField, enumField } from '../fields.js';
 
 export const DUE_SOON_DAYS = 7;
-export const ALERT_TIME = '08:00';
+const ALERT_TIME = '08:00';
 const ALERT_LEAD_DAYS = [DUE_SOON_DAYS, 1];
 
 // Android allows 50 scheduled notifications and iOS 64; other features need a few.
-export const MAX_SCHEDULED_ALERTS = 45;
+const MAX_SCHEDULED_ALERTS = 45;
 
 /** `dueDate` identifies the reminder that the user saw when choosing `state`. */
 export const reminderChangeSchema = z.object({
   state: enumField(['scheduled', 'done', 'dismissed']),
   dueDate: dateField(),
 });
+
+/** `record` must be the latest of its series. */
+export const hasOpenReminder = record =>
+  Boolean(record?.nextDue) && record.reminderState === 'scheduled';
 
 /**
  * Derives the reminders of `latestRecords`, the latest record of each series,
@@ -34,7 +38,7 @@ export const buildReminders = (latestRecords, today) => {
       horseId: record.horseId,
       dueDate: record.nextDue,
       state: getState(record),
-      isOverdue: record.reminderState === 'scheduled' && record.nextDue < today,
+      isOverdue: hasOpenReminder(record) && record.nextDue < today,
       record,
     }));
   return sort(reminders, reminder => reminder.dueDate);

@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 import { addDaysToDate, countDaysBetween } from '../dates.js';
-import { DUE_SOON_DAYS } from './reminders.js';
+import { DUE_SOON_DAYS, hasOpenReminder } from './reminders.js';
 import {
   addInterval,
   AHS_RULES,
@@ -52,8 +52,7 @@ const suggestAhsDue = ({ date, dose }) => {
 /** An unrelated visit must not cancel a follow-up that is not yet due soon. */
 const getPendingFollowUp = (date, previousRecord) => {
   const isPending =
-    previousRecord?.nextDue &&
-    previousRecord.reminderState === 'scheduled' &&
+    hasOpenReminder(previousRecord) &&
     countDaysBetween(date, previousRecord.nextDue) > DUE_SOON_DAYS;
   return isPending ? previousRecord.nextDue : null;
 };
@@ -72,6 +71,22 @@ export const suggestNextDue = (entry, previousRecord) => {
   }
   return getPendingFollowUp(date, previousRecord);
 };
+
+/**
+ * Returns the values of one record for each of `horseIds`. A shared entry has one
+ * `nextDue`; if that is null, each horse keeps its own pending follow-up.
+ */
+export const splitEntryByHorse = ({ horseIds, ...entry }, findPreviousRecord) =>
+  horseIds.map(horseId => {
+    const values = { ...entry, horseId };
+    if (entry.nextDue || horseIds.length === 1) {
+      return values;
+    }
+    return {
+      ...values,
+      nextDue: getPendingFollowUp(entry.date, findPreviousRecord(values)),
+    };
+  });
 
 /** Returns the dose that follows that of `previousRecord`, or null without one. */
 export const suggestDose = ({ date }, previousRecord) => {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { getAlertInstant, listAlertInstants } from '../support/careFlows.js';
 import { expect, test } from '../support/flows.js';
 import {
@@ -153,4 +154,47 @@ test('an alert stays at 08:00 local time when the time zone changes', async ({
         new Date(`${getRelativeDate(3)}T08:00${utcOffset}`).toISOString(),
       ]);
   }
+});
+
+test('the Settings switch cancels the alerts', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createUserWithCare(server, [{ dueInDays: 20 }]);
+  const phone = await openPhone({ user });
+  await expect.poll(phone.listScheduledAlerts).toHaveLength(2);
+
+  await phone.openTab('You');
+  await clickButton(phone.page, /^Settings/);
+  await phone.page.getByRole('switch', { name: 'Care reminders' }).click();
+
+  await expect.poll(phone.listScheduledAlerts).toEqual([]);
+});
+
+test('forty horses with five due items each keep the nearest 45 mornings scheduled', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser({ tier: 'basic' });
+  await server.database.query(
+    `WITH yard AS (
+       INSERT INTO horses (id, owner_id, name, sex)
+       SELECT gen_random_uuid(), $1, 'Horse ' || number, 'mare' FROM generate_series(1, 40) number
+       RETURNING id)
+     INSERT INTO health_records (id, horse_id, kind, date, next_due)
+     SELECT gen_random_uuid(), yard.id, kind, $2, $2::date + (row_number() OVER ())::integer
+     FROM yard, unnest(ARRAY['deworming', 'vet', 'farrier', 'dentist', 'physio']) kind`,
+    [user.id, getRelativeDate(0)],
+  );
+  const phone = await openPhone({ user });
+  await expect
+    .poll(() => listAlertInstants(phone))
+    .toEqual(range(1, 46).map(getAlertInstant));
+
+  await phone.advanceClock(Date.parse(getAlertInstant(10)) - Date.now());
+  await phone.restartApp();
+
+  await expect
+    .poll(() => listAlertInstants(phone))
+    .toEqual(range(11, 56).map(getAlertInstant));
 });

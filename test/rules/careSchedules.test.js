@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { listDates } from '@hoofspoor/shared/dates.js';
 import {
+  splitEntryByHorse,
   suggestDose,
   suggestNextDue,
 } from '@hoofspoor/shared/health/suggestions.js';
@@ -60,6 +61,27 @@ describe('suggestNextDue', () => {
       null,
     );
   });
+});
+
+test("a vet visit for several horses keeps each horse's own follow-up", () => {
+  const previousByHorse = {
+    storm: { nextDue: '2027-03-01', reminderState: 'scheduled' },
+  };
+
+  const records = splitEntryByHorse(
+    {
+      horseIds: ['storm', 'bles'],
+      kind: 'vet',
+      date: '2027-01-08',
+      nextDue: null,
+    },
+    ({ horseId }) => previousByHorse[horseId],
+  );
+
+  assert.deepEqual(
+    records.map(({ nextDue }) => nextDue),
+    ['2027-03-01', null],
+  );
 });
 
 describe('suggestDose', () => {

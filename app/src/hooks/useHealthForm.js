@@ -2,7 +2,9 @@ import {
   healthFormSchema,
   healthRecordType,
 } from '@hoofspoor/shared/health/records.js';
+import { hasOpenReminder } from '@hoofspoor/shared/health/reminders.js';
 import {
+  splitEntryByHorse,
   suggestDose,
   suggestNextDue,
 } from '@hoofspoor/shared/health/suggestions.js';
@@ -11,13 +13,14 @@ import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../components/index.js';
 import { useCurrentUser } from './useAccount.js';
-import { usePreviousRecords } from './useHealthRecords.js';
+import { useFindPreviousRecord } from './useHealthRecords.js';
 import { useRecordActions } from './useRecordActions.js';
 
 /** Edits `record` if one is given, otherwise creates a record for each chosen horse. */
 export const useHealthForm = ({ record, defaultValues, onSaved }) => {
   const user = useCurrentUser();
   const { createRecord, updateRecord } = useRecordActions(healthRecordType);
+  const findPreviousRecord = useFindPreviousRecord();
   const [openedRecord] = useState(record);
   const localFields = {
     authorId: user.id,
@@ -28,15 +31,19 @@ export const useHealthForm = ({ record, defaultValues, onSaved }) => {
   return useSchemaForm({
     schema: healthFormSchema,
     defaultValues,
-    async onSubmit({ horseIds, ...entry }) {
+    async onSubmit(formValues) {
+      const { horseIds, ...entry } = formValues;
       if (openedRecord) {
         const isRescheduled = entry.nextDue !== openedRecord.nextDue;
         await updateRecord(openedRecord, entry, {
           localFields: isRescheduled ? { reminderState: 'scheduled' } : {},
         });
       } else {
-        for (const horseId of horseIds) {
-          await createRecord({ ...entry, horseId }, { localFields });
+        for (const values of splitEntryByHorse(
+          formValues,
+          findPreviousRecord,
+        )) {
+          await createRecord(values, { localFields });
         }
       }
       onSaved(horseIds.length);
@@ -46,16 +53,17 @@ export const useHealthForm = ({ record, defaultValues, onSaved }) => {
 
 /** The form's current values that other fields depend on. */
 export const useWatchedEntry = ({ control }) => {
-  const [horseIds, kind, disease, dose, date] = useWatch({
+  const [horseIds, kind, disease, dose, date, nextDue, product] = useWatch({
     control,
-    name: ['horseIds', 'kind', 'disease', 'dose', 'date'],
+    name: ['horseIds', 'kind', 'disease', 'dose', 'date', 'nextDue', 'product'],
   });
+  const entry = { horseIds, kind, date, nextDue, product };
   // The form keeps a disease and dose that were chosen before the kind or disease changed.
   if (kind !== 'vaccination' || !disease) {
-    return { horseIds, kind, date, disease: null, dose: null };
+    return { ...entry, disease: null, dose: null };
   }
   const isValidDose = DOSES_BY_DISEASE[disease].includes(dose);
-  return { horseIds, kind, date, disease, dose: isValidDose ? dose : null };
+  return { ...entry, disease, dose: isValidDose ? dose : null };
 };
 
 /** Keeps the field `name`, initially null, at `suggestion` until the user changes it. */
@@ -69,16 +77,28 @@ const useSuggestedValue = ({ getValues, setValue }, name, suggestion) => {
   }, [getValues, setValue, name, suggestion]);
 };
 
-/** Fills in a new entry's dose and next due date. Returns the records that it follows. */
+/** Fills in a new entry's dose and next due date. */
 export const useEntrySuggestions = form => {
-  const entry = useWatchedEntry(form);
-  const previousRecords = usePreviousRecords(entry).filter(
-    record => record.date <= entry.date,
-  );
+  const { horseIds, ...entry } = useWatchedEntry(form);
+  const findPreviousRecord = useFindPreviousRecord();
   const previousRecord =
-    entry.horseIds.length === 1 ? previousRecords[0] : null;
+    horseIds.length === 1
+      ? findPreviousRecord({ ...entry, horseId: horseIds[0] })
+      : null;
 
   useSuggestedValue(form, 'dose', suggestDose(entry, previousRecord));
   useSuggestedValue(form, 'nextDue', suggestNextDue(entry, previousRecord));
-  return previousRecords;
+};
+
+/** The due dates of the open reminders that saving the new entry would close. */
+export const useReplacedDueDates = form => {
+  const entry = useWatchedEntry(form);
+  const findPreviousRecord = useFindPreviousRecord();
+  return splitEntryByHorse(entry, findPreviousRecord).flatMap(values => {
+    const previousRecord = findPreviousRecord(values);
+    const isReplaced =
+      hasOpenReminder(previousRecord) &&
+      previousRecord.nextDue !== values.nextDue;
+    return isReplaced ? [previousRecord.nextDue] : [];
+  });
 };

@@ -32,8 +32,8 @@ export const useCareHorses = () => {
   };
 };
 
-/** The latest existing record of the entry's series, for each of `horseIds` that has one. */
-export const usePreviousRecords = ({ horseIds, ...entry }) => {
+/** Returns a function that finds the record whose reminder a new record would replace. */
+export const useFindPreviousRecord = () => {
   const { data } = useStoreQuery({
     key: ['latestCare'],
     topics: [healthRecordType],
@@ -43,9 +43,12 @@ export const usePreviousRecords = ({ horseIds, ...entry }) => {
     () => index(data ?? [], getSeriesKey),
     [data],
   );
-  return horseIds
-    .map(horseId => recordsBySeries.get(getSeriesKey({ ...entry, horseId })))
-    .filter(Boolean);
+  return values => {
+    const latestRecord = recordsBySeries.get(getSeriesKey(values));
+    return latestRecord && latestRecord.date <= values.date
+      ? latestRecord
+      : null;
+  };
 };
 
 /** The products and practitioners that were last entered for the same care. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useEntrySuggestions,
   useHealthForm,
+  useReplacedDueDates,
 } from '../../hooks/useHealthForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../utils/format.js';
@@ -41,20 +42,19 @@ export const NewHealthForm = ({
       navigation.goBack();
     },
   });
-  const replacedRecords = useEntrySuggestions(form).filter(
-    record => record.nextDue && record.reminderState === 'scheduled',
-  );
+  useEntrySuggestions(form);
+  const replacedDueDates = useReplacedDueDates(form);
 
   return (
     <FormScreen
       title={t('form.title')}
       form={form}
       footer={
-        replacedRecords.length > 0 ? (
+        replacedDueDates.length > 0 ? (
           <AppText variant="caption" tone="secondary" isCentered>
             {t('form.replacesReminder', {
-              count: replacedRecords.length,
-              date: formatDate(replacedRecords[0].nextDue),
+              count: replacedDueDates.length,
+              date: formatDate(replacedDueDates[0]),
             })}
           </AppText>
         ) : null

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useToday.js';
 import {
+  formatCareName,
   formatReminderStatus,
   formatReminderTitle,
 } from '../../utils/careText.js';
@@ -17,7 +18,8 @@ const ReminderSheet = ({ reminder, onClose }) => (
   <OptionSheet
     isOpen
     onClose={onClose}
-    title={formatReminderTitle(reminder)}
+    title={formatCareName(reminder.record)}
+    subtitle={reminder.horseName}
     options={useReminderOptions(reminder)}
   />
 );
