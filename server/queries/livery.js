@@ -72,12 +72,6 @@ export const anonymizeLinkedClients = (transaction, userId) =>
     [userId],
   );
 
-export const moveHealthRecords = (transaction, sourceHorseId, targetHorseId) =>
-  transaction.query(
-    'UPDATE health_records SET horse_id = $2 WHERE horse_id = $1',
-    [sourceHorseId, targetHorseId],
-  );
-
 export const endExpiredContracts = (database, today) =>
   database.query(
     `UPDATE livery_contracts

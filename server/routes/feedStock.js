@@ -14,7 +14,11 @@ import {
   feedPlanTable,
 } from '../queries/feedStock.js';
 import { findLiveryContract } from '../queries/livery.js';
-import { postFeedUsage, recomputeStock } from '../services/feedStock.js';
+import {
+  applyMovement,
+  checkReorderLevel,
+  postFeedUsage,
+} from '../services/feedStock.js';
 import { createNotFoundError } from '../sync/visibleRecords.js';
 
 const prepareStockChange = async (request, stableId) => {
@@ -34,7 +38,7 @@ const itemResource = {
 
   // A new reorder level or pack weight may put the stock below the level.
   afterUpdate: ({ transaction, context, id }) =>
-    recomputeStock(transaction, context, id),
+    checkReorderLevel(transaction, context, id),
 };
 
 const movementResource = {
@@ -42,15 +46,17 @@ const movementResource = {
   table: feedMovementTable,
 
   async prepareCreate(request) {
-    const { context, values } = request;
+    const { transaction, context, values } = request;
     await prepareStockChange(request, values.stableId);
+    // Locked before the insert, so that created_at follows the order of application.
+    await feedItemTable.lockRow(transaction, values.feedItemId);
     // A phone in a time zone ahead of South Africa may already be on tomorrow.
     const today = toSastDate(context.now());
     return { date: values.date > today ? today : values.date };
   },
 
   afterCreate: ({ transaction, context, record }) =>
-    recomputeStock(transaction, context, record.feedItemId),
+    applyMovement(transaction, context, record),
 };
 
 const requirePlanRecipient = async request => {

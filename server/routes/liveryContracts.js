@@ -14,11 +14,11 @@ import { endExpiredContractsJob } from '../jobs/endExpiredContracts.js';
 import { sendPdf } from '../pdf/document.js';
 import { renderContractPdf } from '../pdf/liveryContract.js';
 import { listContractPlans } from '../queries/feedStock.js';
-import { horseTable } from '../queries/horses.js';
 import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
 import { findStable } from '../queries/stables.js';
 import { postFeedUsage } from '../services/feedStock.js';
 import { linkHorse, unlinkHorse } from '../services/horseConsent.js';
+import { reassignYardProfile } from '../services/yardProfiles.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 
 /** Returns who consents to the managers' access to the new contract's horse, or null. */
@@ -30,7 +30,9 @@ const resolveConsentUserId = async (request, stable) => {
   if (values.isYardProfile) {
     await requireHorsePermission(request, values.horseId, 'transfer');
     // The profile stays with the yard when the manager who created it leaves.
-    await horseTable.updateRow(transaction, values.horseId, {
+    await reassignYardProfile(transaction, {
+      horseId: values.horseId,
+      previousOwnerId: user.id,
       ownerId: stable.ownerId,
     });
     return stable.ownerId;

@@ -39,11 +39,17 @@ export const postFeedUsage = async (transaction, context, stableId) => {
   }
 };
 
-/** Replays the ledger, because a movement may be dated before ones already stored. */
-export const recomputeStock = async (transaction, context, feedItemId) => {
+/** Applies a stored `movement`. Only a backdated one needs the ledger replayed. */
+export const applyMovement = async (transaction, context, movement) => {
+  const item = await lockFeedItem(transaction, movement.feedItemId);
+  const stockKg =
+    movement.date < item.stockDate
+      ? computeStockKg(0, await listEntriesSinceStocktake(transaction, item.id))
+      : computeStockKg(item.stockKg, [movement]);
+  await saveStock(transaction, context, item, { stockKg });
+};
+
+export const checkReorderLevel = async (transaction, context, feedItemId) => {
   const item = await lockFeedItem(transaction, feedItemId);
-  const entries = await listEntriesSinceStocktake(transaction, feedItemId);
-  await saveStock(transaction, context, item, {
-    stockKg: computeStockKg(0, entries),
-  });
+  await saveStock(transaction, context, item, { stockKg: item.stockKg });
 };

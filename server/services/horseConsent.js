@@ -6,16 +6,12 @@ import {
 } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { ApiError } from '../errors.js';
-import { horseTable } from '../queries/horses.js';
-import {
-  findLiveryClient,
-  liveryContractTable,
-  moveHealthRecords,
-} from '../queries/livery.js';
+import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
 import { emitToManagers } from './stableEvents.js';
+import { reassignYardProfile, replaceYardProfile } from './yardProfiles.js';
 
-const adoptYardProfile = async ({ transaction, user }, yardHorseId) => {
-  if (!yardHorseId) {
+const adoptYardProfile = async ({ transaction, user, record: contract }) => {
+  if (!hasYardProfile(contract)) {
     throw new ApiError(
       404,
       'horse_not_found',
@@ -23,14 +19,18 @@ const adoptYardProfile = async ({ transaction, user }, yardHorseId) => {
     );
   }
   await requireHorseCapacity(transaction, user);
-  await horseTable.updateRow(transaction, yardHorseId, { ownerId: user.id });
+  await reassignYardProfile(transaction, {
+    horseId: contract.horseId,
+    previousOwnerId: contract.consentUserId,
+    ownerId: user.id,
+  });
 };
 
-const replaceYardProfile = async (request, yardHorseId, horseId) => {
+const substituteOwnHorse = async (request, horseId) => {
+  const { transaction, record: contract } = request;
   await requireHorsePermission(request, horseId, 'share');
-  if (yardHorseId && yardHorseId !== horseId) {
-    await moveHealthRecords(request.transaction, yardHorseId, horseId);
-    await horseTable.deleteRow(request.transaction, yardHorseId);
+  if (hasYardProfile(contract) && contract.horseId !== horseId) {
+    await replaceYardProfile(transaction, contract.horseId, horseId);
   }
 };
 
@@ -46,11 +46,10 @@ export const linkHorse = async request => {
   if (contract.consentUserId === user.id && contract.horseId === horseId) {
     return;
   }
-  const yardHorseId = hasYardProfile(contract) ? contract.horseId : null;
   if (values.horseId) {
-    await replaceYardProfile(request, yardHorseId, horseId);
+    await substituteOwnHorse(request, horseId);
   } else {
-    await adoptYardProfile(request, yardHorseId);
+    await adoptYardProfile(request);
   }
   await liveryContractTable.updateRow(transaction, contract.id, {
     horseId,

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { postHealthRecord } from '../support/health.js';
-import { shareHorse, transferHorse } from '../support/horseShares.js';
+import {
+  offerHorse,
+  shareHorse,
+  transferHorse,
+} from '../support/horseShares.js';
 import { listRecords, postHorse } from '../support/records.js';
 import { assertRefused, setUpYardSuite } from '../support/yardSuite.js';
 
@@ -122,4 +126,50 @@ test('reopening an ended contract restores no access', async () => {
   const { body } = await manager.api.patch(path, { endDate: null });
   assert.equal(body.record.status, 'active');
   assert.deepEqual(await listHorseRoles(manager), []);
+});
+
+test("the yard's details fill only the blanks of the owner's horse", async () => {
+  const { user, contract } = await createLivery();
+  await suite.yard.manager.api.patch(`/api/horses/${contract.horseId}`, {
+    passportNumber: 'ZA 1',
+    colour: 'Bay',
+  });
+  const horse = await postHorse(user, { colour: 'Dark bay' });
+  await linkHorse(user, contract, horse.id);
+  const [{ passportNumber, colour }] = await listRecords(user, 'horses');
+  assert.deepEqual([passportNumber, colour], ['ZA 1', 'Dark bay']);
+});
+
+test('a replaced profile that has notes stays with the yard', async () => {
+  const { api } = suite.yard.manager;
+  const { user, contract } = await createLivery();
+  const path = `/api/horses/${contract.horseId}`;
+  await api.patch(path, { notes: 'Kicks when fed.' });
+  await linkHorse(user, contract, (await postHorse(user)).id);
+  assert.equal((await api.get(path)).body.record.notes, 'Kicks when fed.');
+});
+
+test('adopting a profile cancels what the yard had shared or offered', async () => {
+  const { manager } = suite.yard;
+  const { user, contract } = await createLivery();
+  const profile = { id: contract.horseId };
+  const rider = await suite.server.createUser();
+  await shareHorse(manager, profile, rider);
+  await offerHorse(manager, profile, rider.email);
+  await linkHorse(user, contract, null);
+  assert.deepEqual(await listHorseRoles(rider), []);
+  assert.deepEqual(await listRecords(rider, 'horse-transfers'), []);
+});
+
+test("deleting a linked account keeps the yard's contract without the client's name", async () => {
+  const { user } = await createLiveryWithConsent();
+  await user.api.post('/api/account/deletion', { password: user.password });
+  const [{ clientName, horseId }] = await listRecords(
+    suite.yard.manager,
+    'livery-contracts',
+  );
+  assert.deepEqual(
+    { clientName, horseId },
+    { clientName: 'Former client', horseId: null },
+  );
 });
