@@ -156,7 +156,9 @@ test('a Free client accepts the link, then shares and withdraws their own horse'
     .poll(() => listRecords(yard.manager, 'horses'))
     .toMatchObject([{ ownerId: user.id, role: 'stable' }]);
 
-  await phone.tapButton(/Naledi Full livery/);
+  await phone.openTab('Horses');
+  await phone.tapButton(/Naledi/);
+  await phone.tapButton(/Livery contract Naledi is shared/);
   await phone.tapButton('Stop sharing');
   await expect.poll(() => listRecords(yard.manager, 'horses')).toEqual([]);
   await phone.checkScreen('livery-contract-client');

@@ -1,5 +1,6 @@
 import { seedStable } from '../../dev/demo/stable.js';
 import { expect, test } from '../support/flows.js';
+import { getRelativeDate, postHealthRecord } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
 import { createYard } from '../support/yard.js';
 import { openYardPhone } from '../support/yardFlows.js';
@@ -134,4 +135,48 @@ test('each tab of a 40-horse yard opens from the overview', async ({
   await phone.selectHubTab('Calendar');
   await expect(phone.getButton(/Naledi · 16:00/)).toBeVisible();
   await phone.checkScreen('stable-calendar');
+});
+
+test('after a downgrade the hub stays readable and adding opens the Paywall', async ({
+  server,
+  openPhone,
+}) => {
+  const yard = await createYard(server);
+  await yard.addContract(await yard.addClient());
+  await server.database.query("UPDATE users SET tier = 'free' WHERE id = $1", [
+    yard.manager.id,
+  ]);
+  const phone = await openYardPhone(openPhone, yard.manager);
+  await phone.tapButton(/Stable hub/);
+  await phone.selectHubTab('Livery');
+  await expect(phone.getButton('Storm')).toBeVisible();
+  await phone.checkScreen('stable-read-only');
+  await phone.tapButton('Take in a horse');
+
+  await expect(phone.getButton(/Restore/)).toBeVisible();
+});
+
+test('the overview leads to care that is due and to the announcements', async ({
+  server,
+  openPhone,
+}) => {
+  const yard = await createYard(server);
+  const today = getRelativeDate(0);
+  const { horseId } = await yard.addContract(await yard.addClient(), {
+    startDate: today,
+  });
+  await postHealthRecord(yard.manager, { id: horseId }, { nextDue: today });
+  const phone = await openYardPhone(openPhone, yard.manager);
+  await phone.tapButton(/Stable hub/);
+  await expect(phone.getButton('Storm arrives')).toBeVisible();
+  await expect(phone.getButton(/Farrier.*Storm/)).toBeVisible();
+  await phone.tapButton(/Care due 1 item/);
+  await expect(phone.getButton('Storm arrives')).toBeHidden();
+  await expect(phone.page.getByText('Farrier').first()).toBeVisible();
+  await phone.tapButton('Back');
+  await phone.tapButton(/Yard announcements/);
+
+  await expect(
+    phone.page.getByRole('tab', { name: 'Announcements', selected: true }),
+  ).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { Form } from './Form.js';
 import { SubmitButton } from './SubmitButton.js';
 import { confirmDiscard, useHasUnsavedChanges } from './unsavedChanges.js';
 
+/** `hasOtherChanges` marks unsaved input outside `form`, such as in another step. */
 export const FormScreen = ({
   form,
   submitLabel,
@@ -17,13 +18,14 @@ export const FormScreen = ({
   onDelete,
   deleteLabel,
   shouldConfirmDiscard = true,
+  hasOtherChanges = false,
   footer,
   children,
   ...screenProps
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasUnsavedChanges = useHasUnsavedChanges(form);
+  const hasUnsavedChanges = useHasUnsavedChanges(form) || hasOtherChanges;
 
   usePreventRemove(
     shouldConfirmDiscard && hasUnsavedChanges,

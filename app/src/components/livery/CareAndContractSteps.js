@@ -10,6 +10,7 @@ import { useHorses } from '../../hooks/useHorses.js';
 import { useCurrentContracts } from '../../hooks/useLivery.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { FeedPlanEditor } from '../feedStock/FeedPlanEditor.js';
+import { useHasUnsavedChanges } from '../forms/unsavedChanges.js';
 import { useSchemaForm } from '../index.js';
 import { ContractFields } from './ContractFields.js';
 import { LatestVaccinations } from './LatestVaccinations.js';
@@ -58,6 +59,7 @@ export const CareAndContractSteps = ({ contract, onActivated }) => {
       onActivated();
     },
   });
+  const hasContractChanges = useHasUnsavedChanges(contractForm);
   const type = contractForm.watch('type');
   useSuggestedValue(
     contractForm,
@@ -73,7 +75,11 @@ export const CareAndContractSteps = ({ contract, onActivated }) => {
   const stepProps = { step, horseName: contract.horseName };
   if (step === 'vaccination') {
     return (
-      <OnboardingStep {...stepProps} form={vaccinationForm}>
+      <OnboardingStep
+        {...stepProps}
+        form={vaccinationForm}
+        hasOtherChanges={hasContractChanges}
+      >
         {isHorseVisible ? (
           <LatestVaccinations horseId={contract.horseId} />
         ) : null}

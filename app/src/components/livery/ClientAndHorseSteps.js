@@ -12,6 +12,7 @@ import {
   useLiveryClients,
 } from '../../hooks/useLivery.js';
 import { useStartOnboarding } from '../../hooks/useStartOnboarding.js';
+import { useHasUnsavedChanges } from '../forms/unsavedChanges.js';
 import {
   SegmentedField,
   SelectField,
@@ -102,6 +103,9 @@ export const ClientAndHorseSteps = ({ stableId, clientId, onStarted }) => {
     },
   });
 
+  const hasClientChanges = useHasUnsavedChanges(clientForm);
+  const hasHorseChanges = useHasUnsavedChanges(horseForm);
+
   const completeClientStep = async () => {
     if (await clientForm.validateFields()) {
       setStep('horse');
@@ -109,7 +113,12 @@ export const ClientAndHorseSteps = ({ stableId, clientId, onStarted }) => {
   };
 
   return step === 'client' ? (
-    <OnboardingStep step={step} form={clientForm} onSubmit={completeClientStep}>
+    <OnboardingStep
+      step={step}
+      form={clientForm}
+      hasOtherChanges={hasHorseChanges}
+      onSubmit={completeClientStep}
+    >
       <NewOrExistingFields step={step} records={clients}>
         <ClientFields />
       </NewOrExistingFields>
@@ -118,6 +127,7 @@ export const ClientAndHorseSteps = ({ stableId, clientId, onStarted }) => {
     <OnboardingStep
       step={step}
       form={horseForm}
+      hasOtherChanges={hasClientChanges}
       onBack={() => setStep('client')}
     >
       <NewOrExistingFields

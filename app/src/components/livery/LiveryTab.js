@@ -13,13 +13,13 @@ import {
   AppText,
   Avatar,
   EmptyState,
-  ListGroup,
   ListRow,
   PillButton,
   SearchInput,
   SegmentedControl,
 } from '../index.js';
 import { ContractRow } from './ContractRow.js';
+import { PagedListGroup } from './PagedListGroup.js';
 
 const NoMatches = () => {
   const { t } = useTranslation('livery');
@@ -42,11 +42,14 @@ const ContractList = ({ contracts, searchText }) => {
     status === 'onboarding' ? 'onboarding' : 'active',
   );
   return ['onboarding', 'active'].map(status => (
-    <ListGroup key={status} title={t(`list.${status}`)}>
-      {contractsByGroup.get(status)?.map(contract => (
+    <PagedListGroup
+      key={status}
+      title={t(`list.${status}`)}
+      items={contractsByGroup.get(status) ?? []}
+      renderItem={contract => (
         <ContractRow key={contract.id} contract={contract} hasClientName />
-      ))}
-    </ListGroup>
+      )}
+    />
   ));
 };
 
@@ -74,8 +77,9 @@ const ClientList = ({ stableId, clients, contracts, searchText }) => {
         )}
       />
       {matches.length === 0 ? <NoMatches /> : null}
-      <ListGroup>
-        {matches.map(client => (
+      <PagedListGroup
+        items={matches}
+        renderItem={client => (
           <ListRow
             key={client.id}
             leading={<Avatar name={client.name} />}
@@ -86,8 +90,8 @@ const ClientList = ({ stableId, clients, contracts, searchText }) => {
               navigation.navigate('LiveryClient', { clientId: client.id })
             }
           />
-        ))}
-      </ListGroup>
+        )}
+      />
     </>
   );
 };

@@ -5,6 +5,7 @@ import {
 } from '@hoofspoor/shared/livery.js';
 import Link from 'lucide-react-native/icons/link';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import { HorseContractRows } from '../../components/livery/HorseContractRows.js';
 import { InvitationAlert } from '../../components/livery/InvitationAlert.js';
 import { LiveryTab } from '../../components/livery/LiveryTab.js';
 import { LiveryTile } from '../../components/livery/LiveryTile.js';
@@ -46,6 +47,7 @@ export const liveryFeature = {
     ],
     'stable.overview': [{ order: 40, Component: LiveryTile }],
     'stable.agenda': [arrivalsSource, departuresSource],
+    'horse.sections': [{ order: 40, Component: HorseContractRows }],
     'dashboard.alerts': [{ order: 50, Component: InvitationAlert }],
     'you.ridingMenu': [
       {
