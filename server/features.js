@@ -19,6 +19,9 @@ import { outingsFeature } from './routes/outings.js';
 import { trailsFeature } from './routes/trails.js';
 import { feedFeature } from './routes/feed.js';
 import { followingFeature } from './routes/following.js';
+import { booksFeature } from './routes/books.js';
+import { invoicesFeature } from './routes/invoices.js';
+import { monthEndFeature } from './routes/monthEnd.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -59,6 +62,9 @@ export const features = [
   stablesFeature,
   liveryClientsFeature,
   liveryContractsFeature,
+  invoicesFeature,
+  monthEndFeature,
+  booksFeature,
   ridesFeature,
   challengesFeature,
   healthFeature,

@@ -7,6 +7,7 @@ import { seedHorses } from './horses.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
 import { seedStable } from './stable.js';
+import { seedBooks } from './books.js';
 import { seedRides } from './rides.js';
 import { seedSharing } from './sharing.js';
 
@@ -20,6 +21,7 @@ const SEEDERS = [
   seedHorses,
   seedPlans,
   seedStable,
+  seedBooks,
   seedRides,
   seedGroups,
   seedSharing,

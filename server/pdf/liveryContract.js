@@ -8,17 +8,11 @@ import {
   drawSectionTitle,
 } from './blocks.js';
 import { ensureSpace, renderPdf } from './document.js';
-import { formatLongDate } from './format.js';
+import { describeParty, formatLongDate } from './format.js';
 import { drawTable } from './table.js';
 
 const SIGNATURES_HEIGHT = 130;
 const SIGNATURE_LINE = '_'.repeat(34);
-
-const describeParty = (label, { name, address, phone, email, vatNumber }) => ({
-  label,
-  heading: name,
-  lines: [address, phone, email, vatNumber && `VAT number ${vatNumber}`],
-});
 
 const formatDayCount = dayCount =>
   `${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;

@@ -3,7 +3,7 @@ import { BLOCK_GAP, drawRule, drawSpans, measureSpans } from './blocks.js';
 import { CONTENT_WIDTH, ensureSpace, MARGIN } from './document.js';
 import { COLORS } from './theme.js';
 
-const CELL_PADDING = 7;
+export const CELL_PADDING = 7;
 // A taller row is split across pages instead of being moved to the next one.
 const MAX_UNBROKEN_ROW_HEIGHT = 300;
 

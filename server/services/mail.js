@@ -28,15 +28,20 @@ export const createMail = ({ config, jobs, logger }) => {
     { from: config.mailFrom, disableFileAccess: true, disableUrlAccess: true },
   );
 
-  /** For use inside a job: rejects when a retry could succeed. */
+  /**
+   * For use inside a job: rejects when a retry could succeed, and otherwise
+   * resolves with whether the SMTP server accepted the recipient.
+   */
   const send = async message => {
     try {
       await transport.sendMail(message);
+      return true;
     } catch (error) {
       if (!isRecipientRejected(error)) {
         throw error;
       }
       logger.warn({ smtpCode: error.responseCode }, 'mail recipient rejected');
+      return false;
     }
   };
 

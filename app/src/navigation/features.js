@@ -21,6 +21,8 @@ import { youFeature } from '../screens/you/index.js';
 import { stableFeature } from '../screens/stable/index.js';
 import { feedStockFeature } from '../screens/feedStock/index.js';
 import { liveryFeature } from '../screens/livery/index.js';
+import { invoicesFeature } from '../screens/invoices/index.js';
+import { expensesFeature } from '../screens/expenses/index.js';
 import { arenasFeature } from '../screens/arenas/index.js';
 
 /**
@@ -55,6 +57,8 @@ export const features = [
   followingFeature,
   feedStockFeature,
   liveryFeature,
+  invoicesFeature,
+  expensesFeature,
   arenasFeature,
 ];
 

@@ -1,0 +1,53 @@
+import {
+  formatInvoiceNumber,
+  getBalanceCents,
+} from '@hoofspoor/shared/books/invoices.js';
+import { formatRand } from '@hoofspoor/shared/money.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  getInvoiceBadge,
+  getInvoiceTitle,
+  joinDetails,
+} from '../../utils/booksText.js';
+import { formatDate, formatDayMonth, formatMonth } from '../../utils/format.js';
+import { ListRow } from '../index.js';
+
+const describeInvoice = (t, invoice) => {
+  const balanceCents = getBalanceCents(invoice);
+  if (balanceCents > 0) {
+    return t(invoice.paidCents > 0 ? 'row.balanceDue' : 'row.due', {
+      amount: formatRand(balanceCents),
+      date: formatDayMonth(invoice.dueDate),
+    });
+  }
+  if (invoice.issueDate) {
+    return formatDate(invoice.issueDate);
+  }
+  return invoice.billingMonth
+    ? formatMonth(invoice.billingMonth)
+    : t('row.lineCount', { count: invoice.lines.length });
+};
+
+export const InvoiceRow = ({
+  invoice,
+  today,
+  hasClientName = true,
+  ...rowProps
+}) => {
+  const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={hasClientName ? invoice.clientName : getInvoiceTitle(invoice)}
+      subtitle={joinDetails([
+        hasClientName && invoice.number && formatInvoiceNumber(invoice.number),
+        describeInvoice(t, invoice),
+      ])}
+      value={formatRand(invoice.totalCents)}
+      badge={getInvoiceBadge(invoice, today)}
+      onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+      {...rowProps}
+    />
+  );
+};

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStable } from '../../hooks/useStables.js';
+import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useIsOnline } from '../../hooks/useSyncStatus.js';
+import { Banner } from '../index.js';
+
+export const MonthEndWarnings = ({ stableId, monthEnd }) => {
+  const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const stable = useStable(stableId);
+  const openLivery = useOpenStableTab(stableId, 'livery');
+  const { changes, drafts, onboardingContracts, overbilledInvoices } = monthEnd;
+  const isUnfinished = changes.length + drafts.length > 0;
+
+  return (
+    <>
+      {isUnfinished && !isOnline ? (
+        <Banner tone="warning" message={t('monthEnd.offline')} />
+      ) : null}
+      {isUnfinished && stable && !stable.bankAccountNumber ? (
+        <Banner
+          tone="warning"
+          message={t('monthEnd.noBankDetails')}
+          onPress={() => navigation.navigate('StableForm', { stableId })}
+        />
+      ) : null}
+      {onboardingContracts.length > 0 ? (
+        <Banner
+          tone="warning"
+          message={t('monthEnd.onboarding', {
+            names: onboardingContracts
+              .map(contract => contract.horseName)
+              .join(', '),
+          })}
+          onPress={openLivery}
+        />
+      ) : null}
+      {overbilledInvoices.map(({ id, clientName }) => (
+        <Banner
+          key={id}
+          tone="warning"
+          message={t('monthEnd.overbilled', { name: clientName })}
+          onPress={() => navigation.navigate('Invoice', { invoiceId: id })}
+        />
+      ))}
+    </>
+  );
+};

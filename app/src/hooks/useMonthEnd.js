@@ -1,0 +1,56 @@
+import { extraType } from '@hoofspoor/shared/books/extras.js';
+import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
+import { getDueMonth } from '@hoofspoor/shared/books/monthEnd.js';
+import { liveryContractType } from '@hoofspoor/shared/livery.js';
+import { loadMonthEnd } from '../store/books.js';
+import { useApi } from './useAccount.js';
+import { useSastToday } from './useSastToday.js';
+import { useStoreQuery } from './useStoreQuery.js';
+import { useRefresh } from './useSyncStatus.js';
+
+const EMPTY_MONTH_END = {
+  drafts: [],
+  sentInvoices: [],
+  overbilledInvoices: [],
+  changes: [],
+  onboardingContracts: [],
+};
+
+export const useMonthEnd = (stableId, month) => {
+  const { data = EMPTY_MONTH_END, isLoading } = useStoreQuery({
+    key: ['monthEnd', stableId, month],
+    topics: [invoiceType, extraType, liveryContractType],
+    load: store => loadMonthEnd(store, stableId, month),
+  });
+  return { ...data, isLoading };
+};
+
+/** The month whose run is due and not finished, or null. */
+export const useUnbilledMonth = stableId => {
+  const month = getDueMonth(useSastToday());
+  const { changes, drafts } = useMonthEnd(stableId, month);
+  return changes.length + drafts.length > 0 ? month : null;
+};
+
+/** Both actions need signal. */
+export const useMonthEndActions = stableId => {
+  const api = useApi();
+  const refresh = useRefresh();
+
+  const postOperation = async (operation, body) => {
+    // Queued extras and edits must reach the server first.
+    await refresh();
+    // Also after a refusal, which may mean that this phone's drafts are stale.
+    return api
+      .post(`/api/stables/${stableId}/${operation}`, body)
+      .finally(refresh);
+  };
+
+  return {
+    draftMonth: month => postOperation('month-end', { month }),
+    sendDrafts: drafts =>
+      postOperation('send-invoices', {
+        invoices: drafts.map(({ id, totalCents }) => ({ id, totalCents })),
+      }),
+  };
+};

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import {
+  dateField,
+  enumField,
+  idField,
+  optionalField,
+  photoKeysField,
+  textField,
+} from '../fields.js';
+import { defineRecordType } from '../recordType.js';
+import { positiveMoneyField } from './fields.js';
+
+export const MAX_RECEIPT_PHOTOS = 4;
+
+/** The names are for documents, which the server writes in English. */
+export const EXPENSE_CATEGORY_NAMES = {
+  feed: 'Feed',
+  bedding: 'Bedding',
+  wages: 'Wages',
+  farrier: 'Farrier',
+  vet: 'Vet',
+  maintenance: 'Maintenance',
+  utilities: 'Utilities',
+  rent: 'Rent',
+  transport: 'Transport',
+  insurance: 'Insurance',
+  other: 'Other',
+};
+export const EXPENSE_CATEGORIES = Object.keys(EXPENSE_CATEGORY_NAMES);
+
+/**
+ * `contractId` names a livery horse and `horseId` one of the yard's own; with
+ * neither, the expense is shared. The server adds `horseName`.
+ */
+export const expenseType = defineRecordType({
+  name: 'expenses',
+  schema: z.object({
+    stableId: idField(),
+    category: enumField(EXPENSE_CATEGORIES),
+    amountCents: positiveMoneyField(),
+    date: dateField(),
+    description: optionalField(textField(200)),
+    contractId: optionalField(idField()),
+    horseId: optionalField(idField()),
+    photoKeys: photoKeysField(MAX_RECEIPT_PHOTOS),
+  }),
+  indexes: { byDate: expense => [expense.stableId, expense.date] },
+});
+
+/** The id of the contract or horse that `expense` belongs to, or null if it is shared. */
+export const getSubjectId = expense =>
+  expense.contractId ?? expense.horseId ?? null;
+
+/** The form offers contracts and the yard's own horses in one list. */
+export const expenseFormSchema = expenseType.schema
+  .omit({ contractId: true, horseId: true })
+  .extend({ subjectId: optionalField(idField()) });
