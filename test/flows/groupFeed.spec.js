@@ -56,9 +56,11 @@ test('an announcement and a shared ride arrive without a refresh', async ({
   await adminPhone.checkScreen('group-announcement-form');
   await clickButton(adminPage, 'Post announcement');
   await expect(riderPage.getByText('1 new')).toBeVisible();
+  await expect(riderPage.getByTestId('groups-unread')).toBeVisible();
   await riderPhone.checkScreen('groups-unread');
   await clickButton(riderPage, 'Sunday Outriders');
   await expect(riderPage.getByText('from the bottom gate')).toBeVisible();
+  await expect(riderPage.getByTestId('groups-unread')).toBeHidden();
   await riderPhone.checkScreen('group-announcements');
 
   await selectTab(adminPhone, 'Feed');
