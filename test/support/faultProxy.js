@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { sum } from 'd3-array';
 
 const forwardRequest = async (targetUrl, request, body) => {
   const outgoing = sendRequest(targetUrl + request.url, {
@@ -20,7 +21,7 @@ const forwardRequest = async (targetUrl, request, body) => {
  * serverError or replyLost, and applies to paths that match `faultPattern`.
  */
 export const startFaultProxy = async targetUrl => {
-  const proxy = { mode: 'online', faultPattern: /./, bodyByteCount: 0 };
+  const proxy = { mode: 'online', faultPattern: /./ };
 
   const handleRequest = async (request, response) => {
     const mode = proxy.faultPattern.test(request.url) ? proxy.mode : 'online';
@@ -44,7 +45,6 @@ export const startFaultProxy = async targetUrl => {
         request,
         requestBody,
       );
-      proxy.bodyByteCount += requestBody.length + body.length;
       response.writeHead(status, headers).end(body);
     }
   };
@@ -52,6 +52,10 @@ export const startFaultProxy = async targetUrl => {
   const server = createServer((request, response) =>
     handleRequest(request, response).catch(() => response.destroy()),
   );
+  const sockets = [];
+  server.on('connection', socket => sockets.push(socket));
+  proxy.countBytes = () =>
+    sum(sockets, socket => socket.bytesRead + socket.bytesWritten);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   proxy.url = `http://127.0.0.1:${server.address().port}`;
   proxy.stop = () => {
