@@ -1,6 +1,7 @@
 // zod builders shared by forms and routes. Each accepts typed text as well as
 // its own output, and reports error codes that the app translates.
 import { z } from 'zod';
+import { DAY_MS, toSastDate } from './dates.js';
 import { parseRand } from './money.js';
 import { parseDecimal } from './numbers.js';
 
@@ -61,6 +62,12 @@ const isSupportedYear = text => text >= '1900' && text < '2200';
 
 export const dateField = () =>
   z.iso.date(reportAs('invalid_date')).refine(isSupportedYear, 'invalid_date');
+
+// One day of tolerance covers phones in time zones ahead of South Africa.
+const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
+
+export const pastDateField = errorCode =>
+  dateField().refine(isPastDate, errorCode);
 
 export const timeField = () =>
   z.iso.time({ precision: -1, ...reportAs('invalid_time') });

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { DAY_MS, toSastDate } from './dates.js';
 import {
-  dateField,
   enumField,
   notesField,
   optionalField,
   parsedField,
+  pastDateField,
   photoKeysField,
   textField,
 } from './fields.js';
@@ -29,9 +28,6 @@ const parseHands = text => {
 const isValidHeight = hands =>
   hands >= MIN_HANDS && hands <= MAX_HANDS && HANDS_PATTERN.test(String(hands));
 
-// One day of tolerance covers phones in time zones ahead of South Africa.
-const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
-
 export const horseType = defineRecordType({
   name: 'horses',
   schema: z.object({
@@ -39,9 +35,7 @@ export const horseType = defineRecordType({
     sex: enumField(HORSE_SEXES),
     breed: optionalField(textField(60)),
     colour: optionalField(textField(40)),
-    birthDate: optionalField(
-      dateField().refine(isPastDate, 'future_birth_date'),
-    ),
+    birthDate: optionalField(pastDateField('future_birth_date')),
     heightHands: optionalField(
       parsedField(
         parseHands,

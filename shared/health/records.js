@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { DAY_MS, toSastDate } from '../dates.js';
 import {
   dateField,
   enumField,
   idField,
   notesField,
   optionalField,
+  pastDateField,
   photoKeysField,
   textField,
 } from '../fields.js';
@@ -22,9 +22,6 @@ export const HEALTH_KINDS = [
   'dentist',
   'physio',
 ];
-
-// One day of tolerance covers phones in time zones ahead of South Africa.
-const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
 
 const validateEntry = (entry, context) => {
   const addIssue = (field, message) =>
@@ -58,7 +55,7 @@ const buildEntrySchema = horseFields =>
       kind: enumField(HEALTH_KINDS),
       disease: optionalField(enumField(DISEASES)),
       dose: optionalField(enumField(DOSES)),
-      date: dateField().refine(isPastDate, 'future_care_date'),
+      date: pastDateField('future_care_date'),
       product: optionalField(textField(80)),
       practitioner: optionalField(textField(80)),
       notes: notesField(),
