@@ -18,6 +18,7 @@ export const notifyUser = async (
     screen = null,
     screenParams = {},
     actorId = null,
+    isRead = false,
     mail,
   },
 ) => {
@@ -30,6 +31,7 @@ export const notifyUser = async (
     params,
     screen,
     screenParams,
+    isRead,
     createdAt: context.now(),
   });
   transaction.afterCommit(() =>

@@ -84,3 +84,9 @@ test('a notice is deleted with its actor', async () => {
 
   assert.deepEqual(await listRecords(user, 'notices'), []);
 });
+
+test('a notice can be stored as already read', async () => {
+  const notice = await sendNotice(await server.createUser(), { isRead: true });
+
+  assert.equal(notice.isRead, true);
+});
