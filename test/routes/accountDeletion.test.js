@@ -183,6 +183,14 @@ describe('after deleting an account that used every feature', () => {
     );
   });
 
+  test('its yard keeps the livery contract', async () => {
+    const { yard, contract } = fixture;
+    const { body } = await yard.manager.api.get(
+      `/api/livery-contracts/${contract.id}`,
+    );
+    assert.equal(body.record.monthlyFeeCents, contract.monthlyFeeCents);
+  });
+
   test('its group passes to the remaining member', async () => {
     assert.equal(
       (await getFriendRecord('groups', fixture.group)).isAdmin,

@@ -11,11 +11,11 @@ import { updateTier } from '../../server/queries/users.js';
 import { EXPORT_RATE_LIMIT } from '../../server/routes/settings.js';
 import { attachPhoto, postTrackedRide } from '../support/accountData.js';
 import { collectStatuses } from '../support/accounts.js';
-import { TRAIL_VALUES } from '../support/featureValues.js';
 import { postHealthRecord } from '../support/health.js';
 import { shareHorse } from '../support/horseShares.js';
-import { postHorse, postRecord } from '../support/records.js';
+import { postHorse } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
+import { postTrail } from '../support/trailFixtures.js';
 
 let server;
 let user;
@@ -57,7 +57,7 @@ test('a tracked ride is exported as GPX with every point', async () => {
 });
 
 test('a trail is exported as GPX', async () => {
-  const trail = await postRecord(user, 'trails', TRAIL_VALUES);
+  const trail = await postTrail(user, { name: 'Koppie loop' });
   const gpx = strFromU8((await downloadExport())[`trails/${trail.id}.gpx`]);
   assert.match(gpx, /<name>Koppie loop<\/name>.*<trkpt /s);
 });

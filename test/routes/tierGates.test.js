@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { FEATURE_TIERS, TIERS } from '@hoofspoor/shared/tiers.js';
+import { encodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
 import { updateTier } from '../../server/queries/users.js';
-import { buildOutingValues, TRAIL_VALUES } from '../support/featureValues.js';
+import { buildOuting, postOuting } from '../support/outings.js';
 import { postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
+import { createStraightLine } from '../support/trailFixtures.js';
 import { STABLE_VALUES } from '../support/yard.js';
 
 const FROM_BASIC = ['basic', 'premium', 'professional'];
@@ -20,7 +22,10 @@ const buildPost = (typeName, values) => ({
   body: { id: randomUUID(), ...values },
 });
 
-const postStable = user => postRecord(user, 'stables', STABLE_VALUES);
+const prepareStablePost = (typeName, values) => async user => {
+  const stable = await postRecord(user, 'stables', STABLE_VALUES);
+  return buildPost(typeName, { stableId: stable.id, ...values });
+};
 
 /**
  * Rows are `[feature, action, allowedTiers, prepareRequest]`. `prepareRequest`
@@ -52,25 +57,24 @@ const GATES = [
     'trails',
     'save a trail',
     FROM_BASIC,
-    () => buildPost('trails', TRAIL_VALUES),
+    () =>
+      buildPost('trails', {
+        name: 'Dam loop',
+        polyline: encodeTrailRoute([createStraightLine(0, 3000)]),
+      }),
   ],
   [
     'outings',
     'plan an outing',
     FROM_BASIC,
-    async user =>
-      buildPost('outings', buildOutingValues(await postHorse(user))),
+    async user => buildPost('outings', buildOuting(await postHorse(user))),
   ],
   [
     'outings',
     'add a packing item',
     FROM_BASIC,
     async user => {
-      const outing = await postRecord(
-        user,
-        'outings',
-        buildOutingValues(await postHorse(user)),
-      );
+      const outing = await postOuting(user, await postHorse(user));
       return buildPost('packing-items', {
         outingId: outing.id,
         category: 'rider',
@@ -110,11 +114,28 @@ const GATES = [
     'stable',
     'add a livery client',
     FROM_PREMIUM,
-    async user =>
-      buildPost('livery-clients', {
-        stableId: (await postStable(user)).id,
-        name: 'Zoë le Roux',
-      }),
+    prepareStablePost('livery-clients', { name: 'Zoë le Roux' }),
+  ],
+  [
+    'stable',
+    'add a feed item',
+    FROM_PREMIUM,
+    prepareStablePost('feed-items', {
+      name: 'Meal',
+      packKind: 'bag',
+      packKg: 40,
+      reorderPackCount: 2,
+    }),
+  ],
+  [
+    'stable',
+    'add an arena',
+    FROM_PREMIUM,
+    prepareStablePost('arenas', {
+      name: 'Top arena',
+      openingTime: '06:00',
+      closingTime: '19:00',
+    }),
   ],
 ];
 

@@ -1,11 +1,12 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { attachPhoto, postTrackedRide } from './accountData.js';
-import { buildOutingValues, TRAIL_VALUES } from './featureValues.js';
-import { postHealthRecord } from './health.js';
+import { getRelativeDate, postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
+import { postOuting } from './outings.js';
 import { createReceipt } from './plans.js';
 import { listRecords, postHorse, postRecord } from './records.js';
-import { createYard, STABLE_VALUES } from './yard.js';
+import { postTrail } from './trailFixtures.js';
+import { buildBookingValues, createYard, STABLE_VALUES } from './yard.js';
 
 // Each function makes `user` use one feature, with `friend` where it involves
 // another person. The properties that it returns are passed to later functions.
@@ -82,12 +83,8 @@ const addNotes = async ({ user, friend, group }) => {
 };
 
 const addTrailsAndOutings = async ({ user, friendHorse }) => {
-  await postRecord(user, 'trails', TRAIL_VALUES);
-  const outing = await postRecord(
-    user,
-    'outings',
-    buildOutingValues(friendHorse),
-  );
+  await postTrail(user);
+  const outing = await postOuting(user, friendHorse);
   await postRecord(user, 'packing-items', {
     outingId: outing.id,
     category: 'rider',
@@ -128,10 +125,28 @@ const addMedals = async ({ user, horse, group }) => {
   });
 };
 
-const addStables = async ({ server, user }) => {
+const addStables = async ({ server, user, horse }) => {
   await postRecord(user, 'stables', STABLE_VALUES);
   const yard = await createYard(server);
-  return { yard };
+  const client = await yard.addClient({
+    name: user.user.displayName,
+    email: user.email,
+  });
+  const [invitation] = await listRecords(user, 'livery-invitations');
+  await user.api.post(`/api/livery-invitations/${invitation.id}/accept`, {
+    shouldJoinGroup: true,
+  });
+  const contract = await yard.addContract(client);
+  await postRecord(user, 'arena-bookings', {
+    ...buildBookingValues(
+      await yard.addArena(),
+      getRelativeDate(2),
+      '10:00',
+      '11:00',
+    ),
+    horseId: horse.id,
+  });
+  return { yard, contract };
 };
 
 const FEATURE_USAGES = [
