@@ -8,13 +8,13 @@ import { loadFeedStock } from '../store/feedStock.js';
 import { useRecordActions } from './useRecordActions.js';
 import { useRecords } from './useRecords.js';
 import { useStoreQuery } from './useStoreQuery.js';
-import { useToday } from './useToday.js';
+import { useSastToday } from './useToday.js';
 
 const NO_STOCKS = [];
 
 /** Lists `{item, plans, stockKg, dailyKg, packCount, daysLeft, isLow}` for today, by name. */
 export const useFeedStock = stableId => {
-  const today = useToday();
+  const today = useSastToday();
   const { data, isLoading } = useStoreQuery({
     key: ['feedStock', stableId, today],
     topics: [feedItemType, feedMovementType, feedPlanType],

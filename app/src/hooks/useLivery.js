@@ -6,7 +6,7 @@ import {
 } from '@hoofspoor/shared/livery.js';
 import { useCurrentUser } from './useAccount.js';
 import { useRecords } from './useRecords.js';
-import { useToday } from './useToday.js';
+import { useSastToday } from './useToday.js';
 
 /** A stable's clients, by name. */
 export const useLiveryClients = stableId => {
@@ -28,7 +28,7 @@ export const useOwnClients = () => {
 
 /** A stable's onboarding and active contracts, by horse name. */
 export const useCurrentContracts = stableId => {
-  const today = useToday();
+  const today = useSastToday();
   const { records, isLoading } = useRecords(liveryContractType, {
     index: 'current',
     prefix: [stableId],

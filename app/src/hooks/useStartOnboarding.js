@@ -4,13 +4,13 @@ import {
   liveryContractType,
 } from '@hoofspoor/shared/livery.js';
 import { useAccountStore, useCurrentUser } from './useAccount.js';
-import { useToday } from './useToday.js';
+import { useSastToday } from './useToday.js';
 
 /** Returns a function that saves the client and horse steps, and resolves with the new contract. */
 export const useStartOnboarding = stableId => {
   const store = useAccountStore();
   const user = useCurrentUser();
-  const today = useToday();
+  const today = useSastToday();
 
   const resolveRecord = (
     recordType,

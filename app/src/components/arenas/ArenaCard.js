@@ -8,7 +8,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { kindColors, toneColors } from '../../constants/theme.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { describeBooking, getBookingBadge } from '../../utils/arenaText.js';
 import { AgendaRow, AppText, Card, IconButton, Row, Stack } from '../index.js';
 import { OccupancyBar } from './OccupancyBar.js';
@@ -18,7 +18,7 @@ export const ArenaCard = ({ arena, date, bookings, onEdit }) => {
   const { t } = useTranslation('arenas');
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const isBookable = date >= useToday();
+  const isBookable = date >= useSastToday();
   const slots = listDaySlots(arena, date, bookings);
 
   const getColor = booking => {

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { getBookingBadge } from '../../utils/arenaText.js';
 import { formatRelativeDay } from '../../utils/format.js';
 import { AgendaRow, AppText, Section } from '../index.js';
@@ -15,7 +15,7 @@ export const OwnBookingsSection = ({ stableId }) => {
   const { records } = useRecords(arenaBookingType, {
     index: 'byUser',
     prefix: [useCurrentUser().id],
-    from: toSastInstant(useToday()),
+    from: toSastInstant(useSastToday()),
   });
   const bookings = records.filter(booking => booking.stableId === stableId);
 

@@ -3,13 +3,13 @@ import Fence from 'lucide-react-native/icons/fence';
 import { useTranslation } from 'react-i18next';
 import { useDayBookings } from '../../hooks/useArenas.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { StatusTile } from '../index.js';
 
 export const TodayBookingsTile = ({ stable }) => {
   const { t } = useTranslation('arenas');
   const openArenasTab = useOpenStableTab(stable.id, 'arenas');
-  const { bookings } = useDayBookings(stable.id, useToday());
+  const { bookings } = useDayBookings(stable.id, useSastToday());
   const riderBookings = bookings.filter(({ kind }) => kind === 'booking');
   const nextBooking = riderBookings.find(
     ({ startsAt }) => Date.parse(startsAt) > Date.now(),

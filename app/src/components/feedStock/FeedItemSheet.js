@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddMovement } from '../../hooks/useFeedStock.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   FormSheet,
   MoneyField,
@@ -22,7 +22,7 @@ const DEFAULT_VALUES = { packKind: 'bag', packKg: 40 };
 /** Adds a feed item, or edits `item`. */
 export const FeedItemSheet = ({ stableId, item, onClose }) => {
   const { t } = useTranslation('feedStock');
-  const today = useToday();
+  const today = useSastToday();
   const { createRecord, updateRecord } = useRecordActions(feedItemType);
   const addMovement = useAddMovement();
   const [openedItem] = useState(item);

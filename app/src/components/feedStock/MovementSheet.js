@@ -1,13 +1,13 @@
 import { movementFormSchema } from '@hoofspoor/shared/feedStock.js';
 import { useTranslation } from 'react-i18next';
 import { useAddMovement } from '../../hooks/useFeedStock.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { DateField, FormSheet, NumberField, useSchemaForm } from '../index.js';
 
 /** `kind` is 'delivery' or 'stocktake'. */
 export const MovementSheet = ({ item, kind, onClose }) => {
   const { t } = useTranslation('feedStock');
-  const today = useToday();
+  const today = useSastToday();
   const addMovement = useAddMovement();
   const form = useSchemaForm({
     schema: movementFormSchema,

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useHorses } from '../../hooks/useHorses.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { ListGroup, ListRow } from '../index.js';
 import { EndContractSheet } from './EndContractSheet.js';
 
@@ -24,7 +24,7 @@ export const ContractManagerMenu = ({ contract }) => {
   const [isEnding, setIsEnding] = useState(false);
   const { clientId, horseId } = contract;
   const isHorseVisible = useHorses().horsesById.has(horseId);
-  const isActive = getContractStatus(contract, useToday()) === 'active';
+  const isActive = getContractStatus(contract, useSastToday()) === 'active';
 
   const deleteContract = async () => {
     const isDeleted = await confirmDelete(contract, {

@@ -1,14 +1,14 @@
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { getContractBadge } from '../../utils/liveryText.js';
 import { ListRow } from '../index.js';
 
 export const ContractRow = ({ contract, hasClientName = false }) => {
   const { t } = useTranslation('livery');
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useSastToday();
   const typeName = t(`types.${contract.type}`);
   const isOnboarding = contract.status === 'onboarding';
   const details = [

@@ -1,13 +1,13 @@
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../utils/format.js';
 import { getContractBadge } from '../../utils/liveryText.js';
 import { Badge, Card, DetailRow, Figure, Row } from '../index.js';
 
 export const ContractSummary = ({ contract }) => {
   const { t } = useTranslation('livery');
-  const today = useToday();
+  const today = useSastToday();
   const { endDate, depositCents } = contract;
   return (
     <Card isDark>

@@ -3,12 +3,12 @@ import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { endContractSchema } from '@hoofspoor/shared/liveryOnboarding.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { DateField, FormSheet, useSchemaForm } from '../index.js';
 
 export const EndContractSheet = ({ contract, onClose }) => {
   const { t } = useTranslation('livery');
-  const today = useToday();
+  const today = useSastToday();
   const { updateRecord } = useRecordActions(liveryContractType);
   const { startDate, noticeDays } = contract;
   const form = useSchemaForm({

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';
 
@@ -13,7 +13,7 @@ const CHECKED_DISEASES = ['influenza', 'ahs'];
 export const LatestVaccinations = ({ horseId }) => {
   const { t } = useTranslation('livery');
   const navigation = useNavigation();
-  const today = useToday();
+  const today = useSastToday();
   const { records } = useRecords(healthRecordType, {
     index: 'byHorseAndKind',
     prefix: [horseId, 'vaccination'],

@@ -1,7 +1,7 @@
 import { getContractStatus } from '@hoofspoor/shared/livery.js';
 import { useTranslation } from 'react-i18next';
 import { useClientContracts } from '../../hooks/useLivery.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { ExtensionSlot } from '../extensions/ExtensionSlot.js';
 import { FeedPlanRows } from '../feedStock/FeedPlanRows.js';
 import { AppText, ListGroup, Section } from '../index.js';
@@ -11,7 +11,7 @@ import { HorseConsentBanner } from './HorseConsentBanner.js';
 /** What a linked `client` sees of their own livery: contracts, feed plans and invoices. */
 export const OwnLiverySections = ({ client }) => {
   const { t } = useTranslation('livery');
-  const today = useToday();
+  const today = useSastToday();
   const contracts = useClientContracts(client.id);
   const currentContracts = contracts.filter(
     contract => getContractStatus(contract, today) !== 'ended',

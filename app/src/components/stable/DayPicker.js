@@ -1,13 +1,13 @@
 import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatDateRange } from '../../utils/format.js';
 import { PeriodPager, Stack, WeekStrip } from '../index.js';
 
 /** A week strip with a pager; paging keeps the weekday of `date`. */
 export const DayPicker = ({ date, onChange, dotsByDate }) => {
   const { t } = useTranslation('dashboard');
-  const today = useToday();
+  const today = useSastToday();
   const weekStart = getWeekStart(date);
   return (
     <Stack gap="sm">

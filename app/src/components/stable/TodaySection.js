@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useStableAgenda } from '../../hooks/useStableAgenda.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { AgendaList } from '../dashboard/AgendaList.js';
 import { AppText, Section } from '../index.js';
 
 export const TodaySection = ({ stable }) => {
   const { t } = useTranslation('stable');
-  const today = useToday();
+  const today = useSastToday();
   const openCalendar = useOpenStableTab(stable.id, 'calendar');
   const { items, isLoading } = useStableAgenda(stable.id, today, today);
   return (

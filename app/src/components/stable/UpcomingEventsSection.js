@@ -2,7 +2,7 @@ import { yardEventType } from '@hoofspoor/shared/yardEvents.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatRelativeDay } from '../../utils/format.js';
 import { AgendaRow, Section } from '../index.js';
 
@@ -12,7 +12,7 @@ export const UpcomingEventsSection = ({ stableId }) => {
   const { records: events } = useRecords(yardEventType, {
     index: 'byStable',
     prefix: [stableId],
-    from: useToday(),
+    from: useSastToday(),
   });
   if (events.length === 0) {
     return null;

@@ -14,12 +14,12 @@ import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useArenaBookingForm } from '../../hooks/useArenaBookingForm.js';
 import { useArenas } from '../../hooks/useArenas.js';
 import { useHorses } from '../../hooks/useHorses.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 
 const ArenaBookingForm = ({ stableId, booking, defaultValues, navigation }) => {
   const { t } = useTranslation('arenas');
   const user = useCurrentUser();
-  const today = useToday();
+  const today = useSastToday();
   const { arenas } = useArenas(stableId);
   const { horses } = useHorses();
   const form = useArenaBookingForm({

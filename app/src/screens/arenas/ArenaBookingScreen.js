@@ -13,12 +13,12 @@ import {
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const ArenaBooking = ({ booking, navigation }) => {
   const { t } = useTranslation('arenas');
-  const today = useToday();
+  const today = useSastToday();
   const { deleteRecord } = useRecordActions(arenaBookingType);
   const { kind, stableId } = booking;
   const date = toSastDate(booking.startsAt);

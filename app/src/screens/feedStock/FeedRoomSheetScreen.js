@@ -17,7 +17,7 @@ import {
 } from '../../components/index.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCurrentPlans } from '../../hooks/useFeedStock.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatKilograms } from '../../utils/feedText.js';
 import { formatShortDate } from '../../utils/format.js';
 
@@ -43,7 +43,7 @@ const RecipientCard = ({ recipient }) => (
 export const FeedRoomSheetScreen = ({ navigation, route }) => {
   const { t } = useTranslation('feedStock');
   const { share } = useServices();
-  const today = useToday();
+  const today = useSastToday();
   const [meal, setMeal] = useState(() => getMealAt(toLocalTime(Date.now())));
   const { plans, isLoading } = useCurrentPlans(route.params.stableId);
   const { recipients, totals } = buildFeedSheet(plans, today, meal);
