@@ -15,7 +15,7 @@ import { useCurrentUser } from './useAccount.js';
 import { useGroups } from './useGroups.js';
 import { useRecords } from './useRecords.js';
 import { useServerView } from './useServerView.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 
 export const useStandardChallenges = () => {
   const today = useSastToday();

@@ -5,7 +5,7 @@ import {
   useIsChallengeLocked,
   useOpenChallenge,
 } from '../../hooks/useChallenges.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,
   formatChallengeTitle,

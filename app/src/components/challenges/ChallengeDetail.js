@@ -8,7 +8,7 @@ import {
   useIsChallengeLocked,
 } from '../../hooks/useChallenges.js';
 import { useChallengeMedal } from '../../hooks/useMedals.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,
   formatMedalName,

@@ -9,7 +9,7 @@ import { METRICS } from '@hoofspoor/shared/metrics.js';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { SegmentedField } from '../index.js';
 
 /** The fields that are fixed once a challenge exists. */

@@ -11,7 +11,7 @@ import {
   useOpenChallenge,
 } from '../../hooks/useChallenges.js';
 import { usePagedRecords } from '../../hooks/useRecords.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,
   formatChallengeDates,

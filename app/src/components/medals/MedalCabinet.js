@@ -41,6 +41,7 @@ const MedalCard = ({ medal }) => {
   return (
     <View style={styles.cell}>
       <Card
+        isPadded={false}
         gap="xxs"
         style={styles.card}
         onPress={() => navigation.navigate('Medal', { medalId: medal.id })}

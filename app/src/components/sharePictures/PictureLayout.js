@@ -19,7 +19,7 @@ export const PictureLayout = ({ title, subtitle, figures, children }) => {
         </View>
         {children}
         <View style={styles.titles}>
-          <PictureText variant="title" numberOfLines={2}>
+          <PictureText variant="title" numberOfLines={2} adjustsFontSizeToFit>
             {title}
           </PictureText>
           <PictureText tone="secondary" numberOfLines={3}>

@@ -9,7 +9,7 @@ import { IconButton, Screen } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useGroups } from '../../hooks/useGroups.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatChallengeDates,
   formatTimeLeft,

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ChallengeDetail } from '../../components/challenges/ChallengeDetail.js';
 import { PeriodPager, Screen } from '../../components/index.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatChallengeDates,
   formatChallengeTitle,
