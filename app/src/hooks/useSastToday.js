@@ -1,0 +1,1 @@
+export { useSastToday } from './useToday.js';
