@@ -39,6 +39,7 @@ export { DetailRow } from './display/DetailRow.js';
 export { Figure } from './display/Figure.js';
 export { FigureRow } from './display/FigureRow.js';
 export { HoofprintMark } from './display/HoofprintMark.js';
+export { HorseIcon } from './display/HorseIcon.js';
 export { IconTile } from './display/IconTile.js';
 export { ListGroup } from './display/ListGroup.js';
 export { ListRow } from './display/ListRow.js';

@@ -49,6 +49,13 @@ export const useSyncStatus = () => {
   return { ...data, errorCode, isOnline: useIsOnline() };
 };
 
+/** While true, an empty list does not mean that the account has no records. */
+export const useIsFirstSyncRunning = () =>
+  useZustandStore(
+    useAccountStore().syncStatus,
+    status => !status.hasSynced && status.errorCode === null,
+  );
+
 /** Returns the handler for pull to refresh. */
 export const useRefresh = () => useAccountStore().requestSync;
 

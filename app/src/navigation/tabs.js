@@ -1,8 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
+import { HorseIcon } from '../components/index.js';
 
 export const TABS = [
   {
@@ -15,7 +15,7 @@ export const TABS = [
     name: 'HorsesTab',
     homeScreen: 'Horses',
     labelKey: 'you:tabs.horses',
-    icon: ChessKnight,
+    icon: HorseIcon,
   },
   {
     name: 'RideTab',

@@ -59,6 +59,11 @@ export const createSyncEngine = async ({
     uploadPhotos().catch(reportError);
   };
 
-  const scheduler = createSyncScheduler({ runPass, canSync, reportError });
+  const scheduler = createSyncScheduler({
+    runPass,
+    canSync,
+    hasSynced: (await settings.readSetting('lastSyncedAt')) !== null,
+    reportError,
+  });
   return scheduler;
 };

@@ -5,8 +5,13 @@ const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60000;
 
 /** Runs `runPass` one at a time, merges concurrent requests and retries with backoff. */
-export const createSyncScheduler = ({ runPass, canSync, reportError }) => {
-  const status = createStore(() => ({ isSyncing: false, errorCode: null }));
+export const createSyncScheduler = ({
+  runPass,
+  canSync,
+  hasSynced,
+  reportError,
+}) => {
+  const status = createStore(() => ({ hasSynced, errorCode: null }));
   let activeRun = null;
   let isPassRequested = false;
   let isStopped = false;
@@ -22,7 +27,6 @@ export const createSyncScheduler = ({ runPass, canSync, reportError }) => {
   };
 
   const runRequestedPasses = async () => {
-    status.setState({ isSyncing: true });
     let errorCode = null;
     do {
       isPassRequested = false;
@@ -30,6 +34,7 @@ export const createSyncScheduler = ({ runPass, canSync, reportError }) => {
       try {
         await runPass();
         errorCode = null;
+        status.setState({ hasSynced: true });
         retryDelayMs = FIRST_RETRY_DELAY_MS;
       } catch (error) {
         const isRequestError = error instanceof ApiRequestError;
@@ -41,7 +46,7 @@ export const createSyncScheduler = ({ runPass, canSync, reportError }) => {
       }
     } while (isPassRequested && !isStopped && canSync());
     activeRun = null;
-    status.setState({ isSyncing: false, errorCode });
+    status.setState({ errorCode });
     return errorCode === null;
   };
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { colors, sizes } from '../../constants/theme.js';
 import { getAgeYears } from '../../utils/horseDetails.js';
-import { Card, FigureRow } from '../index.js';
+import { Card, FigureRow, HorseIcon, Row, Stack } from '../index.js';
 
 export const HorseSummaryCard = ({ horse }) => {
   const { t } = useTranslation('horses');
@@ -20,7 +21,18 @@ export const HorseSummaryCard = ({ horse }) => {
   ];
   return (
     <Card isDark>
-      <FigureRow figures={figures.filter(Boolean)} />
+      <Row gap="lg">
+        {horse.photoKeys.length === 0 ? (
+          <HorseIcon
+            size={sizes.target}
+            strokeWidth={1.5}
+            color={colors.accentOnDark}
+          />
+        ) : null}
+        <Stack isFlexible>
+          <FigureRow figures={figures} />
+        </Stack>
+      </Row>
     </Card>
   );
 };

@@ -4,7 +4,6 @@ import {
 } from '@hoofspoor/shared/livery.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
@@ -13,7 +12,7 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { ListGroup, ListRow } from '../index.js';
+import { HorseIcon, ListGroup, ListRow } from '../index.js';
 import { EndContractSheet } from './EndContractSheet.js';
 
 export const ContractManagerMenu = ({ contract }) => {
@@ -48,7 +47,7 @@ export const ContractManagerMenu = ({ contract }) => {
           }
         />
         <ListRow
-          icon={ChessKnight}
+          icon={HorseIcon}
           title={t('contract.horseProfile')}
           subtitle={isHorseVisible ? undefined : t('contract.horseNotShared')}
           onPress={

@@ -3,7 +3,6 @@ import {
   hasYardProfile,
   liveryContractType,
 } from '@hoofspoor/shared/livery.js';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -12,7 +11,7 @@ import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { Banner, confirmAction, OptionSheet } from '../index.js';
+import { Banner, confirmAction, HorseIcon, OptionSheet } from '../index.js';
 
 /** Lets the client grant or withdraw the yard's access to the contract's horse. */
 export const HorseConsentBanner = ({ contract }) => {
@@ -56,7 +55,7 @@ export const HorseConsentBanner = ({ contract }) => {
   }
 
   const options = ownHorses.map(horse => ({
-    icon: ChessKnight,
+    icon: HorseIcon,
     label: horse.name,
     onPress: () => linkHorse(horse.id, horse.name),
   }));

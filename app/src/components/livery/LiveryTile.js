@@ -1,10 +1,9 @@
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { sum } from 'd3-array';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import { useTranslation } from 'react-i18next';
 import { useCurrentContracts } from '../../hooks/useLivery.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
-import { StatusTile } from '../index.js';
+import { HorseIcon, StatusTile } from '../index.js';
 
 export const LiveryTile = ({ stable }) => {
   const { t } = useTranslation('livery');
@@ -13,7 +12,7 @@ export const LiveryTile = ({ stable }) => {
   const monthlyCents = sum(contracts, contract => contract.monthlyFeeCents);
   return (
     <StatusTile
-      icon={ChessKnight}
+      icon={HorseIcon}
       tone="accent"
       title={t('tab')}
       value={t('stable:horseCount', { count: contracts.length })}

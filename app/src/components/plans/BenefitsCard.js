@@ -4,7 +4,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -18,18 +17,18 @@ import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, IconTile, Row, Stack } from '../index.js';
+import { AppText, Card, HorseIcon, IconTile, Row, Stack } from '../index.js';
 
 const BENEFIT_ICONS_BY_TIER = {
   free: {
-    twoHorses: ChessKnight,
+    twoHorses: HorseIcon,
     tracking: Route,
     week: CalendarDays,
     lunge: Timer,
     groups: Users,
   },
   basic: {
-    unlimitedHorses: ChessKnight,
+    unlimitedHorses: HorseIcon,
     health: HeartPulse,
     rideAnalysis: ChartLine,
     trails: Signpost,

@@ -1,11 +1,10 @@
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import Crown from 'lucide-react-native/icons/crown';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useCurrentEntitlement, useOwnedHorses } from '../../hooks/usePlans.js';
 import { formatDate } from '../../utils/format.js';
-import { ListGroup, ListRow } from '../index.js';
+import { HorseIcon, ListGroup, ListRow } from '../index.js';
 
 export const CurrentPlanRows = () => {
   const { t } = useTranslation('plans');
@@ -28,7 +27,7 @@ export const CurrentPlanRows = () => {
       />
       {isOverLimit ? (
         <ListRow
-          icon={ChessKnight}
+          icon={HorseIcon}
           tone="warning"
           title={t('activeHorses.choose')}
           onPress={() => navigation.navigate('ActiveHorses')}

@@ -1,9 +1,7 @@
-import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { validate as isUuid } from 'uuid';
 import { useExtensions } from '../../hooks/useExtensions.js';
 import { translateError } from '../../i18n/i18n.js';
-import { formatDate } from '../../utils/format.js';
+import { listEnteredValues } from '../../utils/enteredValues.js';
 import {
   AppText,
   Card,
@@ -12,28 +10,6 @@ import {
   Row,
   Stack,
 } from '../index.js';
-
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}(T[\d:.]+Z)?$/;
-const ENUM_PATTERN = /^[a-z_]+$/;
-
-/** Lists what the user typed, leaving out ids and choices from fixed lists. */
-const listTypedValues = patch =>
-  Object.entries(patch).flatMap(([field, value]) => {
-    if (typeof value === 'number' && field.endsWith('Cents')) {
-      return [formatRand(value)];
-    }
-    if (
-      typeof value !== 'string' ||
-      isUuid(value) ||
-      ENUM_PATTERN.test(value)
-    ) {
-      return [];
-    }
-    return [ISO_DATE_PATTERN.test(value) ? formatDate(value) : value];
-  });
-
-const pickSentFields = ({ patch, body }) =>
-  Object.fromEntries(Object.entries(patch).filter(([field]) => field in body));
 
 export const RefusedWriteCard = ({ write, onRetry, onDiscard }) => {
   const { t } = useTranslation('sync');
@@ -44,7 +20,7 @@ export const RefusedWriteCard = ({ write, onRetry, onDiscard }) => {
   const reasons = [...new Set(fields ? Object.values(fields) : [code])].map(
     translateError,
   );
-  const typedValues = listTypedValues(pickSentFields(write));
+  const typedValues = listEnteredValues(write.body, description);
 
   const confirmDiscard = async () => {
     if (

@@ -1,5 +1,5 @@
 import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaList } from '../../components/dashboard/AgendaList.js';
@@ -7,14 +7,19 @@ import { WeekGrid } from '../../components/dashboard/WeekGrid.js';
 import { WeekTotalsCard } from '../../components/dashboard/WeekTotalsCard.js';
 import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
 import {
+  Banner,
   EmptyState,
+  HorseIcon,
   PeriodPager,
   Screen,
   Section,
 } from '../../components/index.js';
 import { useAgenda } from '../../hooks/useAgenda.js';
 import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import {
+  useIsFirstSyncRunning,
+  useRefresh,
+} from '../../hooks/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDateRange } from '../../utils/format.js';
 
@@ -37,6 +42,7 @@ export const DashboardScreen = ({ navigation }) => {
     weekEnd,
   );
   const addHorse = useAddHorse();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const refresh = useRefresh();
   const visibleItems = items.filter(item => matchesFilter(item, filter));
   const isFiltered = Boolean(filter.date || filter.horseId);
@@ -73,10 +79,13 @@ export const DashboardScreen = ({ navigation }) => {
         filter={filter}
         onFilterChange={setFilter}
       />
-      {horses.length === 0 && !areHorsesLoading ? (
+      {isFirstSyncRunning ? (
+        <Banner icon={CloudDownload} message={t('sync:firstSync')} />
+      ) : null}
+      {horses.length === 0 && !areHorsesLoading && !isFirstSyncRunning ? (
         <EmptyState
           isCompact
-          icon={ChessKnight}
+          icon={HorseIcon}
           title={t('noHorses.title')}
           message={t('noHorses.message')}
           actionLabel={t('horses:addFirst')}

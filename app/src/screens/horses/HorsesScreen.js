@@ -1,16 +1,19 @@
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HorseRow } from '../../components/horses/HorseRow.js';
 import {
   EmptyState,
+  HorseIcon,
   ListScreen,
   PillButton,
   SearchInput,
 } from '../../components/index.js';
 import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import {
+  useIsFirstSyncRunning,
+  useRefresh,
+} from '../../hooks/useSyncStatus.js';
 import { matchesSearch } from '../../utils/search.js';
 
 const MIN_SEARCHABLE_COUNT = 8;
@@ -20,6 +23,7 @@ export const HorsesScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const { horses, isLoading } = useHorses();
   const addHorse = useAddHorse();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const refresh = useRefresh();
   const hasHorses = horses.length > 0;
   const hasSearch = horses.length >= MIN_SEARCHABLE_COUNT || searchText !== '';
@@ -45,7 +49,7 @@ export const HorsesScreen = ({ navigation }) => {
           }
         />
       )}
-      isLoading={isLoading}
+      isLoading={isLoading || (isFirstSyncRunning && !hasHorses)}
       onRefresh={refresh}
       emptyState={
         hasHorses ? (
@@ -55,7 +59,7 @@ export const HorsesScreen = ({ navigation }) => {
           />
         ) : (
           <EmptyState
-            icon={ChessKnight}
+            icon={HorseIcon}
             title={t('empty.title')}
             message={t('empty.message')}
             actionLabel={t('addFirst')}

@@ -52,7 +52,11 @@ export const trailsFeature = {
       },
     ],
     'sync.descriptions': [
-      { recordType: trailType, describeRecord: trail => trail.name },
+      {
+        recordType: trailType,
+        hiddenFields: ['polyline'],
+        describeRecord: trail => trail.name,
+      },
     ],
   },
 };
