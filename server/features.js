@@ -22,6 +22,7 @@ import { followingFeature } from './routes/following.js';
 import { booksFeature } from './routes/books.js';
 import { invoicesFeature } from './routes/invoices.js';
 import { monthEndFeature } from './routes/monthEnd.js';
+import { lessonsFeature } from './routes/lessons.js';
 import { syncFeature } from './routes/sync.js';
 import { stablesFeature } from './routes/stables.js';
 import { liveryClientsFeature } from './routes/liveryClients.js';
@@ -72,6 +73,7 @@ export const features = [
   trailsFeature,
   feedFeature,
   followingFeature,
+  lessonsFeature,
   feedStockFeature,
   arenasFeature,
   yardEventsFeature,

@@ -1,0 +1,83 @@
+import {
+  lessonBookingType,
+  seriesOptionsSchema,
+} from '@hoofspoor/shared/lessons.js';
+import { requireHorsePermission } from '../access/horses.js';
+import {
+  consumeSchedulingQuota,
+  requireBookableSlot,
+  requireNotStarted,
+} from '../access/lessons.js';
+import { requireFeature } from '../access/users.js';
+import { parseInput } from '../errors.js';
+import {
+  copyBookingToSlots,
+  lessonBookingTable,
+  lockLaterSlots,
+} from '../queries/lessons.js';
+import {
+  emitDiaryUpdate,
+  notifyLessonChange,
+} from '../services/lessonNotices.js';
+
+const publishChange = request =>
+  emitDiaryUpdate(request, request.record.coachId);
+
+/** Returns the ids of the bookings that a coach's `includesLaterSlots` added. */
+const bookLaterSlots = async ({ transaction, body, record }) => {
+  const { includesLaterSlots } = parseInput(seriesOptionsSchema, body);
+  if (!includesLaterSlots || !record.isViewerCoach) {
+    return [];
+  }
+  const slotIds = await lockLaterSlots(transaction, record.slotId);
+  return copyBookingToSlots(transaction, record.id, slotIds);
+};
+
+const cancelBooking = async request => {
+  const { transaction, id, record } = request;
+  if (record.isCancelled) {
+    return;
+  }
+  if (!record.isViewerCoach) {
+    requireNotStarted(request, record);
+  }
+  await lessonBookingTable.updateRow(transaction, id, { isCancelled: true });
+  await notifyLessonChange(request, 'cancelled', [id]);
+  await publishChange(request);
+};
+
+export const lessonBookingResource = {
+  type: lessonBookingType,
+  table: lessonBookingTable,
+  immutableFields: ['slotId', 'riderId', 'guestId'],
+
+  async prepareCreate(request) {
+    const { horseId } = request.values;
+    const { coachId } = await requireBookableSlot(request);
+    if (horseId) {
+      await requireHorsePermission(request, horseId, 'view');
+    }
+    await consumeSchedulingQuota(request);
+    return { coachId };
+  },
+
+  async prepareUpdate(request) {
+    const { user, record, changes } = request;
+    if (record.isViewerCoach) {
+      requireFeature(user, 'coaching');
+    }
+    if (changes.horseId) {
+      await requireHorsePermission(request, changes.horseId, 'view');
+    }
+  },
+
+  async afterCreate(request) {
+    const laterIds = await bookLaterSlots(request);
+    await notifyLessonChange(request, 'booked', [request.id, ...laterIds]);
+    await publishChange(request);
+  },
+
+  afterUpdate: publishChange,
+
+  actions: { cancel: { run: cancelBooking } },
+};

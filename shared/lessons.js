@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import {
+  addDaysToDate,
+  MINUTE_MS,
+  toLocalDate,
+  toLocalInstant,
+  toLocalTime,
+} from './dates.js';
+import {
+  booleanField,
+  dateField,
+  idField,
+  instantField,
+  integerField,
+  optionalField,
+  textField,
+  timeField,
+} from './fields.js';
+import { defineRecordType } from './recordType.js';
+import { phoneField } from './stables.js';
+
+export const MAX_WEEK_COUNT = 26;
+export const REPORT_DUE_DAY_COUNT = 7;
+export const MAX_PUPIL_NAME_LENGTH = 60;
+
+const slotDetailsSchema = z.object({
+  durationMin: integerField({ min: 10, max: 240 }),
+  venue: textField(80),
+  capacity: integerField({ min: 1, max: 8 }),
+});
+
+/**
+ * Only its coach receives a slot. The server adds `endsAt`, `bookedCount` and
+ * `status` (scheduled, completed or cancelled). Weekly slots share a `seriesId`.
+ */
+export const lessonSlotType = defineRecordType({
+  name: 'lesson-slots',
+  schema: slotDetailsSchema.extend({
+    startsAt: instantField(),
+    seriesId: optionalField(idField()),
+  }),
+  indexes: {
+    byStart: slot => (slot.status === 'cancelled' ? null : [slot.startsAt]),
+    bySeries: slot =>
+      slot.seriesId && slot.status === 'scheduled'
+        ? [slot.seriesId, slot.startsAt]
+        : null,
+  },
+});
+
+/** A pupil without an account. Only the coach receives the record. */
+export const guestPupilType = defineRecordType({
+  name: 'guest-pupils',
+  schema: z.object({
+    name: textField(MAX_PUPIL_NAME_LENGTH),
+    phone: optionalField(phoneField()),
+  }),
+});
+
+/**
+ * Only its coach and its rider receive a booking. The server adds the slot's
+ * `startsAt`, `durationMin` and `venue`, and `coachId`, `coachName`, `pupilId`,
+ * `pupilName`, `horseName`, `isViewerCoach` and `status` (booked, completed or
+ * cancelled).
+ */
+export const lessonBookingType = defineRecordType({
+  name: 'lesson-bookings',
+  schema: z
+    .object({
+      slotId: idField(),
+      riderId: optionalField(idField()),
+      guestId: optionalField(idField()),
+      horseId: optionalField(idField()),
+    })
+    .refine(({ riderId, guestId }) => Boolean(riderId) !== Boolean(guestId), {
+      path: ['riderId'],
+      message: 'invalid_choice',
+    }),
+  indexes: {
+    asRider: booking => (booking.isViewerCoach ? null : [booking.startsAt]),
+    asCoach: booking =>
+      booking.isViewerCoach && booking.status !== 'cancelled'
+        ? [booking.startsAt]
+        : null,
+    byPupil: booking =>
+      booking.isViewerCoach ? [booking.pupilId, booking.startsAt] : null,
+    bySlot: booking =>
+      booking.status === 'cancelled'
+        ? null
+        : [booking.slotId, booking.createdAt],
+  },
+});
+
+/** Extends a coach's booking or cancellation to the later slots of the series. */
+export const seriesOptionsSchema = z.object({
+  includesLaterSlots: booleanField(),
+});
+
+export const lessonHorseSchema = z.object({
+  horseId: lessonBookingType.schema.shape.horseId,
+});
+
+export const slotFormSchema = slotDetailsSchema.extend({
+  date: dateField(),
+  time: timeField(),
+  weekCount: integerField({ min: 1, max: MAX_WEEK_COUNT }),
+  pupilId: optionalField(idField()),
+});
+
+export const getEndInstant = ({ startsAt, durationMin }) =>
+  new Date(Date.parse(startsAt) + durationMin * MINUTE_MS).toISOString();
+
+export const hasLessonStarted = ({ startsAt }, now) =>
+  new Date(startsAt) <= new Date(now);
+
+export const getLocalStart = ({ startsAt }) => ({
+  date: toLocalDate(startsAt),
+  time: toLocalTime(startsAt),
+});
+
+/** Adds calendar weeks, so the local `time` survives a daylight saving change. */
+export const listWeeklyStarts = ({ date, time, weekCount }) =>
+  Array.from({ length: weekCount }, (_, weekIndex) =>
+    toLocalInstant(addDaysToDate(date, weekIndex * 7), time),
+  );
+
+export const areSlotsOverlapping = (first, second) =>
+  first.startsAt < getEndInstant(second) &&
+  second.startsAt < getEndInstant(first);
