@@ -24,3 +24,9 @@ const getSastToday = () => toSastDate(Date.now());
 /** The date in South Africa, whatever the phone's time zone. */
 export const useSastToday = () =>
   useSyncExternalStore(subscribeToClock, getSastToday);
+
+const getCurrentMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+/** The start of the current minute, in epoch milliseconds. */
+export const useCurrentMinute = () =>
+  useSyncExternalStore(subscribeToClock, getCurrentMinute);

@@ -6,6 +6,7 @@ import { followingFeature } from '../screens/following/index.js';
 import { groupsFeature } from '../screens/groups/index.js';
 import { healthFeature } from '../screens/health/index.js';
 import { horsesFeature } from '../screens/horses/index.js';
+import { lessonsFeature } from '../screens/lessons/index.js';
 import { outingsFeature } from '../screens/outings/index.js';
 import { plansFeature } from '../screens/plans/index.js';
 import { inboxFeature } from '../screens/inbox/index.js';
@@ -55,6 +56,7 @@ export const features = [
   gpxFeature,
   feedFeature,
   followingFeature,
+  lessonsFeature,
   feedStockFeature,
   liveryFeature,
   invoicesFeature,

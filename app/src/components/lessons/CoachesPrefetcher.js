@@ -1,0 +1,8 @@
+import { COACHES_PATH } from '../../hooks/useLessons.js';
+import { usePrefetchedViews } from '../../hooks/useServerView.js';
+
+/** Keeps the open slots cached, so that a rider can book offline. */
+export const CoachesPrefetcher = () => {
+  usePrefetchedViews([COACHES_PATH]);
+  return null;
+};

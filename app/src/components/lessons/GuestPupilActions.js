@@ -1,0 +1,53 @@
+import { guestPupilType } from '@hoofspoor/shared/lessons.js';
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { IconButton } from '../index.js';
+import { GuestPupilSheet } from './GuestPupilSheet.js';
+
+export const GuestPupilActions = ({ guest }) => {
+  const { t } = useTranslation('lessons');
+  const navigation = useNavigation();
+  const [isEditing, setIsEditing] = useState(false);
+  const confirmDelete = useConfirmedDelete(guestPupilType);
+  const { name, phone } = guest;
+
+  const deleteGuest = async () => {
+    const isDeleted = await confirmDelete(guest, {
+      title: t('pupils.deleteTitle', { name }),
+      message: t('pupils.deleteMessage'),
+    });
+    if (isDeleted) {
+      setIsEditing(false);
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <>
+      {phone ? (
+        <IconButton
+          icon={Phone}
+          label={t('pupils.call', { name })}
+          onPress={() => Linking.openURL(`tel:${phone.replaceAll(' ', '')}`)}
+        />
+      ) : null}
+      <IconButton
+        icon={Pencil}
+        label={t('pupils.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing ? (
+        <GuestPupilSheet
+          guest={guest}
+          onClose={() => setIsEditing(false)}
+          onDelete={deleteGuest}
+        />
+      ) : null}
+    </>
+  );
+};

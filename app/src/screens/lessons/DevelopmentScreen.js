@@ -1,0 +1,92 @@
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  getMonthStart,
+} from '@hoofspoor/shared/dates.js';
+import { groups, reverse } from 'd3-array';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AgendaList } from '../../components/dashboard/AgendaList.js';
+import { HorseFilter } from '../../components/horses/HorseFilter.js';
+import {
+  EmptyState,
+  ListScreen,
+  PeriodPager,
+  Section,
+} from '../../components/index.js';
+import { useAgenda } from '../../hooks/useAgenda.js';
+import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useToday } from '../../hooks/useToday.js';
+import { formatMonth } from '../../utils/format.js';
+
+const MONTHS_PER_PAGE = 6;
+
+/** Page 0 ends today; each higher `pageIndex` is one page earlier. */
+const getPageRange = (today, pageIndex) => {
+  const firstDate = addMonthsToDate(
+    getMonthStart(today),
+    1 - (pageIndex + 1) * MONTHS_PER_PAGE,
+  );
+  const lastDate =
+    pageIndex === 0
+      ? today
+      : addDaysToDate(addMonthsToDate(firstDate, MONTHS_PER_PAGE), -1);
+  return { firstDate, lastDate };
+};
+
+const formatMonthAndYear = date =>
+  `${formatMonth(date, { isShort: true })} ${date.slice(0, 4)}`;
+
+/** Params: optionally the `horseId` to filter by at first. */
+export const DevelopmentScreen = ({ route }) => {
+  const { t } = useTranslation('lessons');
+  const [horseId, setHorseId] = useState(route.params?.horseId ?? null);
+  const [pageIndex, setPageIndex] = useState(0);
+  const { firstDate, lastDate } = getPageRange(useToday(), pageIndex);
+  const { items, isLoading } = useAgenda(
+    'development.timeline',
+    firstDate,
+    lastDate,
+  );
+  const refresh = useRefresh();
+  const visibleItems = reverse(items).filter(
+    item => !horseId || item.horseId === horseId,
+  );
+
+  return (
+    <ListScreen
+      title={t('development.title')}
+      onRefresh={refresh}
+      toolbar={
+        <>
+          <HorseFilter value={horseId} onChange={setHorseId} />
+          <PeriodPager
+            title={`${formatMonthAndYear(firstDate)} – ${formatMonthAndYear(lastDate)}`}
+            previousLabel={t('development.showEarlier')}
+            nextLabel={t('development.showLater')}
+            onPrevious={() => setPageIndex(pageIndex + 1)}
+            onNext={
+              pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined
+            }
+          />
+        </>
+      }
+      data={groups(visibleItems, item => getMonthStart(item.date))}
+      keyExtractor={([monthStart]) => monthStart}
+      renderItem={({ item: [monthStart, monthItems] }) => (
+        <Section title={formatMonth(monthStart)}>
+          <AgendaList items={monthItems} />
+        </Section>
+      )}
+      isLoading={isLoading}
+      emptyState={
+        <EmptyState
+          icon={TrendingUp}
+          title={t('development.empty.title')}
+          message={t('development.empty.message')}
+        />
+      }
+    />
+  );
+};

@@ -1,0 +1,303 @@
+import { updateTier } from '../../server/queries/users.js';
+import { expect, test } from '../support/flows.js';
+import { postStraightRide } from '../support/groups.js';
+import { getRelativeDate } from '../support/health.js';
+import {
+  createBookedLesson,
+  createCoachingGroup,
+  postBooking,
+  postReport,
+  postSlot,
+} from '../support/lessons.js';
+import { listRecords, postHorse, postRecord } from '../support/records.js';
+import { openYardPhone } from '../support/yardFlows.js';
+
+// The phones run on tomorrow morning, so that no slot is in the server's past at any hour.
+const PHONE_OPTIONS = { startTime: `${getRelativeDate(1)}T08:10:00+02:00` };
+
+const openLessons = async phone => {
+  await phone.openTab('You');
+  await phone.tapButton(/^Lessons/);
+};
+
+const listStatuses = async (user, typeName) =>
+  (await listRecords(user, typeName)).map(record => record.status).sort();
+
+test('acceptance lessons: a coach opens a slot, a rider books it, reads the report and ticks the homework', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, addRider } = await createCoachingGroup(server);
+  const rider = await addRider();
+  await postHorse(rider);
+  await postHorse(rider, { name: 'Pepper' });
+
+  const coachPhone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  await coachPhone.tapButton(/Coach diary/);
+  await expect(coachPhone.page.getByText('Nothing on this day')).toBeVisible();
+  await coachPhone.checkScreen('lessons-diary-empty');
+  await coachPhone.tapButton('Add a slot');
+  await coachPhone.pickTime('Starts', '10:00');
+  await coachPhone.fillField('Venue', 'Top arena');
+  await coachPhone.selectOption('4 weeks');
+  await coachPhone.checkScreen('lessons-slot-form');
+  await coachPhone.tapButton('Save');
+
+  const riderPhone = await openYardPhone(openPhone, rider, PHONE_OPTIONS);
+  await openLessons(riderPhone);
+  await riderPhone.tapButton('Book a lesson');
+  await expect(riderPhone.getButton(/10:00–10:45/)).toHaveCount(4);
+  await riderPhone.checkScreen('lessons-open-slots');
+  await riderPhone
+    .getButton(/10:00–10:45/)
+    .first()
+    .click();
+  await riderPhone.selectOption('Storm');
+  await riderPhone.checkScreen('lessons-booking-sheet');
+  await riderPhone.tapSheetButton('Book this lesson');
+  await expect(
+    riderPhone.page.getByText('Confirmed', { exact: true }),
+  ).toBeVisible();
+  await riderPhone.openTab('Week');
+  await expect(
+    riderPhone.getButton(/^Lesson with Priya Naidoo Storm · 10:00/),
+  ).toBeVisible();
+
+  await coachPhone.tapButton('Back');
+  await coachPhone.tapButton(/^Teaching Annelie van der Merwe/);
+  await coachPhone.setAirplaneMode(true);
+  await coachPhone.tapButton('Write report for Annelie van der Merwe');
+  await coachPhone.fillField('How it went', 'A much steadier canter today.');
+  await coachPhone.tapButton('Add a task');
+  await coachPhone.fillField('Task 1', 'Ride without stirrups');
+  await coachPhone.checkScreen('lessons-report-form');
+  await coachPhone.tapButton('Save report');
+  await coachPhone.tapButton(/^Annelie van der Merwe Storm Report/);
+  await coachPhone.setAirplaneMode(false);
+
+  const taskQuery = { name: 'Ride without stirrups' };
+  await expect(riderPhone.getButton(/^Homework/)).toBeVisible();
+  await riderPhone.tapButton(/^Lesson with Priya Naidoo/);
+  await expect(
+    riderPhone.page.getByText('A much steadier canter today.'),
+  ).toBeVisible();
+  await riderPhone.page.getByRole('checkbox', taskQuery).click();
+  await expect(coachPhone.page.getByRole('checkbox', taskQuery)).toBeChecked();
+  await riderPhone.checkScreen('lessons-report');
+});
+
+test('a booking made offline is refused if the slot filled up meanwhile', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, addRider } = await createCoachingGroup(server);
+  const slot = await postSlot(coach);
+  const phone = await openYardPhone(openPhone, await addRider(), PHONE_OPTIONS);
+  const { page } = phone;
+  await openLessons(phone);
+  await phone.tapButton('Book a lesson');
+  await phone.tapButton(/10:00–10:45/);
+  await phone.setAirplaneMode(true);
+  await phone.tapSheetButton('Book this lesson');
+  await expect(page.getByText('Not confirmed')).toBeVisible();
+  await phone.checkScreen('lessons-booking-offline');
+
+  await postBooking(await addRider(), slot);
+  await phone.setAirplaneMode(false);
+
+  await expect(
+    page.getByText(/^Someone else took the last place/),
+  ).toBeVisible();
+  await phone.checkScreen('lessons-booking-refused');
+  await phone.tapButton('Choose another time');
+  await expect(page.getByText('No open slots')).toBeVisible();
+});
+
+test('a coach books a guest weekly by name, is refused an overlap and cancels the series', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach } = await createBookedLesson(server);
+  const phone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  const { page } = phone;
+  await phone.tapButton(/Coach diary 1 lesson left today/);
+  await phone.tapButton('Add a slot');
+  await expect(phone.getButton('Starts: 10:45')).toBeVisible();
+  await phone.fillField('Riders', '3');
+  await phone.selectOption('4 weeks');
+  await phone.tapButton(/^Pupil/);
+  await phone.selectOption('Annelie van der Merwe');
+  await phone.tapButton('Save');
+
+  await phone.tapButton(/10:45–11:30/);
+  await phone.tapButton('Book a pupil');
+  await page.getByRole('searchbox').fill('Mia Botha');
+  await page.getByRole('switch').click();
+  await phone.checkScreen('lessons-book-pupil');
+  await phone.tapSheetButton(/Book “Mia Botha”/);
+  await expect
+    .poll(() => listRecords(coach, 'lesson-bookings'))
+    .toHaveLength(9);
+  await phone.checkScreen('lessons-slot');
+
+  await phone.tapButton('Edit slot');
+  await phone.pickTime('Starts', '10:30');
+  await phone.tapButton('Save');
+  await expect(page.getByText(/Overlaps your slot on/)).toBeVisible();
+  await phone.checkScreen('lessons-slot-overlap');
+  await phone.pickTime('Starts', '11:00');
+  await phone.tapButton('Save');
+  await expect(
+    page.getByRole('heading', { name: '11:00–11:45' }),
+  ).toBeVisible();
+  await phone.tapButton('Back');
+  await phone.checkScreen('lessons-diary');
+
+  await phone.tapButton(/11:00–11:45/);
+  await phone.tapButton('Cancel slot');
+  await phone.tapSheetButton('This and all later weeks');
+  await phone.confirmDialog('Cancel slots');
+  await expect
+    .poll(() => listStatuses(coach, 'lesson-bookings'))
+    .toEqual(['booked', ...Array(8).fill('cancelled')]);
+});
+
+test("a coach writes a due report and finds it on the pupil's page beside shared rides", async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, rider } = await createBookedLesson(server);
+  const bookPastLesson = async dayOffset =>
+    postBooking(coach, await postSlot(coach, { dayOffset }), {
+      riderId: rider.id,
+    });
+  await postReport(coach, await bookPastLesson(-8));
+  await bookPastLesson(-1);
+  const ride = await postStraightRide(rider);
+  await postRecord(rider, 'ride-shares', {
+    rideId: ride.id,
+    recipientId: coach.id,
+  });
+  const phone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  const { page } = phone;
+
+  await phone.tapButton(/Coach diary .* 1 report to write/);
+  await phone.selectHubTab(/^Reports/);
+  await phone.checkScreen('lessons-due-reports');
+  await phone.tapButton(/Annelie van der Merwe/);
+  await expect(page.getByText('Steadier contact today.')).toBeVisible();
+  await phone.fillField('How it went', 'Straighter on the centre line.');
+  await phone.checkScreen('lessons-report-form-previous');
+  await phone.tapButton('Save report');
+  await expect(page.getByText('No reports to write')).toBeVisible();
+  await expect
+    .poll(() => listStatuses(coach, 'lesson-slots'))
+    .toContain('completed');
+
+  await phone.selectHubTab('Pupils');
+  await phone.tapButton(/Annelie van der Merwe/);
+  await expect(page.getByText('Straighter on the centre line.')).toBeVisible();
+  await phone.checkScreen('lessons-pupil');
+  await phone.selectHubTab('Shared rides');
+  await expect(phone.getButton(/Storm/)).toBeVisible();
+});
+
+test('a coach adds and deletes a guest', async ({ server, openPhone }) => {
+  const { coach } = await createBookedLesson(server);
+  const phone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  await phone.tapButton(/Coach diary/);
+  await phone.selectHubTab('Pupils');
+  await phone.tapButton('Add a pupil');
+  await phone.fillField('Name', 'Mia Botha');
+  await phone.fillField('Phone', '082 555 0142');
+  await phone.tapSheetButton('Save');
+  await expect.poll(() => listRecords(coach, 'guest-pupils')).toHaveLength(1);
+  await phone.checkScreen('lessons-pupils');
+
+  await phone.tapButton(/Mia Botha/);
+  await expect(phone.getButton('Phone Mia Botha')).toBeVisible();
+  await phone.checkScreen('lessons-guest');
+  await phone.tapButton('Edit pupil');
+  await phone.tapSheetButton('Delete');
+  await phone.confirmDialog('Delete');
+  await expect.poll(() => listRecords(coach, 'guest-pupils')).toEqual([]);
+});
+
+test('a Free pupil can cancel a lesson but not book one', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, rider } = await createBookedLesson(server);
+  const pastSlot = await postSlot(coach, { dayOffset: -6, time: '15:00' });
+  await postReport(
+    coach,
+    await postBooking(coach, pastSlot, { riderId: rider.id }),
+  );
+  await updateTier(server.database, rider.id, { tier: 'free' });
+  const phone = await openYardPhone(openPhone, rider, PHONE_OPTIONS);
+  await openLessons(phone);
+  await expect(phone.page.getByText('Past lessons')).toBeVisible();
+  await phone.checkScreen('lessons-rider');
+
+  await phone.tapButton(/10:00 Priya Naidoo/);
+  await phone.tapButton('Cancel booking');
+  await phone.confirmDialog('Cancel booking');
+  await expect
+    .poll(() => listStatuses(rider, 'lesson-bookings'))
+    .toEqual(['booked', 'cancelled']);
+
+  await phone.tapButton('Back');
+  await phone.tapButton('Book a lesson');
+  await expect(phone.page.getByText('Book your own lessons')).toBeVisible();
+  await phone.checkScreen('lessons-booking-locked');
+});
+
+test('a new Basic rider is told how to get a coach, and finds the diary locked', async ({
+  server,
+  openPhone,
+}) => {
+  const rider = await server.createUser({ tier: 'basic' });
+  const phone = await openYardPhone(openPhone, rider);
+  const { page } = phone;
+  await phone.openTab('You');
+  await phone.tapButton(/^Coach diary/);
+  await expect(page.getByText('Run your lessons from one diary')).toBeVisible();
+  await phone.checkScreen('lessons-diary-locked');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Lessons/);
+  await expect(page.getByText('No lessons yet')).toBeVisible();
+  await phone.checkScreen('lessons-empty');
+  await phone.tapButton('Book a lesson');
+  await expect(page.getByText(/invite code and join it/)).toBeVisible();
+  await phone.checkScreen('lessons-no-coach');
+});
+
+test('the development timeline lists newest first and filters by horse', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, addRider } = await createCoachingGroup(server);
+  const rider = await addRider();
+  for (const [name, dayOffset] of [
+    ['Storm', -40],
+    ['Pepper', -2],
+  ]) {
+    const horse = await postHorse(rider, { name });
+    const slot = await postSlot(coach, { dayOffset });
+    const booking = await postBooking(coach, slot, { riderId: rider.id });
+    await rider.api.patch(`/api/lesson-bookings/${booking.id}`, {
+      horseId: horse.id,
+    });
+    await postReport(coach, booking);
+  }
+  const phone = await openYardPhone(openPhone, rider);
+  await phone.openTab('You');
+  await phone.tapButton(/^Development/);
+  await expect(phone.getButton(/^Lesson with/)).toHaveText([/Pepper/, /Storm/]);
+  await phone.checkScreen('lessons-development');
+
+  await phone.selectOption('Storm');
+
+  await expect(phone.getButton(/^Lesson with/)).toHaveText([/Storm/]);
+});
