@@ -1,7 +1,9 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { camelCase } from 'change-case';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 10;
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
@@ -66,6 +68,18 @@ export const createPool = ({ databaseUrl, logger, ...poolOptions }) => {
   pool.on('acquire', client => client.on('error', logError));
   pool.on('release', (_error, client) => client.off('error', logError));
   return pool;
+};
+
+/**
+ * Ends `pool` once it is idle. `pool.end()` alone rejects the next query of
+ * work that nothing awaits, such as pg-boss's scheduler or an aborted request.
+ */
+export const closePool = async pool => {
+  await setImmediate();
+  while (pool.waitingCount > 0 || pool.idleCount < pool.totalCount) {
+    await setTimeout(IDLE_CHECK_INTERVAL_MS);
+  }
+  await pool.end();
 };
 
 export const createDatabase = ({ config, logger }) => {
@@ -140,6 +154,6 @@ export const createDatabase = ({ config, logger }) => {
     runTransaction,
     /** Outside a transaction each statement has committed: runs at once. */
     afterCommit: runCommitCallback,
-    close: () => pool.end(),
+    close: () => closePool(pool),
   };
 };

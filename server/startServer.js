@@ -43,8 +43,7 @@ const drainConnections = async (httpServer, realtime) => {
     () => httpServer.closeAllConnections(),
     DRAIN_TIMEOUT_MS,
   );
-  // Socket.IO closes its sockets and then the HTTP server.
-  await realtime.close();
+  await realtime.closeServer();
   clearInterval(idleCheck);
   clearTimeout(timeout);
 };
@@ -52,7 +51,9 @@ const drainConnections = async (httpServer, realtime) => {
 const stopServer = async (httpServer, context) => {
   await drainConnections(httpServer, context.realtime);
   await context.jobs.stop();
-  await Promise.all([context.rateLimits.close(), context.database.close()]);
+  // First, because a transaction may still consume a rate limit or emit an event.
+  await context.database.close();
+  await Promise.all([context.rateLimits.close(), context.realtime.close()]);
 };
 
 const getServerUrl = httpServer => {

@@ -1,5 +1,5 @@
 import PgBoss from 'pg-boss';
-import { createPool } from '../database.js';
+import { closePool, createPool } from '../database.js';
 import { lockJobSetup } from '../queries/jobs.js';
 
 const POLL_INTERVAL_MS = 2000;
@@ -114,7 +114,7 @@ export const createJobs = (context, definitions) => {
   const stop = async () => {
     await Promise.all([...workers.values()].map(worker => worker.stop()));
     await boss.stop();
-    await pool.end();
+    await closePool(pool);
   };
 
   return { start, enqueue, stop };

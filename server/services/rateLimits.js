@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { createPool } from '../database.js';
+import { closePool, createPool } from '../database.js';
 import { ApiError } from '../errors.js';
 import { deleteRateLimits } from '../queries/rateLimits.js';
 
@@ -59,6 +59,6 @@ export const createRateLimits = ({ config, logger }) => {
     /** Deletes the counters of `keys` under every rule. */
     deleteCounters: (transaction, keys) =>
       deleteRateLimits(transaction, keys.map(hashKey)),
-    close: () => pool.end(),
+    close: () => closePool(pool),
   };
 };

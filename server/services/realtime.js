@@ -1,6 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database.js';
+import { closePool, createPool } from '../database.js';
 
 // Clients send only the handshake; every write goes through HTTP.
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
@@ -130,9 +130,8 @@ export const createRealtime = context => {
     leaveRoom: (userId, room) => io.in(getUserRoom(userId)).socketsLeave(room),
     disconnectSessions: sessionIds =>
       selectRooms(sessionIds.map(getSessionRoom))?.disconnectSockets(true),
-    close: async () => {
-      await io.close();
-      await pool.end();
-    },
+    /** Closes every socket, and then the HTTP server. */
+    closeServer: () => io.close(),
+    close: () => closePool(pool),
   };
 };
