@@ -101,7 +101,7 @@ test('payments and a reversal recorded offline reach the server once', async ({
   await expect.poll(phone.listShares).toHaveLength(1);
 
   await phone.tapButton('Back');
-  await phone.tapButton('CSV for the bookkeeper');
+  await phone.tapButton('CSV');
   await phone.selectOption('Payments');
   await phone.checkScreen('csv-sheet');
   await phone.tapSheetButton('Share CSV');
@@ -137,6 +137,9 @@ test('a manager voids an invoice, and edits and deletes its replacement', async 
   await phone.tapButton('Save draft');
   await expect(summary).toContainText('R128,631.25Draft');
   await phone.tapButton('Edit draft');
+  await fillLine(phone.page, 1, 'Discount', '-50');
+  await phone.tapButton('Save draft');
+  await expect(phone.page.getByText(/cannot be less than R0/)).toBeVisible();
   await phone.tapButton('Remove line 1');
   await phone.tapButton('Save draft');
   await expect(summary).toContainText('R500Draft');

@@ -11,9 +11,10 @@ import { colors } from '../../constants/theme.js';
 import { useExpenses } from '../../hooks/useExpenses.js';
 import { useSastToday } from '../../hooks/useSastToday.js';
 import { formatRandTick, listMonthGroups } from '../../utils/booksText.js';
-import { BarChart, Card, EmptyState, ListGroup, ListRow } from '../index.js';
-import { CsvExportRow } from '../invoices/CsvExportRow.js';
+import { BarChart, Card, EmptyState, ListGroup, TextButton } from '../index.js';
+import { CsvExportButton } from '../invoices/CsvExportButton.js';
 import { MonthPager } from '../invoices/MonthPager.js';
+import { ShortcutBar } from '../invoices/ShortcutBar.js';
 import { ExpenseRow } from './ExpenseRow.js';
 
 const CHART_MONTH_COUNT = 6;
@@ -33,6 +34,16 @@ export const ExpensesTab = ({ stable }) => {
   }
   return (
     <>
+      <ShortcutBar>
+        <TextButton
+          icon={ChartColumn}
+          label={t('analysis.title')}
+          onPress={() =>
+            navigation.navigate('CostAnalysis', { stableId: stable.id, month })
+          }
+        />
+        <CsvExportButton stableId={stable.id} defaultKind="expenses" />
+      </ShortcutBar>
       <MonthPager
         month={month}
         lastMonth={currentMonth}
@@ -57,16 +68,6 @@ export const ExpensesTab = ({ stable }) => {
           />
         </Card>
       ) : null}
-      <ListGroup>
-        <ListRow
-          icon={ChartColumn}
-          title={t('analysis.title')}
-          onPress={() =>
-            navigation.navigate('CostAnalysis', { stableId: stable.id, month })
-          }
-        />
-        <CsvExportRow stableId={stable.id} defaultKind="expenses" />
-      </ListGroup>
       <ListGroup>
         {monthExpenses.map(expense => (
           <ExpenseRow key={expense.id} expense={expense} />

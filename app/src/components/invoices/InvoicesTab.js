@@ -1,26 +1,22 @@
-import { sumLines } from '@hoofspoor/shared/books/amounts.js';
+import { extraType } from '@hoofspoor/shared/books/extras.js';
 import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
 import { getMonth } from '@hoofspoor/shared/books/months.js';
-import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useUnbilledExtras,
-  useUnpaidInvoices,
-} from '../../hooks/useInvoices.js';
+import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
 import { useUnbilledMonth } from '../../hooks/useMonthEnd.js';
 import { useRecordCount } from '../../hooks/useRecords.js';
 import { useSastToday } from '../../hooks/useSastToday.js';
-import { formatMonth } from '../../utils/format.js';
-import { EmptyState, FilterChips, ListGroup, ListRow } from '../index.js';
+import { EmptyState, FilterChips, TextButton } from '../index.js';
 import { BalanceCard } from './BalanceCard.js';
 import { ClientBalanceList } from './ClientBalanceList.js';
-import { CsvExportRow } from './CsvExportRow.js';
+import { CsvExportButton } from './CsvExportButton.js';
 import { InvoiceList } from './InvoiceList.js';
+import { ShortcutBar } from './ShortcutBar.js';
 
 const VIEWS = ['unpaid', 'balances', 'drafts', 'all'];
 
@@ -30,32 +26,30 @@ const QUERIES_BY_VIEW = {
   all: { index: 'byNumber', isDescending: true },
 };
 
-const BillingMenu = ({ stableId }) => {
+const BillingShortcuts = ({ stableId }) => {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const today = useSastToday();
-  const unbilledMonth = useUnbilledMonth(stableId);
-  const month = unbilledMonth ?? getMonth(today);
-  const { extras } = useUnbilledExtras(stableId);
+  const month = useUnbilledMonth(stableId) ?? getMonth(today);
+  const extraCount = useRecordCount(extraType, {
+    index: 'unbilled',
+    prefix: [stableId],
+  });
 
   return (
-    <ListGroup>
-      <ListRow
+    <ShortcutBar>
+      <TextButton
         icon={CalendarCheck}
-        title={t('monthEnd.title')}
-        subtitle={formatMonth(month)}
-        badge={unbilledMonth ? t('monthEnd.dueBadge') : undefined}
+        label={t('monthEnd.title')}
         onPress={() => navigation.navigate('MonthEnd', { stableId, month })}
       />
-      <ListRow
+      <TextButton
         icon={Tag}
-        title={t('extras.title')}
-        subtitle={t('extras.unbilledCount', { count: extras.length })}
-        value={extras.length > 0 ? formatRand(sumLines(extras)) : undefined}
+        label={t('extras.shortcut', { count: extraCount })}
         onPress={() => navigation.navigate('Extras', { stableId })}
       />
-      <CsvExportRow stableId={stableId} defaultKind="invoices" />
-    </ListGroup>
+      <CsvExportButton stableId={stableId} defaultKind="invoices" />
+    </ShortcutBar>
   );
 };
 
@@ -82,7 +76,7 @@ export const InvoicesTab = ({ stable }) => {
   return (
     <>
       <BalanceCard label={t('balance.owed')} unpaidInvoices={unpaidInvoices} />
-      <BillingMenu stableId={stable.id} />
+      <BillingShortcuts stableId={stable.id} />
       <FilterChips
         label={t('tab')}
         options={VIEWS.map(value => ({ value, label: getViewLabel(value) }))}

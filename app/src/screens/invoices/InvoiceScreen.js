@@ -54,7 +54,7 @@ const InvoiceDetail = ({ invoice, navigation }) => {
   return (
     <Screen
       title={getInvoiceTitle(invoice)}
-      subtitle={invoice.clientName}
+      subtitle={isManager ? invoice.clientName : invoice.seller?.name}
       onRefresh={refresh}
       footer={renderFooter()}
       actions={

@@ -78,6 +78,11 @@ export const MonthEndScreen = ({ navigation, route }) => {
         <Stack gap="lg">
           <MonthPager
             month={month}
+            subtitle={
+              step.invoices.length > 0
+                ? t(`monthEnd.stepHints.${step.name}`)
+                : undefined
+            }
             lastMonth={getLastBillableMonth(today)}
             onChange={nextMonth => navigation.setParams({ month: nextMonth })}
           />

@@ -13,8 +13,8 @@ import { useRefresh } from '../../hooks/useSyncStatus.js';
 import {
   DateField,
   FormSheet,
-  ListRow,
   SegmentedField,
+  TextButton,
   useSchemaForm,
 } from '../index.js';
 
@@ -64,14 +64,14 @@ const CsvExportSheet = ({ stableId, defaultKind, onClose }) => {
   );
 };
 
-export const CsvExportRow = sheetProps => {
+export const CsvExportButton = sheetProps => {
   const { t } = useTranslation('invoices');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow
+      <TextButton
         icon={FileSpreadsheet}
-        title={t('csv.title')}
+        label={t('csv.action')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen ? (
