@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { uploadPhoto } from '../server/uploadPhoto.js';
+import { renderPortrait } from './portraits/renderPortrait.js';
 
 const HORSES_BY_TIER = {
   free: [
@@ -113,17 +115,28 @@ const HORSES_BY_TIER = {
   ],
 };
 
+const addHorse = async (account, profile, paletteIndex) => {
+  const photoKey = randomUUID();
+  const { body } = await account.api.post('/api/horses', {
+    id: randomUUID(),
+    ...profile,
+    photoKeys: [photoKey],
+  });
+  const portrait = await renderPortrait({
+    colour: profile.colour,
+    paletteIndex,
+  });
+  await uploadPhoto(account, photoKey, portrait);
+  return body.record;
+};
+
 /** Returns `horses.<tier>`: the records of that account's horses, in the order above. */
 export const seedHorses = async ({ accounts }) => {
   const horses = {};
   for (const [tier, profiles] of Object.entries(HORSES_BY_TIER)) {
     horses[tier] = [];
-    for (const profile of profiles) {
-      const { body } = await accounts[tier].api.post('/api/horses', {
-        id: randomUUID(),
-        ...profile,
-      });
-      horses[tier].push(body.record);
+    for (const [index, profile] of profiles.entries()) {
+      horses[tier].push(await addHorse(accounts[tier], profile, index));
     }
   }
   return { horses };
