@@ -26,6 +26,7 @@ export const CORE_MIGRATIONS = [
       'CREATE INDEX outbox_by_record ON outbox (id, type)',
       `CREATE TABLE photos (
         key TEXT PRIMARY KEY, status TEXT NOT NULL, mime_type TEXT,
+        has_thumbnail INTEGER NOT NULL DEFAULT 0,
         attempt_count INTEGER NOT NULL DEFAULT 0, created_at TEXT NOT NULL)`,
       'CREATE INDEX photos_by_status ON photos (status)',
     ],

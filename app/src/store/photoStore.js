@@ -3,7 +3,10 @@
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
-import { IS_PHOTO_REFERENCED } from './recordKeys.js';
+import {
+  IS_PHOTO_REFERENCED,
+  SELECT_REFERENCED_PHOTO_KEYS,
+} from './recordKeys.js';
 
 export const PHOTOS_TOPIC = 'photos';
 export const MAX_UPLOAD_ATTEMPTS = 3;
@@ -51,24 +54,46 @@ export const createPhotoStore = ({
     return key;
   };
 
-  /** Returns a local URI for `variant` ('full' or 'thumbnail'), downloading it once. */
-  const loadPhotoUri = async (key, variant) => {
-    const name = getFileName(key, variant);
-    const localUri =
-      (await files.getUri(name)) ??
-      (await files.getUri(getFileName(key, 'original')));
+  const findLocalUri = async (key, variant) =>
+    (await files.getUri(getFileName(key, variant))) ??
+    files.getUri(getFileName(key, 'original'));
+
+  /** Resolves with null if the server has no such file. Rejects when offline. */
+  const findOrDownloadUri = async (key, variant) => {
+    const localUri = await findLocalUri(key, variant);
     if (localUri) {
       return localUri;
     }
     await insertPhoto(key, 'stored', 'image/jpeg');
-    const { status } = await files.download({
+    await files.download({
       ...api.getDownloadRequest(`/api/photos/${key}/${variant}`),
-      name,
+      name: getFileName(key, variant),
     });
-    if (status !== 200) {
-      throw new Error(`download of photo ${key} returned status ${status}`);
+    return findLocalUri(key, variant);
+  };
+
+  /** Returns a local URI for `variant` ('full' or 'thumbnail'), downloading it once. */
+  const loadPhotoUri = async (key, variant) => {
+    const uri = await findOrDownloadUri(key, variant);
+    if (!uri) {
+      throw new Error(`server returned no ${variant} file for photo ${key}`);
     }
-    return files.getUri(name);
+    return uri;
+  };
+
+  const downloadMissingThumbnails = async () => {
+    const photos = await database.query(
+      `${SELECT_REFERENCED_PHOTO_KEYS}
+       EXCEPT SELECT key FROM photos WHERE has_thumbnail = 1`,
+      [],
+    );
+    for (const { key } of photos) {
+      if (await findOrDownloadUri(key, 'thumbnail')) {
+        await database.executeBatch([
+          ['UPDATE photos SET has_thumbnail = 1 WHERE key = ?', [key]],
+        ]);
+      }
+    }
   };
 
   const getPhotoStatus = async key => {
@@ -162,6 +187,7 @@ export const createPhotoStore = ({
   return {
     importPhoto,
     loadPhotoUri,
+    downloadMissingThumbnails,
     getPhotoStatus,
     uploadPhotos,
     requeuePendingPhotos,

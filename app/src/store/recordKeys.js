@@ -22,6 +22,11 @@ export const listPhotoReferenceKeys = record =>
 export const IS_PHOTO_REFERENCED = `EXISTS (
   SELECT 1 FROM record_keys WHERE record_keys.key = 'photo:' || photos.key)`;
 
+// ';' follows ':' in ASCII, so the range covers every key with that prefix.
+export const SELECT_REFERENCED_PHOTO_KEYS = `
+  SELECT replace(key, 'photo:', '') AS key FROM record_keys
+  WHERE record_keys.key > 'photo:' AND record_keys.key < 'photo;'`;
+
 /**
  * Returns the half-open key range of a query. `prefix` fixes the leading parts;
  * `from` and `to` (inclusive) or `before` (exclusive) bound the next part.

@@ -4,11 +4,13 @@ import { SyncProblemBanner } from '../../components/sync/SyncProblemBanner.js';
 import { SyncStrip } from '../../components/sync/SyncStrip.js';
 import af from '../../i18n/af/sync.json';
 import en from '../../i18n/en/sync.json';
+import { thumbnailPrefetchModule } from '../../store/prefetch.js';
 import { SyncScreen } from './SyncScreen.js';
 
 export const syncFeature = {
   name: 'sync',
   translations: { en, af },
+  storeModules: [thumbnailPrefetchModule],
   screens: { Sync: SyncScreen },
   extensions: {
     'app.background': [{ Component: SyncNotices }],

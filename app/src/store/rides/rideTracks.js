@@ -21,18 +21,27 @@ export const DELETE_ORPHANED_TRACKS_STATEMENT = [
 const createRideTracks = ({ store, services }) => {
   const { api, database } = store;
 
-  /**
-   * Returns the track of a ride or draft. The rider's own is the untrimmed one,
-   * which never changes. Another's is downloaded once per `trackVersion`.
-   */
-  const loadTrack = async ({ id, userId, trackVersion }) => {
+  // The rider's own track is the untrimmed one, which never changes. Another
+  // rider's is downloaded once per `trackVersion`.
+  const hasTrack = async ({ id, userId, trackVersion }) => {
     const [row] = await database.query(
-      'SELECT version, data FROM ride_tracks WHERE ride_id = ?',
+      'SELECT version FROM ride_tracks WHERE ride_id = ?',
       [id],
     );
-    if (row && (userId === store.userId || row.version >= trackVersion)) {
-      return decodeTrack(row.data);
-    }
+    return (
+      Boolean(row) && (userId === store.userId || row.version >= trackVersion)
+    );
+  };
+
+  const readTrack = async ({ id }) => {
+    const [row] = await database.query(
+      'SELECT data FROM ride_tracks WHERE ride_id = ?',
+      [id],
+    );
+    return decodeTrack(row.data);
+  };
+
+  const downloadTrack = async ({ id }) => {
     const response = await api.sendRequest({
       method: 'GET',
       path: `${rideType.path}/${id}/track`,
@@ -48,6 +57,10 @@ const createRideTracks = ({ store, services }) => {
     return track;
   };
 
+  /** Returns the track of a ride or draft. */
+  const loadTrack = async ride =>
+    (await hasTrack(ride)) ? readTrack(ride) : downloadTrack(ride);
+
   store.subscribe(event => {
     if (event.kind === 'synced' && event.hasChanges) {
       database
@@ -56,7 +69,7 @@ const createRideTracks = ({ store, services }) => {
     }
   });
 
-  return { loadTrack };
+  return { hasTrack, downloadTrack, loadTrack };
 };
 
 export const rideTracksModule = {
