@@ -44,6 +44,9 @@ const ENVIRONMENT_BRANCHES = [
   message: 'Do not branch on the environment: an entry injects the services.',
 }));
 
+// ESLint 8's default parser rejects the import attributes that Node needs for JSON.
+const JSON_IMPORT_FILE = 'shared/exercises/catalog.js';
+
 const SCREEN_LAYERS = ['app/src/screens', 'app/src/components'];
 
 const HOOKS_ONLY_ZONE = {
@@ -115,7 +118,7 @@ module.exports = {
         mainFields: ['main', 'module', 'react-native'],
       },
     },
-    'import/ignore': ['node_modules'],
+    'import/ignore': ['node_modules', JSON_IMPORT_FILE],
   },
   rules: {
     ...COMMON_RULES,
@@ -136,6 +139,11 @@ module.exports = {
     'import/no-unresolved': 'error',
   },
   overrides: [
+    {
+      files: [JSON_IMPORT_FILE],
+      extends: ['@react-native'],
+      parserOptions: { requireConfigFile: false },
+    },
     {
       files: ['server/**', 'dev/**', 'test/**', '*.config.js', '*.cjs'],
       env: { node: true },

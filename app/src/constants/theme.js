@@ -75,6 +75,16 @@ export const kindColors = {
   medal: medalColors.gold.base,
 };
 
+export const arenaColors = {
+  sand: '#F6EEDF',
+  fence: '#D9C9A8',
+  pole: colors.ink,
+  jump: '#C2410C',
+  path: colors.accent,
+};
+
+export const reinColors = { left: hues.cyan, right: colors.warning };
+
 export const chartColors = {
   speed: colors.success,
   tempo: hues.purple,

@@ -1,0 +1,34 @@
+import { buildArenaPlan } from '@hoofspoor/shared/exercises/arenaPlan.js';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card } from '../index.js';
+import { ArenaDiagram } from './ArenaDiagram.js';
+import { SpacingDiagram } from './SpacingDiagram.js';
+
+const LayoutDiagrams = ({ layout }) => {
+  const { t } = useTranslation('exercises');
+  const plan = buildArenaPlan(layout);
+  const caption = t('diagram.arena', {
+    width: plan.widthM,
+    length: plan.lengthM,
+  });
+  return (
+    <>
+      <ArenaDiagram plan={plan} label={caption} />
+      {layout.sequence ? <SpacingDiagram layout={layout} /> : null}
+      <AppText
+        variant="detail"
+        tone="secondary"
+      >{`${caption}. ${t('distanceAdvice')}`}</AppText>
+    </>
+  );
+};
+
+export const SetupCard = ({ exercise: { setup, layout } }) => {
+  const { t } = useTranslation('exercises');
+  return (
+    <Card title={t('setup')}>
+      <AppText>{setup}</AppText>
+      {layout ? <LayoutDiagrams layout={layout} /> : null}
+    </Card>
+  );
+};
