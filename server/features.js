@@ -16,6 +16,8 @@ import { ridesFeature } from './routes/rides.js';
 import { challengesFeature } from './routes/challenges.js';
 import { healthFeature } from './routes/health.js';
 import { outingsFeature } from './routes/outings.js';
+import { lungeFeature } from './routes/lunge.js';
+import { showsFeature } from './routes/shows.js';
 import { trailsFeature } from './routes/trails.js';
 import { feedFeature } from './routes/feed.js';
 import { followingFeature } from './routes/following.js';
@@ -71,6 +73,8 @@ export const features = [
   healthFeature,
   outingsFeature,
   trailsFeature,
+  lungeFeature,
+  showsFeature,
   feedFeature,
   followingFeature,
   lessonsFeature,

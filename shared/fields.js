@@ -64,7 +64,7 @@ export const dateField = () =>
   z.iso.date(reportAs('invalid_date')).refine(isSupportedYear, 'invalid_date');
 
 // One day of tolerance covers phones in time zones ahead of South Africa.
-const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
+export const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
 
 export const pastDateField = errorCode =>
   dateField().refine(isPastDate, errorCode);

@@ -5,6 +5,7 @@ import { useRecordActions } from './useRecordActions.js';
 /** A form that creates a record, or edits `record` if one is given. */
 export const useRecordForm = ({
   recordType,
+  schema = recordType.schema,
   record,
   defaultValues,
   getLocalFields = () => ({}),
@@ -16,7 +17,7 @@ export const useRecordForm = ({
   const [openedRecord] = useState(record);
 
   return useSchemaForm({
-    schema: recordType.schema,
+    schema,
     defaultValues: { ...defaultValues, ...openedRecord },
     async onSubmit(values) {
       const options = { localFields: getLocalFields(values) };

@@ -14,6 +14,9 @@ import { notesFeature } from '../screens/notes/index.js';
 import { sharingFeature } from '../screens/sharing/index.js';
 import { analysisFeature } from '../screens/analysis/index.js';
 import { gpxFeature } from '../screens/gpx/index.js';
+import { lungeFeature } from '../screens/lunge/index.js';
+import { showsFeature } from '../screens/shows/index.js';
+import { exercisesFeature } from '../screens/exercises/index.js';
 import { trailsFeature } from '../screens/trails/index.js';
 import { settingsFeature } from '../screens/settings/index.js';
 import { ridesFeature } from '../screens/rides/index.js';
@@ -54,6 +57,9 @@ export const features = [
   analysisFeature,
   trailsFeature,
   gpxFeature,
+  exercisesFeature,
+  lungeFeature,
+  showsFeature,
   feedFeature,
   followingFeature,
   lessonsFeature,

@@ -7,6 +7,7 @@ import { useProgress } from './useProgress.js';
 
 const MIN_LARGE_RING_SIZE = 120;
 
+/** `children` replace the `value` text. */
 export const ScoreRing = ({
   progress,
   value,
@@ -17,6 +18,7 @@ export const ScoreRing = ({
   size = 140,
   style,
   testID,
+  children,
 }) => {
   const surface = useSurface();
   const { fraction, accessibilityProps } = useProgress(progress, label);
@@ -54,13 +56,15 @@ export const ScoreRing = ({
           )}
         </Svg>
       </View>
-      <AppText
-        variant={size >= MIN_LARGE_RING_SIZE ? 'title' : 'button'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {value}
-      </AppText>
+      {children ?? (
+        <AppText
+          variant={size >= MIN_LARGE_RING_SIZE ? 'title' : 'button'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </AppText>
+      )}
       {caption ? (
         <AppText variant="caption" tone="secondary" isCentered>
           {caption}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useCurrentUser } from '../../hooks/useAccount.js';
+import { formatRelativeDay } from '../../utils/format.js';
+import {
+  formatExactDuration,
+  formatLungeInterval,
+} from '../../utils/lungeText.js';
+import { ListRow } from '../index.js';
+
+export const LungeLogRow = ({ log, horseName, isCard }) => {
+  const navigation = useNavigation();
+  const isOwnLog = log.userId === useCurrentUser().id;
+  return (
+    <ListRow
+      isCard={isCard}
+      icon={RotateCw}
+      tone="neutral"
+      title={formatRelativeDay(log.date)}
+      subtitle={[
+        horseName,
+        formatLungeInterval(log),
+        !isOwnLog && log.authorName,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      value={formatExactDuration(log.durationS)}
+      onPress={() => navigation.navigate('LungeLog', { logId: log.id })}
+    />
+  );
+};
