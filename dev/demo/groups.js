@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { sort } from 'd3-array';
+import { createRecord } from './createRecord.js';
 
 const OUTRIDE_MESSAGES = {
   free: ['First canter along the dam wall. Still grinning!', null],
   basic: ['The spruit is low enough to cross again.', 'Beat the heat, just.'],
   premium: [null, 'The sand road has been graded. Lovely going.'],
 };
-
-const createRecord = async ({ api }, typeName, values) =>
-  (await api.post(`/api/${typeName}`, { id: randomUUID(), ...values })).body
-    .record;
 
 const seedGroup = async ({ admin, members, announcement, ...values }) => {
   const group = await createRecord(admin, 'groups', values);

@@ -4,6 +4,7 @@ import { seedGroups } from './groups.js';
 import { seedHealth } from './health.js';
 import { seedOutings } from './outings.js';
 import { seedHorses } from './horses.js';
+import { seedLessons } from './lessons.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
 import { seedStable } from './stable.js';
@@ -24,6 +25,7 @@ const SEEDERS = [
   seedBooks,
   seedRides,
   seedGroups,
+  seedLessons,
   seedSharing,
   seedChallenges,
   seedTrails,

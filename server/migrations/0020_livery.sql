@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
-
 CREATE TABLE livery_clients (
   id uuid PRIMARY KEY,
   stable_id uuid NOT NULL REFERENCES stables ON DELETE CASCADE,

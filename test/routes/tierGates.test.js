@@ -5,6 +5,13 @@ import { FEATURE_TIERS, TIERS } from '@hoofspoor/shared/tiers.js';
 import { encodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
 import { updateTier } from '../../server/queries/users.js';
 import { buildOuting, postOuting } from '../support/outings.js';
+import { joinGroup } from '../support/groups.js';
+import {
+  buildSlotValues,
+  createCoachingGroup,
+  createGuestBookingValues,
+  postSlot,
+} from '../support/lessons.js';
 import { postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 import { createStraightLine } from '../support/trailFixtures.js';
@@ -136,6 +143,63 @@ const GATES = [
       openingTime: '06:00',
       closingTime: '19:00',
     }),
+  ],
+  [
+    'lessonBooking',
+    'book a lesson',
+    FROM_BASIC,
+    async (user, testServer) => {
+      const { coach, group } = await createCoachingGroup(testServer);
+      await joinGroup(user, group.inviteCode);
+      return buildPost('lesson-bookings', {
+        slotId: (await postSlot(coach)).id,
+        riderId: user.id,
+      });
+    },
+  ],
+  [
+    'coaching',
+    'open a lesson slot',
+    ['professional'],
+    () => buildPost('lesson-slots', buildSlotValues()),
+  ],
+  [
+    'coaching',
+    'add a guest pupil',
+    ['professional'],
+    () => buildPost('guest-pupils', { name: 'Mia' }),
+  ],
+  [
+    'coaching',
+    'book a pupil',
+    ['professional'],
+    async user =>
+      buildPost('lesson-bookings', await createGuestBookingValues(user)),
+  ],
+  [
+    'coaching',
+    'complete a lesson',
+    ['professional'],
+    async user => {
+      const slot = await postSlot(user, { dayOffset: -1 });
+      return { method: 'post', path: `/api/lesson-slots/${slot.id}/complete` };
+    },
+  ],
+  [
+    'coaching',
+    'write a lesson report',
+    ['professional'],
+    async user => {
+      const booking = await postRecord(
+        user,
+        'lesson-bookings',
+        await createGuestBookingValues(user),
+      );
+      return buildPost('lesson-reports', {
+        bookingId: booking.id,
+        summary: 'Good work.',
+      });
+    },
   ],
 ];
 

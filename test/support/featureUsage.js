@@ -3,6 +3,12 @@ import { attachPhoto, postTrackedRide } from './accountData.js';
 import { getRelativeDate, postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
 import { postOuting } from './outings.js';
+import {
+  createGuestBookingValues,
+  postBooking,
+  postReport,
+  postSlot,
+} from './lessons.js';
 import { createReceipt } from './plans.js';
 import { listRecords, postHorse, postRecord } from './records.js';
 import { postTrail } from './trailFixtures.js';
@@ -92,6 +98,17 @@ const addTrailsAndOutings = async ({ user, friendHorse }) => {
   });
 };
 
+const addLessons = async ({ user, friend }) => {
+  await postRecord(
+    user,
+    'lesson-bookings',
+    await createGuestBookingValues(user),
+  );
+  const ownSlot = await postSlot(user, { dayOffset: 2 });
+  await postReport(user, await postBooking(friend, ownSlot));
+  await postReport(friend, await postBooking(user, await postSlot(friend)));
+};
+
 const addRideSharing = async ({ user, friend, group, ride, friendRide }) => {
   await postRecord(user, 'feed-posts', { groupId: group.id, rideId: ride.id });
   await postRecord(user, 'ride-shares', {
@@ -158,6 +175,7 @@ const FEATURE_USAGES = [
   addGroups,
   addNotes,
   addTrailsAndOutings,
+  addLessons,
   addRideSharing,
   addMedals,
   addStables,

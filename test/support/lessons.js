@@ -46,6 +46,12 @@ export const postBooking = (user, slot, values) =>
     ...values,
   });
 
+/** Creates a slot and a guest, and returns the values that book one into the other. */
+export const createGuestBookingValues = async coach => ({
+  slotId: (await postSlot(coach)).id,
+  guestId: (await postRecord(coach, 'guest-pupils', { name: 'Mia' })).id,
+});
+
 export const postReport = (coach, booking) =>
   postRecord(coach, 'lesson-reports', {
     bookingId: booking.id,

@@ -52,7 +52,10 @@ const LessonSlotForm = ({ slot, date, recentSlots, navigation }) => {
     pupils,
     defaultValues: suggestSlotValues(date, recentSlots[0]),
     onSaved(savedDate) {
-      showToast(t('slot.saved', { date: formatShortDate(savedDate) }));
+      // The diary stays on `date`, where a slot on another day is not visible.
+      if (savedDate !== date) {
+        showToast(t('slot.saved', { date: formatShortDate(savedDate) }));
+      }
       navigation.goBack();
     },
   });
