@@ -10,7 +10,9 @@ export const MESSAGES = {
     lastPosition: 'Last position',
     updated: 'Updated',
     distance: 'Distance',
-    openMap: 'Open in Google Maps',
+    openMap: 'Open in a map app',
+    copy: 'Copy coordinates',
+    copied: 'Copied',
     waiting: 'Waiting for the first position from the rider’s phone.',
     stationaryAdvice:
       'They may only be resting. If you are worried, phone them.',
@@ -36,7 +38,9 @@ export const MESSAGES = {
     lastPosition: 'Laaste posisie',
     updated: 'Bygewerk',
     distance: 'Afstand',
-    openMap: 'Maak oop in Google Maps',
+    openMap: 'Maak oop in ’n kaarttoep',
+    copy: 'Kopieer koördinate',
+    copied: 'Gekopieer',
     waiting: 'Wag vir die eerste posisie van die ruiter se foon.',
     stationaryAdvice: 'Die ruiter rus dalk net. Bel as jy bekommerd is.',
     staleAdvice:

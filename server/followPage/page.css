@@ -155,18 +155,27 @@ dd {
 .coordinates dd {
   user-select: all;
 }
-a {
+a,
+button {
   display: block;
+  width: calc(100% - 48px);
   margin: 0 24px 24px;
   padding: 17px;
+  border: 0;
   border-radius: 28px;
   background: var(--accent);
   color: white;
+  font: inherit;
   font-size: 16px;
   font-weight: 700;
   text-align: center;
   text-decoration: none;
 }
-a:active {
+button {
+  margin-bottom: 8px;
+  background: var(--map);
+}
+a:active,
+button:active {
   opacity: 0.7;
 }

@@ -29,4 +29,14 @@ const refreshPage = async () => {
   }
 };
 
+// Not every browser opens a geo: link, so the coordinates can also be pasted.
+const copyCoordinates = async ({ target }) => {
+  if (target.id === 'copy') {
+    await navigator.clipboard.writeText(target.dataset.coordinates);
+    target.textContent = target.dataset.confirmation;
+  }
+};
+
+// On the document, because each refresh replaces the button.
+document.addEventListener('click', copyCoordinates);
 setTimeout(refreshPage, REFRESH_INTERVAL_MS);

@@ -52,6 +52,13 @@ test('a follow link shows the ride in a browser until the ride is finished', asy
     /^M.+L/,
   );
   await checkFollowPage('follow-page');
+  await followerPage
+    .context()
+    .grantPermissions(['clipboard-read', 'clipboard-write']);
+  await clickButton(followerPage, 'Copy coordinates');
+  await expect
+    .poll(() => followerPage.evaluate('navigator.clipboard.readText()'))
+    .toMatch(/^-\d+\.\d{5}, \d+\.\d{5}$/);
 
   await phone.setAirplaneMode(true);
   await phone.simulateRide({ minutes: 6, gait: 'halt' });

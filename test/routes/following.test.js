@@ -127,3 +127,10 @@ test('an oversized route is refused', async () => {
   const { sendProgress } = await createFollowLink();
   assert.equal((await sendProgress({ route: ['?'.repeat(8001)] })).status, 400);
 });
+
+test('the only link on the page is a geo: link to the last position', async () => {
+  const { getPage } = await createFollowLink();
+  assert.deepEqual((await getPage()).body.match(/href="[^"]*"/g), [
+    'href="geo:-25.95123,28.05456?q=-25.95123,28.05456"',
+  ]);
+});
