@@ -22,6 +22,15 @@ CALL enable_sync('notes');
 CALL resync_on_change('notes', 'owner_id', 'users', 'display_name');
 CALL resync_on_change('notes', 'horse_id', 'horses', 'name');
 
+-- A note carries its recipients' names.
+CREATE FUNCTION resync_received_notes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notes SET revision = revision WHERE shared_user_ids @> ARRAY[NEW.id];
+  RETURN NULL;
+END $$;
+CREATE TRIGGER resync_received_notes AFTER UPDATE OF display_name ON users
+  FOR EACH ROW EXECUTE FUNCTION resync_received_notes();
+
 -- Array elements cannot have foreign keys, so a trigger removes a deleted user's id.
 -- Group ids follow the note's feed posts: see 0016_feed.sql.
 CREATE FUNCTION unshare_notes_from_user() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -86,6 +86,16 @@ CALL resync_on_change('ride_shares', 'recipient_id', 'users', 'display_name');
 CREATE TRIGGER resync_ride_shares AFTER UPDATE ON rides
   FOR EACH ROW EXECUTE FUNCTION resync_children('ride_shares', 'ride_id');
 
+-- A received share carries the name of a horse that its recipient does not sync.
+CREATE FUNCTION resync_horse_ride_shares() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE ride_shares SET revision = revision
+  WHERE ride_id IN (SELECT id FROM rides WHERE horse_id = NEW.id);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER resync_horse_ride_shares AFTER UPDATE OF name ON horses
+  FOR EACH ROW EXECUTE FUNCTION resync_horse_ride_shares();
+
 CREATE FUNCTION delete_ride_share_notice() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM notices WHERE user_id = OLD.recipient_id AND kind = 'ride_shared'

@@ -33,6 +33,9 @@ CREATE FUNCTION get_sync_scopes(invitation livery_invitations) RETURNS text[] LA
   FROM livery_clients WHERE id = invitation.client_id
 $$;
 CALL enable_sync('livery_invitations');
+-- On any update, because renaming the stable reaches the client as a resync.
+CREATE TRIGGER resync_livery_invitations AFTER UPDATE ON livery_clients
+  FOR EACH ROW EXECUTE FUNCTION resync_children('livery_invitations', 'client_id');
 
 CREATE TABLE livery_contracts (
   id uuid PRIMARY KEY,
