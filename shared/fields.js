@@ -107,10 +107,12 @@ export const moneyField = ({ allowNegative = false } = {}) =>
       .refine(cents => Math.abs(cents) <= MAX_AMOUNT_CENTS, 'amount_too_large'),
   );
 
+/** Checks the length first, so that the items of an oversized list are never parsed. */
 export const listField = (itemSchema, maxLength) =>
   z
-    .array(itemSchema, 'invalid_choice')
+    .array(z.unknown(), 'invalid_choice')
     .max(maxLength, `too_many:${maxLength}`)
+    .pipe(z.array(itemSchema))
     .default([]);
 
 export const idListField = maxLength =>

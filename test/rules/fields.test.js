@@ -88,3 +88,11 @@ for (const [name, input, expectedCode] of REJECTED_CASES) {
     );
   });
 }
+
+test('an oversized list is refused without parsing its items', () => {
+  const { error } = idListField(2).safeParse(['a', 'b', 'c']);
+  assert.deepEqual(
+    error.issues.map(issue => issue.message),
+    ['too_many:2'],
+  );
+});
