@@ -50,7 +50,12 @@ const createQueryMethods = client => {
   };
   const queryOne = async (text, values) =>
     (await query(text, values))[0] ?? null;
-  return { query, queryOne };
+  /** Returns the first column of each row. */
+  const queryColumn = async (text, values) => {
+    const result = await client.query({ text, values, rowMode: 'array' });
+    return result.rows.map(([value]) => value);
+  };
+  return { query, queryOne, queryColumn };
 };
 
 /** A pg pool that logs a dropped connection instead of crashing the process. */

@@ -10,6 +10,13 @@ export class ApiError extends Error {
   }
 }
 
+export const createNotFoundError = () =>
+  new ApiError(
+    404,
+    'not_found',
+    'The record does not exist or is not visible.',
+  );
+
 /** Returns the parsed value, or throws 400 with the first code per field. */
 export const parseInput = (schema, value) => {
   const result = schema.safeParse(value, { error: () => 'invalid_input' });

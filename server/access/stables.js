@@ -1,5 +1,5 @@
 import { ApiError } from '../errors.js';
-import { findLiveryClient } from '../queries/livery.js';
+import { findLiveryClient, findLiveryContract } from '../queries/livery.js';
 import { findStableOfMember } from '../queries/stables.js';
 import { createForbiddenError, requireFeature } from './users.js';
 
@@ -55,4 +55,20 @@ export const requireStableClient = async (
     );
   }
   return client;
+};
+
+/** Throws unless the contract belongs to `stableId`. */
+export const requireStableContract = async (
+  { transaction },
+  stableId,
+  contractId,
+) => {
+  const contract = await findLiveryContract(transaction, contractId);
+  if (contract?.stableId !== stableId) {
+    throw new ApiError(
+      404,
+      'contract_not_found',
+      'The contract does not exist in this stable.',
+    );
+  }
 };

@@ -10,7 +10,7 @@ CREATE TABLE notices (
   is_read boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL DEFAULT now()
 );
-CREATE INDEX notices_user_id_index ON notices (user_id);
+CREATE INDEX notices_user_id_index ON notices (user_id, created_at);
 CREATE INDEX notices_actor_id_index ON notices (actor_id);
 
 CREATE FUNCTION get_sync_scopes(notice_row notices) RETURNS text[] LANGUAGE sql STABLE AS $$

@@ -34,6 +34,16 @@ CALL resync_on_change('horse_shares', 'horse_id', 'horses', 'deleted_at');
 CALL resync_on_change('horse_shares', 'sender_id', 'users', 'display_name');
 CALL resync_on_change('horse_shares', 'user_id', 'users', 'display_name');
 
+-- The horse record carries each viewer's role. A yard manager keeps the horse,
+-- with another role, when their own share starts or ends.
+CREATE FUNCTION resync_shared_horse() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE horses SET revision = revision WHERE id = NEW.horse_id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER resync_shared_horse AFTER UPDATE OF role, status ON horse_shares
+  FOR EACH ROW EXECUTE FUNCTION resync_shared_horse();
+
 -- A declined or cancelled transfer is deleted. An accepted one stays, so that a
 -- repeated request to accept it succeeds.
 CREATE TABLE horse_transfers (

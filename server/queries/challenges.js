@@ -55,22 +55,12 @@ export const hasGroupChallenge = async (database, groupId, challenge) => {
   return row !== null;
 };
 
-export const listMemberUserIds = async (database, groupId) => {
-  const rows = await database.query(
-    'SELECT user_id FROM group_members WHERE group_id = $1',
-    [groupId],
-  );
-  return rows.map(row => row.userId);
-};
-
 /** The groups on whose boards the user chose to appear. */
-export const listBoardGroupIds = async (database, userId) => {
-  const rows = await database.query(
+export const listBoardGroupIds = (database, userId) =>
+  database.queryColumn(
     'SELECT group_id FROM group_members WHERE user_id = $1 AND is_on_board',
     [userId],
   );
-  return rows.map(row => row.groupId);
-};
 
 /** Deletes the challenges of deleted groups that no medal refers to. */
 export const deleteOrphanedChallenges = database =>

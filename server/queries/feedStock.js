@@ -39,13 +39,11 @@ export const lockOutdatedItems = (transaction, stableId, today) =>
     [stableId, today],
   );
 
-export const listOutdatedStableIds = async (database, today) => {
-  const rows = await database.query(
+export const listOutdatedStableIds = (database, today) =>
+  database.queryColumn(
     'SELECT DISTINCT stable_id FROM feed_items WHERE stock_date < $1',
     [today],
   );
-  return rows.map(row => row.stableId);
-};
 
 export const insertUsageEntries = (transaction, feedItemId, entries) =>
   transaction.query(

@@ -83,3 +83,23 @@ export const promoteEarliestMember = (transaction, groupId) =>
        SELECT id FROM group_members WHERE group_id = $1 ORDER BY created_at, id LIMIT 1)`,
     [groupId],
   );
+
+export const listMemberUserIds = (database, groupId) =>
+  database.queryColumn(
+    'SELECT user_id FROM group_members WHERE group_id = $1',
+    [groupId],
+  );
+
+/** Selects everyone else who is in a group with the user id in $1. */
+export const GROUP_PEER_IDS_QUERY = `
+  SELECT DISTINCT peer.user_id
+  FROM group_members own JOIN group_members peer USING (group_id)
+  WHERE own.user_id = $1 AND peer.user_id <> $1`;
+
+/** Changes nothing if the group would have no admin left. */
+export const demoteMember = (transaction, groupId, userId) =>
+  transaction.query(
+    `UPDATE group_members SET is_admin = false WHERE group_id = $1 AND user_id = $2
+       AND EXISTS (SELECT 1 FROM group_members WHERE group_id = $1 AND user_id <> $2 AND is_admin)`,
+    [groupId, userId],
+  );

@@ -31,11 +31,3 @@ export const revokeHorseShares = (transaction, horseId) =>
     `${REVOKE_SHARES} WHERE horse_id = $1 AND status <> 'revoked'`,
     [horseId],
   );
-
-export const listTeamUserIds = async (database, horseId) => {
-  const rows = await database.query(
-    'SELECT user_id FROM horse_team WHERE horse_id = $1',
-    [horseId],
-  );
-  return rows.map(row => row.userId);
-};

@@ -9,18 +9,21 @@ export const horseTransferTable = defineTable({
     JOIN users sender ON sender.id = horse_transfers.sender_id`,
 });
 
-/** Returns null if the horse was deleted by a concurrent request. */
-export const updateHorseOwner = (transaction, horseId, ownerId) =>
+/** Returns null if a concurrent request deleted the horse or changed its owner. */
+export const updateHorseOwner = (
+  transaction,
+  { horseId, previousOwnerId, ownerId },
+) =>
   transaction.queryOne(
     `UPDATE horses SET owner_id = $2, is_kept_active = false
-     WHERE id = $1 AND deleted_at IS NULL RETURNING id`,
-    [horseId, ownerId],
+     WHERE id = $1 AND owner_id = $3 AND deleted_at IS NULL RETURNING id`,
+    [horseId, ownerId, previousOwnerId],
   );
 
-/** Photos are deleted with their uploader, so the profile and health photos move to the buyer. */
+/** Photos are deleted with their uploader, so the profile and health photos move to the new owner. */
 export const reassignHorsePhotos = (
   transaction,
-  { horseId, sellerId, buyerId },
+  { horseId, previousOwnerId, ownerId },
 ) =>
   transaction.query(
     `UPDATE photos SET uploader_id = $3
@@ -28,5 +31,11 @@ export const reassignHorsePhotos = (
        SELECT photo_id FROM photo_links JOIN sync_entries USING (record_type, record_id)
        WHERE scope = 'horse:' || $1::uuid AND NOT is_removed
          AND record_type IN ('horses', 'health-records'))`,
-    [horseId, sellerId, buyerId],
+    [horseId, previousOwnerId, ownerId],
+  );
+
+export const deletePendingTransfer = (transaction, horseId) =>
+  transaction.query(
+    "DELETE FROM horse_transfers WHERE horse_id = $1 AND status = 'pending'",
+    [horseId],
   );

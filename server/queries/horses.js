@@ -51,19 +51,22 @@ export const HORSE_SCOPES_QUERY =
   "SELECT 'horse:' || horse_id FROM horse_team WHERE user_id = $1";
 
 /** Includes soft-deleted horses, which HORSE_SCOPES_QUERY omits. */
-export const listOwnedHorseScopes = async (database, ownerId) => {
-  const rows = await database.query(
+export const listOwnedHorseScopes = (database, ownerId) =>
+  database.queryColumn(
     "SELECT 'horse:' || id AS scope FROM horses WHERE owner_id = $1",
     [ownerId],
   );
-  return rows.map(row => row.scope);
-};
 
-export const listTeammateIds = async (database, userId) => {
-  const rows = await database.query(
-    `SELECT DISTINCT user_id FROM horse_team
-     WHERE horse_id = ANY (ARRAY(SELECT horse_id FROM horse_team WHERE user_id = $1))`,
-    [userId],
-  );
-  return rows.map(row => row.userId).filter(id => id !== userId);
-};
+export const listTeamUserIds = (database, horseId) =>
+  database.queryColumn('SELECT user_id FROM horse_team WHERE horse_id = $1', [
+    horseId,
+  ]);
+
+/** Selects everyone else who is on a horse's team with the user id in $1. */
+export const TEAMMATE_IDS_QUERY = `
+  SELECT DISTINCT user_id FROM horse_team
+  WHERE horse_id = ANY (ARRAY(SELECT horse_id FROM horse_team WHERE user_id = $1))
+    AND user_id <> $1`;
+
+export const listTeammateIds = (database, userId) =>
+  database.queryColumn(TEAMMATE_IDS_QUERY, [userId]);

@@ -42,14 +42,6 @@ export const findLiveryContract = (database, contractId) =>
     contractId,
   ]);
 
-export const findInviteeId = async (database, email) => {
-  const invitee = await database.queryOne(
-    'SELECT id FROM users WHERE email = $1 AND email_verified_at IS NOT NULL',
-    [email],
-  );
-  return invitee?.id ?? null;
-};
-
 export const deleteClientInvitation = (transaction, clientId) =>
   transaction.query('DELETE FROM livery_invitations WHERE client_id = $1', [
     clientId,

@@ -23,14 +23,15 @@ export const findOwnPhoto = (database, userId, id) =>
 export const markPhotoUploaded = (database, id) =>
   database.query('UPDATE photos SET is_uploaded = true WHERE id = $1', [id]);
 
-export const isPhotoVisible = async (database, scopesSql, userId, id) => {
-  const row = await database.queryOne(
-    `SELECT 1 FROM photo_links JOIN sync_entries USING (record_type, record_id)
-     WHERE photo_id = $2 AND NOT is_removed AND scope = ANY (ARRAY(${scopesSql})) LIMIT 1`,
+/** Returns `{recordType, recordIds}` rows for the records in the user's scopes that list the photo. */
+export const listPhotoRecords = (database, scopesSql, userId, id) =>
+  database.query(
+    `SELECT record_type, array_agg(record_id) AS record_ids
+     FROM photo_links JOIN sync_entries USING (record_type, record_id)
+     WHERE photo_id = $2 AND NOT is_removed AND scope = ANY (ARRAY(${scopesSql}))
+     GROUP BY record_type`,
     [userId, id],
   );
-  return row !== null;
-};
 
 /** Deletes the photos that no record has listed since before `cutoff`. */
 export const deleteUnlinkedPhotos = async (database, { now, cutoff }) => {
@@ -44,21 +45,16 @@ export const deleteUnlinkedPhotos = async (database, { now, cutoff }) => {
   ]);
 };
 
-export const listUnknownPhotoIds = async (database, ids) => {
-  const rows = await database.query(
+export const listUnknownPhotoIds = (database, ids) =>
+  database.queryColumn(
     'SELECT unnest($1::uuid[]) AS id EXCEPT SELECT id FROM photos WHERE id = ANY ($1)',
     [ids],
   );
-  return rows.map(row => row.id);
-};
 
-export const listUserPhotoIds = async (database, userId) => {
-  const rows = await database.query(
-    'SELECT id FROM photos WHERE uploader_id = $1',
-    [userId],
-  );
-  return rows.map(row => row.id);
-};
+export const listUserPhotoIds = (database, userId) =>
+  database.queryColumn('SELECT id FROM photos WHERE uploader_id = $1', [
+    userId,
+  ]);
 
 /** Removes `photoIds` from the photo_keys of every record that lists one. */
 export const removePhotoKeys = async (transaction, photoIds) => {

@@ -24,18 +24,12 @@ export const deleteSession = (database, sessionId) =>
   database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
 
 /** Returns the ids of the deleted sessions. */
-export const deleteUserSessions = async (
-  database,
-  userId,
-  exceptSessionId = null,
-) => {
-  const rows = await database.query(
+export const deleteUserSessions = (database, userId, exceptSessionId = null) =>
+  database.queryColumn(
     `DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2
      RETURNING id`,
     [userId, exceptSessionId],
   );
-  return rows.map(row => row.id);
-};
 
 export const deleteExpiredSessions = (database, now) =>
   database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);

@@ -47,13 +47,11 @@ export const findStableOfMember = (database, { stableId, userId, now }) =>
     [stableId, userId, now],
   );
 
-const listUserIds = async (database, viewName, stableId) => {
-  const rows = await database.query(
+const listUserIds = (database, viewName, stableId) =>
+  database.queryColumn(
     `SELECT DISTINCT user_id FROM ${viewName} WHERE stable_id = $1`,
     [stableId],
   );
-  return rows.map(row => row.userId);
-};
 
 export const listManagerIds = (database, stableId) =>
   listUserIds(database, 'stable_managers', stableId);

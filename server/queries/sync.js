@@ -1,12 +1,15 @@
 // `scopesSql` selects one `scope` per row for the user id in $1.
 
-export const listScopes = async (database, scopesSql, userId) => {
-  const rows = await database.query(
+const OWN_SCOPE_QUERY = "SELECT 'user:' || $1::uuid";
+
+export const buildScopesSql = scopeQueries =>
+  [OWN_SCOPE_QUERY, ...scopeQueries].map(query => `(${query})`).join(' UNION ');
+
+export const listScopes = (database, scopesSql, userId) =>
+  database.queryColumn(
     `SELECT scope FROM (${scopesSql}) scopes (scope) ORDER BY scope`,
     [userId],
   );
-  return rows.map(row => row.scope);
-};
 
 /** Reads the row itself, so it also sees this transaction's uncommitted writes. */
 export const isRowVisible = async (
@@ -22,12 +25,12 @@ export const isRowVisible = async (
   return row !== null;
 };
 
-export const listVisibleIds = async (
+export const listVisibleIds = (
   database,
   scopesSql,
   { userId, typeName, afterId, limit },
-) => {
-  const rows = await database.query(
+) =>
+  database.queryColumn(
     `SELECT DISTINCT entries.record_id
      FROM (${scopesSql}) scopes (scope), LATERAL (
        SELECT record_id FROM sync_entries
@@ -37,8 +40,6 @@ export const listVisibleIds = async (
      ORDER BY entries.record_id LIMIT $4`,
     [userId, typeName, afterId, limit],
   );
-  return rows.map(row => row.recordId);
-};
 
 export const listSyncEntries = (database, { scopes, since, until, limit }) =>
   database.query(

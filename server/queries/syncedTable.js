@@ -3,6 +3,16 @@ import pg from 'pg';
 
 const toColumnName = field => pg.escapeIdentifier(snakeCase(field));
 
+/** Serialises `rows` for jsonb_populate_recordset, which matches keys to columns. */
+const serializeRows = rows =>
+  JSON.stringify(
+    rows.map(row =>
+      Object.fromEntries(
+        Object.entries(row).map(([field, value]) => [snakeCase(field), value]),
+      ),
+    ),
+  );
+
 const omitFieldEdits = row => {
   row.fieldEdits = undefined;
   return row;
@@ -62,6 +72,33 @@ export const defineTable = ({
     );
   };
 
+  /** One statement for any number of `rows`, which all have the same fields. */
+  const insertRows = async (transaction, rows) => {
+    if (rows.length > 0) {
+      const columns = Object.keys(rows[0]).map(toColumnName);
+      await transaction.query(
+        `INSERT INTO ${name} (${columns})
+         SELECT ${columns} FROM jsonb_populate_recordset(NULL::${name}, $1)`,
+        [serializeRows(rows)],
+      );
+    }
+  };
+
+  /** Like insertRows. Each of `rows` has the `id` of the row to update. */
+  const updateRows = async (transaction, rows) => {
+    if (rows.length > 0) {
+      const assignments = Object.keys(rows[0])
+        .filter(field => field !== 'id')
+        .map(toColumnName)
+        .map(column => `${column} = changed.${column}`);
+      await transaction.query(
+        `UPDATE ${name} SET ${assignments}
+         FROM jsonb_populate_recordset(NULL::${name}, $1) changed WHERE ${name}.id = changed.id`,
+        [serializeRows(rows)],
+      );
+    }
+  };
+
   const deleteRow = (transaction, id) =>
     transaction.query(`DELETE FROM ${name} WHERE id = $1`, [id]);
 
@@ -77,7 +114,9 @@ export const defineTable = ({
     loadRecords,
     lockRow,
     insertRow,
+    insertRows,
     updateRow,
+    updateRows,
     deleteRow,
     resyncRows,
   };

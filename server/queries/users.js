@@ -31,6 +31,15 @@ export const findUserByEmail = (database, email, now) =>
     email,
   ]);
 
+/** Returns null unless an account has verified `email`. */
+export const findVerifiedUserId = async (database, email) => {
+  const [userId = null] = await database.queryColumn(
+    'SELECT id FROM users WHERE email = $1 AND email_verified_at IS NOT NULL',
+    [email],
+  );
+  return userId;
+};
+
 export const findCredentials = (database, email) =>
   database.queryOne(
     'SELECT id AS user_id, password_hash FROM users WHERE email = $1',

@@ -29,9 +29,3 @@ export const hasNotesOrPhotos = async (database, horseId) =>
     "SELECT 1 FROM horses WHERE id = $1 AND (notes IS NOT NULL OR photo_keys <> '{}')",
     [horseId],
   )) !== null;
-
-export const deletePendingTransfer = (transaction, horseId) =>
-  transaction.query(
-    "DELETE FROM horse_transfers WHERE horse_id = $1 AND status = 'pending'",
-    [horseId],
-  );

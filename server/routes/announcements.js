@@ -2,10 +2,7 @@ import { announcementType } from '@hoofspoor/shared/groups.js';
 import { requireGroupAdmin } from '../access/groups.js';
 import { requireSameUser } from '../access/users.js';
 import { announcementTable } from '../queries/groups.js';
-import { emitGroupEvent } from '../services/groups.js';
-
-const emitGroupUpdate = ({ transaction, context, record }) =>
-  emitGroupEvent(transaction, context, record.groupId, 'group:update');
+import { emitGroupEvent, emitGroupUpdate } from '../services/groups.js';
 
 export const announcementResource = {
   type: announcementType,

@@ -18,7 +18,7 @@ import {
   listUpcomingBookings,
 } from '../queries/arenas.js';
 import { emitToYard } from '../services/stableEvents.js';
-import { notifyBookingChange } from '../services/stableNotices.js';
+import { notifyBookingChanges } from '../services/stableNotices.js';
 
 const SCHEDULE_FIELDS = ['arenaId', 'startsAt', 'endsAt'];
 
@@ -34,9 +34,7 @@ const arenaResource = {
     const { transaction, context, id } = request;
     await managerHooks.prepareDelete(request);
     const bookings = await listUpcomingBookings(transaction, id, context.now());
-    for (const booking of bookings) {
-      await notifyBookingChange(request, booking, 'arena_cancelled');
-    }
+    await notifyBookingChanges(request, bookings, 'arena_cancelled');
   },
 
   afterCreate: publishChange,
@@ -109,20 +107,20 @@ const bookingResource = {
   },
 
   async afterCreate(request) {
-    await notifyBookingChange(request, request.record, 'arena_booked');
+    await notifyBookingChanges(request, [request.record], 'arena_booked');
     await publishChange(request);
   },
 
   async afterUpdate(request) {
     const { record, previous } = request;
     if (SCHEDULE_FIELDS.some(field => record[field] !== previous[field])) {
-      await notifyBookingChange(request, record, 'arena_moved');
+      await notifyBookingChanges(request, [record], 'arena_moved');
     }
     await publishChange(request);
   },
 
   async afterDelete(request) {
-    await notifyBookingChange(request, request.record, 'arena_cancelled');
+    await notifyBookingChanges(request, [request.record], 'arena_cancelled');
     await publishChange(request);
   },
 };

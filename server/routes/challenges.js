@@ -11,7 +11,7 @@ import { countDaysBetween, toSastDate } from '@hoofspoor/shared/dates.js';
 import { medalType } from '@hoofspoor/shared/medals.js';
 import { requireGroupAdmin, requireGroupMember } from '../access/groups.js';
 import { requireFeature } from '../access/users.js';
-import { ApiError, parseInput } from '../errors.js';
+import { ApiError, createNotFoundError, parseInput } from '../errors.js';
 import {
   challengeEntryTable,
   challengeTable,
@@ -21,10 +21,9 @@ import {
 import { medalTable } from '../queries/medals.js';
 import { getLifetimeTotals } from '../queries/rideTotals.js';
 import { loadBoard } from '../services/challengeProgress.js';
-import { emitGroupEvent } from '../services/groups.js';
+import { emitGroupUpdate } from '../services/groups.js';
 import { updateChallengeMedals } from '../services/medals.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
 
 // Covers next month's challenge, and last month's that was queued offline.
 const MAX_START_OFFSET_DAYS = 62;
@@ -58,9 +57,6 @@ const requireEditableChallenge = async request => {
     );
   }
 };
-
-const emitGroupUpdate = ({ transaction, context, record }) =>
-  emitGroupEvent(transaction, context, record.groupId, 'group:update');
 
 const publishChallenge = async request => {
   const { transaction, context, record } = request;

@@ -13,7 +13,7 @@ import {
 } from '../queries/feed.js';
 import { medalTable } from '../queries/medals.js';
 import { rideTable } from '../queries/rides.js';
-import { emitGroupEvent } from '../services/groups.js';
+import { emitGroupEvent, emitGroupUpdate } from '../services/groups.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 import { rideShareResource } from './rideShares.js';
 
@@ -24,9 +24,6 @@ const postParamsSchema = z.object({ id: idField(), postId: idField() });
 
 const requireAuthor = ({ user, record }) =>
   requireSameUser(user, record.authorId);
-
-const emitFeedUpdate = ({ transaction, context, record }) =>
-  emitGroupEvent(transaction, context, record.groupId, 'group:update');
 
 const feedPostResource = {
   type: feedPostType,
@@ -49,10 +46,10 @@ const feedPostResource = {
     emitGroupEvent(transaction, context, record.groupId, 'feed:new'),
 
   prepareUpdate: requireAuthor,
-  afterUpdate: emitFeedUpdate,
+  afterUpdate: emitGroupUpdate,
 
   prepareDelete: requireAuthor,
-  afterDelete: emitFeedUpdate,
+  afterDelete: emitGroupUpdate,
 };
 
 export const feedFeature = {

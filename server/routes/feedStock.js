@@ -6,20 +6,21 @@ import {
 } from '@hoofspoor/shared/feedStock.js';
 import { requireHorsePermission } from '../access/horses.js';
 import { managerHooks } from '../access/managerHooks.js';
-import { requireStableManager } from '../access/stables.js';
+import {
+  requireStableContract,
+  requireStableManager,
+} from '../access/stables.js';
 import { postFeedUsageJob } from '../jobs/postFeedUsage.js';
 import {
   feedItemTable,
   feedMovementTable,
   feedPlanTable,
 } from '../queries/feedStock.js';
-import { findLiveryContract } from '../queries/livery.js';
 import {
   applyMovement,
   checkReorderLevel,
   postFeedUsage,
 } from '../services/feedStock.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
 
 const prepareStockChange = async (request, stableId) => {
   await requireStableManager(request, stableId);
@@ -63,11 +64,8 @@ const requirePlanRecipient = async request => {
   const { stableId, contractId, horseId } = request.values;
   if (horseId) {
     await requireHorsePermission(request, horseId, 'editAnyCare');
-    return;
-  }
-  const contract = await findLiveryContract(request.transaction, contractId);
-  if (contract?.stableId !== stableId) {
-    throw createNotFoundError();
+  } else {
+    await requireStableContract(request, stableId, contractId);
   }
 };
 

@@ -4,7 +4,7 @@ import {
   followLinkType,
   rideProgressSchema,
 } from '@hoofspoor/shared/following.js';
-import { parseInput } from '../errors.js';
+import { createNotFoundError, parseInput } from '../errors.js';
 import { MESSAGES } from '../followPage/messages.js';
 import {
   renderFollowPage,
@@ -18,7 +18,6 @@ import {
   updateFollowLink,
 } from '../queries/followLinks.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
 
 const TOKEN_BYTE_COUNT = 16;
 

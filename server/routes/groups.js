@@ -23,7 +23,7 @@ const requireAdmin = async request => {
   await requireGroupAdmin(request, request.id);
 };
 
-const emitGroupUpdate = ({ transaction, context, id }) =>
+const emitToMembers = ({ transaction, context, id }) =>
   emitGroupEvent(transaction, context, id, 'group:update');
 
 const groupResource = {
@@ -39,10 +39,10 @@ const groupResource = {
     }),
 
   prepareUpdate: requireAdmin,
-  afterUpdate: emitGroupUpdate,
+  afterUpdate: emitToMembers,
 
   prepareDelete: requireAdmin,
-  afterDelete: emitGroupUpdate,
+  afterDelete: emitToMembers,
 
   actions: {
     leave: leaveGroupAction,
@@ -50,7 +50,7 @@ const groupResource = {
       async run(request) {
         await requireAdmin(request);
         await renewInviteCode(request.transaction, request.id);
-        emitGroupUpdate(request);
+        emitToMembers(request);
       },
     },
   },

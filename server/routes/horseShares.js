@@ -4,7 +4,6 @@ import {
   buildInvitationScopesQuery,
   deleteReceivedInvitations,
 } from '../queries/horseInvitations.js';
-import { horseTable } from '../queries/horses.js';
 import { horseShareTable } from '../queries/horseShares.js';
 import { buildShareMessage } from '../services/horseInvitationMessages.js';
 import {
@@ -15,10 +14,11 @@ import {
   requireRecipient,
   sendInvitation,
 } from '../services/horseInvitations.js';
+import { emitUserEvent } from '../services/userEvents.js';
 
 const notifyOwner = (request, kind) =>
   notifyAboutHorse(request, {
-    userId: request.record.senderId,
+    userIds: [request.record.senderId],
     kind,
     params: { name: request.user.displayName, role: request.record.role },
     screen: 'HorseTeam',
@@ -26,7 +26,7 @@ const notifyOwner = (request, kind) =>
 
 const notifyMember = (request, kind, screen) =>
   notifyAboutHorse(request, {
-    userId: request.record.userId,
+    userIds: [request.record.userId],
     kind,
     params: { name: request.user.displayName, role: request.record.role },
     screen,
@@ -42,8 +42,6 @@ const acceptShare = async request => {
     status: 'accepted',
     userId: user.id,
   });
-  // A yard manager already holds the horse record, with another role.
-  await horseTable.resyncRows(transaction, 'id', record.horseId);
   await notifyOwner(request, 'share_accepted');
   await emitInvitationUpdate(request);
 };
@@ -65,10 +63,8 @@ const shareResource = {
   },
 
   async afterUpdate(request) {
-    const { transaction, record, previous } = request;
+    const { record, previous } = request;
     if (record.status === 'accepted' && record.role !== previous.role) {
-      // The horse record carries each viewer's role.
-      await horseTable.resyncRows(transaction, 'id', record.horseId);
       await notifyMember(request, 'share_role_changed', 'HorseTeam');
     }
   },
@@ -102,10 +98,8 @@ export const horseSharesFeature = {
   scopeQueries: [buildInvitationScopesQuery(horseShareTable)],
   constraintErrors: { horse_shares_unique_email: 'already_on_team' },
   // Shares and transfers addressed to the account have just become visible.
-  onEmailVerified: (transaction, user, { realtime }) =>
-    transaction.afterCommit(() =>
-      realtime.emitToUsers([user.id], 'share:update', {}),
-    ),
+  onEmailVerified: (transaction, user, context) =>
+    emitUserEvent(transaction, context, [user.id], 'share:update'),
   beforeUserDelete: (transaction, user) =>
     deleteReceivedInvitations(transaction, horseShareTable, user.id),
 };

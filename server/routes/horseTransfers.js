@@ -5,13 +5,8 @@ import {
   buildInvitationScopesQuery,
   deleteReceivedInvitations,
 } from '../queries/horseInvitations.js';
-import { horseTable } from '../queries/horses.js';
-import { listTeamUserIds, revokeHorseShares } from '../queries/horseShares.js';
-import {
-  horseTransferTable,
-  reassignHorsePhotos,
-  updateHorseOwner,
-} from '../queries/horseTransfers.js';
+import { listTeamUserIds } from '../queries/horses.js';
+import { horseTransferTable } from '../queries/horseTransfers.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
 import { buildTransferMessage } from '../services/horseInvitationMessages.js';
 import {
@@ -22,31 +17,22 @@ import {
   requireRecipient,
   sendInvitation,
 } from '../services/horseInvitations.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
-
-const moveHorse = async (transaction, { horseId, sellerId, buyerId }) => {
-  if (!(await updateHorseOwner(transaction, horseId, buyerId))) {
-    throw createNotFoundError();
-  }
-  await revokeHorseShares(transaction, horseId);
-  await reassignHorsePhotos(transaction, { horseId, sellerId, buyerId });
-  // One of the seller's read-only horses may have become writable.
-  await horseTable.resyncRows(transaction, 'ownerId', sellerId);
-};
+import { changeHorseOwner } from '../services/horseOwnership.js';
 
 const notifyFormerTeam = async (request, formerUserIds) => {
   const { user, record } = request;
   await notifyAboutHorse(request, {
-    userId: record.senderId,
+    userIds: [record.senderId],
     kind: 'transfer_accepted',
     params: { name: user.displayName },
   });
   const memberIds = formerUserIds.filter(
     userId => userId !== record.senderId && userId !== user.id,
   );
-  for (const userId of memberIds) {
-    await notifyAboutHorse(request, { userId, kind: 'horse_transferred' });
-  }
+  await notifyAboutHorse(request, {
+    userIds: memberIds,
+    kind: 'horse_transferred',
+  });
 };
 
 const acceptTransfer = async request => {
@@ -58,14 +44,14 @@ const acceptTransfer = async request => {
   }
   await requireHorseCapacity(transaction, user);
   const formerUserIds = await listTeamUserIds(transaction, horseId);
-  await moveHorse(transaction, {
-    horseId,
-    sellerId: senderId,
-    buyerId: user.id,
-  });
   await horseTransferTable.updateRow(transaction, record.id, {
     status: 'accepted',
     userId: user.id,
+  });
+  await changeHorseOwner(transaction, {
+    horseId,
+    previousOwnerId: senderId,
+    ownerId: user.id,
   });
   await notifyFormerTeam(request, formerUserIds);
   await emitHorseUpdate(transaction, context, horseId, formerUserIds);

@@ -5,6 +5,7 @@ import {
 } from '../access/horses.js';
 import { HORSE_SCOPES_QUERY, horseTable } from '../queries/horses.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
+import { resyncOwnedHorses } from '../services/horseOwnership.js';
 
 const horseResource = {
   type: horseType,
@@ -25,9 +26,8 @@ const horseResource = {
     await emitHorseUpdate(request.transaction, request.context, request.id);
   },
 
-  // A read-only horse may become writable in the deleted one's stead.
   afterDelete: ({ transaction, user }) =>
-    horseTable.resyncRows(transaction, 'ownerId', user.id),
+    resyncOwnedHorses(transaction, user.id),
 };
 
 export const horsesFeature = {

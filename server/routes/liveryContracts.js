@@ -18,7 +18,7 @@ import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
 import { findStable } from '../queries/stables.js';
 import { postFeedUsage } from '../services/feedStock.js';
 import { linkHorse, unlinkHorse } from '../services/horseConsent.js';
-import { reassignYardProfile } from '../services/yardProfiles.js';
+import { changeHorseOwner } from '../services/horseOwnership.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 
 /** Returns who consents to the managers' access to the new contract's horse, or null. */
@@ -30,7 +30,7 @@ const resolveConsentUserId = async (request, stable) => {
   if (values.isYardProfile) {
     await requireHorsePermission(request, values.horseId, 'transfer');
     // The profile stays with the yard when the manager who created it leaves.
-    await reassignYardProfile(transaction, {
+    await changeHorseOwner(transaction, {
       horseId: values.horseId,
       previousOwnerId: user.id,
       ownerId: stable.ownerId,

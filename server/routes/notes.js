@@ -4,7 +4,8 @@ import { requireHorsePermission } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { noteTable, removeNoteRecipient } from '../queries/notes.js';
 import { emitGroupEvent } from '../services/groups.js';
-import { notifyUser } from '../services/notices.js';
+import { notifyUsers } from '../services/notices.js';
+import { emitUserEvent } from '../services/userEvents.js';
 
 const NO_REFERENCES = { horseId: null, sharedUserIds: [], sharedGroupIds: [] };
 
@@ -34,25 +35,27 @@ const publishNoteChange = async (
   note,
   previous,
 ) => {
-  for (const userId of listAddedIds('sharedUserIds', note, previous)) {
-    await notifyUser(transaction, context, {
+  await notifyUsers(
+    transaction,
+    context,
+    listAddedIds('sharedUserIds', note, previous).map(userId => ({
       userId,
       kind: 'note_shared',
       params: { name: user.displayName },
       screen: 'Note',
       screenParams: { noteId: id },
       actorId: user.id,
-    });
-  }
+    })),
+  );
   for (const groupId of collectIds('sharedGroupIds', note, previous)) {
     emitGroupEvent(transaction, context, groupId, 'feed:new');
   }
-  transaction.afterCommit(() =>
-    context.realtime.emitToUsers(
-      collectIds('sharedUserIds', note, previous),
-      'share:update',
-      { noteId: id },
-    ),
+  emitUserEvent(
+    transaction,
+    context,
+    collectIds('sharedUserIds', note, previous),
+    'share:update',
+    { noteId: id },
   );
 };
 

@@ -6,17 +6,16 @@ import { packingItemType } from '@hoofspoor/shared/packing.js';
 import { requireHorsePermission } from '../access/horses.js';
 import { requireFeature } from '../access/users.js';
 import { outingTable, packingItemTable } from '../queries/outings.js';
+import { emitUserEvent } from '../services/userEvents.js';
 
 // These records are visible only to their owner, who may delete them on any tier.
 const allowDelete = () => {};
 
 /** Two phones often pack together, so each sees the other's change at once. */
 const emitPackingUpdate = ({ transaction, context, user, record }) =>
-  transaction.afterCommit(() =>
-    context.realtime.emitToUsers([user.id], 'packing:update', {
-      outingId: record.outingId,
-    }),
-  );
+  emitUserEvent(transaction, context, [user.id], 'packing:update', {
+    outingId: record.outingId,
+  });
 
 const outingResource = {
   type: outingType,

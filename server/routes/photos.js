@@ -1,20 +1,22 @@
 import multer from 'multer';
-import { ApiError } from '../errors.js';
+import { requireVisiblePhoto } from '../access/photos.js';
+import { ApiError, createNotFoundError } from '../errors.js';
 import { removeOrphanedPhotosJob } from '../jobs/removeOrphanedPhotos.js';
-import {
-  findOwnPhoto,
-  isPhotoVisible,
-  markPhotoUploaded,
-} from '../queries/photos.js';
+import { findOwnPhoto, markPhotoUploaded } from '../queries/photos.js';
 import {
   getPhotoPath,
   PHOTO_VARIANT_SIZES,
   writePhotoFiles,
 } from '../services/photoFiles.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
 
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+
+export const UPLOAD_RATE_LIMIT = {
+  name: 'photo-upload',
+  limit: 1000,
+  windowS: 24 * 60 * 60,
+};
 
 const parseMultipart = multer({
   limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 },
@@ -47,7 +49,9 @@ const readUploadedFile = (request, response) =>
 
 export const photosFeature = {
   jobs: [removeOrphanedPhotosJob],
-  registerRoutes(router, { database, config, records }) {
+  registerRoutes(router, context) {
+    const { config, database, rateLimits } = context;
+
     router.put('/api/photos/:id', async (request, response) => {
       const photo = await findOwnPhoto(
         database,
@@ -59,6 +63,7 @@ export const photosFeature = {
       }
       const content = await readUploadedFile(request, response);
       if (!photo.isUploaded) {
+        await rateLimits.consume(UPLOAD_RATE_LIMIT, request.user.id);
         await writePhotoFiles(config.mediaDirectory, photo.id, content);
         await markPhotoUploaded(database, photo.id);
       }
@@ -70,11 +75,7 @@ export const photosFeature = {
         `/api/photos/:id/${variant}`,
         async ({ user, params }, response) => {
           const id = parseRecordId(params);
-          if (
-            !(await isPhotoVisible(database, records.scopesSql, user.id, id))
-          ) {
-            throw createNotFoundError();
-          }
+          await requireVisiblePhoto({ context, user }, id);
           response.sendFile(getPhotoPath(config.mediaDirectory, id, variant), {
             cacheControl: false,
             dotfiles: 'allow',

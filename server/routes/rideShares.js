@@ -5,14 +5,15 @@ import { requireSameUser } from '../access/users.js';
 import { rideTable } from '../queries/rides.js';
 import { deleteRideShare, rideShareTable } from '../queries/sharedRides.js';
 import { notifyUser } from '../services/notices.js';
+import { emitUserEvent } from '../services/userEvents.js';
 
 const emitShareUpdate = ({ transaction, context, record }) =>
-  transaction.afterCommit(() =>
-    context.realtime.emitToUsers(
-      [record.riderId, record.recipientId],
-      'share:update',
-      { rideId: record.rideId },
-    ),
+  emitUserEvent(
+    transaction,
+    context,
+    [record.riderId, record.recipientId],
+    'share:update',
+    { rideId: record.rideId },
   );
 
 export const rideShareResource = {

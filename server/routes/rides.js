@@ -14,18 +14,18 @@ import {
 import { z } from 'zod';
 import { requireHorsePermission } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
-import { ApiError, parseInput } from '../errors.js';
+import { ApiError, createNotFoundError, parseInput } from '../errors.js';
 import {
   findOriginalRideTrack,
   findRideTrack,
   rideTable,
   upsertRideTrack,
 } from '../queries/rides.js';
+import { trailTable } from '../queries/trails.js';
 import { updateChallengeProgress } from '../services/challengeProgress.js';
 import { emitHorseUpdate } from '../services/horseEvents.js';
 import { emitSharedRideUpdate } from '../services/sharedRideEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
-import { createNotFoundError } from '../sync/visibleRecords.js';
 
 const trackBodySchema = z.object({ track: z.string('required') });
 
@@ -87,6 +87,19 @@ const applyTrim = async (transaction, ride, trim) => {
   return { ...figures, trackVersion: ride.trackVersion + 1 };
 };
 
+/** Returns null for a deleted or foreign trail, so that the ride is still saved. */
+const resolveTrailId = async ({ transaction, context, user, values }) => {
+  const trail =
+    values.trailId &&
+    (await context.records.findRecord(
+      transaction,
+      user.id,
+      trailTable,
+      values.trailId,
+    ));
+  return trail ? trail.id : null;
+};
+
 const rideResource = {
   type: rideType,
   table: rideTable,
@@ -99,7 +112,11 @@ const rideResource = {
       values.source === 'manual'
         ? prepareManualFields(request)
         : prepareTrackedFields(body);
-    return { ...fields, userId: user.id };
+    return {
+      ...fields,
+      userId: user.id,
+      trailId: await resolveTrailId(request),
+    };
   },
 
   async afterCreate({ transaction, context, record, body }) {

@@ -3,14 +3,20 @@ import { requireStableManager, requireYardMember } from '../access/stables.js';
 import { requireFeature, requireSameUser } from '../access/users.js';
 import { ApiError } from '../errors.js';
 import { arenaBookingTable } from '../queries/arenas.js';
+import { demoteMember, lockGroup } from '../queries/groups.js';
 import {
+  findStable,
   listYardMemberIds,
   STABLE_SCOPES_QUERY,
   stableStaffTable,
   stableTable,
   YARD_SCOPES_QUERY,
 } from '../queries/stables.js';
-import { addGroupMember, createGroup } from '../services/groups.js';
+import {
+  addGroupMember,
+  createGroup,
+  publishGroupChange,
+} from '../services/groups.js';
 import { emitToYard } from '../services/stableEvents.js';
 
 const createYardGroup = ({ transaction, context, user }, name) =>
@@ -59,6 +65,16 @@ const publishRoleChange = async ({ transaction, context, record }) => {
   await emitToYard(transaction, context, record.stableId);
 };
 
+/** Revokes the admin role that the manager received on being added. */
+const revokeGroupAdmin = async ({ transaction, context, record }) => {
+  const { groupId } = await findStable(transaction, record.stableId);
+  if (groupId) {
+    await lockGroup(transaction, groupId);
+    await demoteMember(transaction, groupId, record.userId);
+    await publishGroupChange(transaction, context, groupId);
+  }
+};
+
 const staffResource = {
   type: stableStaffType,
   table: stableStaffTable,
@@ -93,7 +109,11 @@ const staffResource = {
   },
 
   afterCreate: publishRoleChange,
-  afterDelete: publishRoleChange,
+
+  async afterDelete(request) {
+    await revokeGroupAdmin(request);
+    await publishRoleChange(request);
+  },
 };
 
 export const stablesFeature = {

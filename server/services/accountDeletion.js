@@ -6,6 +6,7 @@ import { deleteOrphanedScopes } from '../queries/sync.js';
 import { deleteUser } from '../queries/users.js';
 import { RESET_PASSWORD, VERIFY_EMAIL } from './accountCodes.js';
 import { removePhotoFiles } from './photoFiles.js';
+import { emitUserEvent } from './userEvents.js';
 
 // An unverified address keeps its counters: otherwise signing up and deleting
 // in a loop would reset the limits on guessing that address's code.
@@ -48,9 +49,7 @@ export const deleteAccount = async (
   );
   await deleteOrphanedScopes(transaction, scopes);
 
-  transaction.afterCommit(() =>
-    realtime.emitToUsers(teammateIds, 'share:update', {}),
-  );
+  emitUserEvent(transaction, context, teammateIds, 'share:update');
   // If the process ends first, the nightly job removes these files as orphans.
   transaction.afterCommit(() =>
     removePhotoFiles(config.mediaDirectory, photoIds),

@@ -21,6 +21,10 @@ export const emitGroupEvent = (transaction, { realtime }, groupId, event) =>
     realtime.emitToRoom(getGroupRoom(groupId), event, { groupId }),
   );
 
+/** The `after…` hook of a resource whose records have a `groupId`. */
+export const emitGroupUpdate = ({ transaction, context, record }) =>
+  emitGroupEvent(transaction, context, record.groupId, 'group:update');
+
 export const generateInviteCode = () =>
   Array.from(
     { length: INVITE_CODE_LENGTH },

@@ -6,9 +6,11 @@ import {
 } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { ApiError } from '../errors.js';
+import { horseTable } from '../queries/horses.js';
 import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
+import { hasNotesOrPhotos, mergeYardProfile } from '../queries/yardProfiles.js';
+import { changeHorseOwner, resyncOwnedHorses } from './horseOwnership.js';
 import { emitToManagers } from './stableEvents.js';
-import { reassignYardProfile, replaceYardProfile } from './yardProfiles.js';
 
 const adoptYardProfile = async ({ transaction, user, record: contract }) => {
   if (!hasYardProfile(contract)) {
@@ -19,18 +21,27 @@ const adoptYardProfile = async ({ transaction, user, record: contract }) => {
     );
   }
   await requireHorseCapacity(transaction, user);
-  await reassignYardProfile(transaction, {
+  await changeHorseOwner(transaction, {
     horseId: contract.horseId,
     previousOwnerId: contract.consentUserId,
     ownerId: user.id,
   });
 };
 
+/** A profile with notes or photos stays with the yard, because those are not merged. */
+const replaceYardProfile = async (transaction, contract, horseId) => {
+  await mergeYardProfile(transaction, contract.horseId, horseId);
+  if (!(await hasNotesOrPhotos(transaction, contract.horseId))) {
+    await horseTable.deleteRow(transaction, contract.horseId);
+    await resyncOwnedHorses(transaction, contract.consentUserId);
+  }
+};
+
 const substituteOwnHorse = async (request, horseId) => {
   const { transaction, record: contract } = request;
   await requireHorsePermission(request, horseId, 'share');
   if (hasYardProfile(contract) && contract.horseId !== horseId) {
-    await replaceYardProfile(transaction, contract.horseId, horseId);
+    await replaceYardProfile(transaction, contract, horseId);
   }
 };
 

@@ -1,16 +1,21 @@
-import { listTeamUserIds } from '../queries/horseShares.js';
+import { listTeamUserIds } from '../queries/horses.js';
+import { emitUserEvent } from './userEvents.js';
 
 /** Emits `share:update` to the horse's team and to `otherUserIds` after commit. */
 export const emitHorseUpdate = async (
   transaction,
-  { realtime },
+  context,
   horseId,
   otherUserIds = [],
 ) => {
   const teamUserIds = await listTeamUserIds(transaction, horseId);
-  transaction.afterCommit(() =>
-    realtime.emitToUsers([...teamUserIds, ...otherUserIds], 'share:update', {
+  emitUserEvent(
+    transaction,
+    context,
+    [...teamUserIds, ...otherUserIds],
+    'share:update',
+    {
       horseId,
-    }),
+    },
   );
 };

@@ -4,9 +4,9 @@ import { requireHorsePermission } from '../access/horses.js';
 import { createForbiddenError } from '../access/users.js';
 import { parseInput } from '../errors.js';
 import { horseTable } from '../queries/horses.js';
-import { findUserByEmail } from '../queries/users.js';
+import { findVerifiedUserId } from '../queries/users.js';
 import { emitHorseUpdate } from './horseEvents.js';
-import { notifyUser } from './notices.js';
+import { notifyUsers } from './notices.js';
 
 // Keyed by sender. A counter per address would reveal other users' invitations.
 export const INVITATION_RATE_LIMIT = {
@@ -38,12 +38,8 @@ export const emitInvitationUpdate = async ({
   context,
   record,
 }) => {
-  const recipient = await findUserByEmail(
-    transaction,
-    record.email,
-    context.now(),
-  );
-  const recipientIds = recipient?.isEmailVerified ? [recipient.id] : [];
+  const recipientId = await findVerifiedUserId(transaction, record.email);
+  const recipientIds = recipientId ? [recipientId] : [];
   await emitHorseUpdate(transaction, context, record.horseId, recipientIds);
 };
 
@@ -53,24 +49,28 @@ export const sendInvitation = async (request, message) => {
   await emitInvitationUpdate(request);
 };
 
-/** Sends `userId` a notice about the record's horse, with the caller as its actor. */
+/** Sends `userIds` a notice about the record's horse, with the caller as its actor. */
 export const notifyAboutHorse = (
   { transaction, context, user, record },
-  { userId, kind, params, screen },
+  { userIds, kind, params, screen },
 ) =>
-  notifyUser(transaction, context, {
-    userId,
-    kind,
-    params: { horseName: record.horseName, ...params },
-    screen,
-    screenParams: { horseId: record.horseId },
-    actorId: user.id,
-  });
+  notifyUsers(
+    transaction,
+    context,
+    userIds.map(userId => ({
+      userId,
+      kind,
+      params: { horseName: record.horseName, ...params },
+      screen,
+      screenParams: { horseId: record.horseId },
+      actorId: user.id,
+    })),
+  );
 
 /** Names the address only: a recipient who declines does not disclose their name. */
 export const notifyDeclined = (request, kind) =>
   notifyAboutHorse(request, {
-    userId: request.record.senderId,
+    userIds: [request.record.senderId],
     kind,
     params: { name: request.record.email },
     screen: 'HorseTeam',

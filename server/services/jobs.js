@@ -98,16 +98,22 @@ export const createJobs = (context, definitions) => {
     }
   };
 
-  /** The job commits or rolls back with `transaction`. */
-  const enqueue = async (transaction, name, data = {}) => {
+  /** Adds one job per item of `payloads`. They commit or roll back with `transaction`. */
+  const enqueue = async (transaction, name, ...payloads) => {
     const worker = workers.get(name);
     if (!worker) {
       throw new Error(`job "${name}" is not declared by any feature`);
     }
+    if (payloads.length === 0) {
+      return;
+    }
     const executeSql = async (text, values) => ({
       rows: await transaction.query(text, values),
     });
-    await boss.send(name, data, { db: { executeSql } });
+    await boss.insert(
+      payloads.map(data => ({ name, data })),
+      { db: { executeSql } },
+    );
     transaction.afterCommit(worker.notify);
   };
 

@@ -14,6 +14,13 @@ const encodeAttachment = ({ content, encoding, ...attachment }) => ({
   encoding: 'base64',
 });
 
+const encodeMessage = ({ to, subject, text, attachments = [] }) => ({
+  to,
+  subject,
+  text,
+  attachments: attachments.map(encodeAttachment),
+});
+
 const isRecipientRejected = error =>
   error.command === 'RCPT TO' && error.responseCode >= 550;
 
@@ -45,13 +52,8 @@ export const createMail = ({ config, jobs, logger }) => {
     }
   };
 
-  const enqueue = (transaction, { to, subject, text, attachments = [] }) =>
-    jobs.enqueue(transaction, sendMailJob.name, {
-      to,
-      subject,
-      text,
-      attachments: attachments.map(encodeAttachment),
-    });
+  const enqueue = (transaction, ...messages) =>
+    jobs.enqueue(transaction, sendMailJob.name, ...messages.map(encodeMessage));
 
   return { enqueue, send };
 };

@@ -5,9 +5,9 @@ import { isTierAtLeast } from '@hoofspoor/shared/tiers.js';
 import { cross, group, index, max, min } from 'd3-array';
 import {
   insertMissingChallenges,
-  listMemberUserIds,
   lockGroupChallenges,
 } from '../queries/challenges.js';
+import { listMemberUserIds } from '../queries/groups.js';
 import {
   deleteMedals,
   listMedals,

@@ -32,9 +32,9 @@ export const createRateLimits = ({ config, logger }) => {
       .update(`rate-limit:${key}`)
       .digest('base64url');
 
-  const consume = async (rule, key) => {
+  const consume = async (rule, key, count = 1) => {
     try {
-      await createLimiter(rule).consume(hashKey(key));
+      await createLimiter(rule).consume(hashKey(key), count);
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw rejection;

@@ -1,5 +1,6 @@
 import { findRideAudience } from '../queries/sharedRides.js';
 import { emitGroupEvent } from './groups.js';
+import { emitUserEvent } from './userEvents.js';
 
 /** After commit, notifies the groups and people that the ride is shared with now. */
 export const emitSharedRideUpdate = async (transaction, context, rideId) => {
@@ -10,9 +11,5 @@ export const emitSharedRideUpdate = async (transaction, context, rideId) => {
   for (const groupId of groupIds) {
     emitGroupEvent(transaction, context, groupId, 'group:update');
   }
-  if (recipientIds.length > 0) {
-    transaction.afterCommit(() =>
-      context.realtime.emitToUsers(recipientIds, 'share:update', { rideId }),
-    );
-  }
+  emitUserEvent(transaction, context, recipientIds, 'share:update', { rideId });
 };

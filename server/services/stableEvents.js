@@ -1,9 +1,8 @@
 import { listManagerIds, listYardMemberIds } from '../queries/stables.js';
+import { emitUserEvent } from './userEvents.js';
 
-const emitUpdate = (transaction, { realtime }, stableId, userIds) =>
-  transaction.afterCommit(() =>
-    realtime.emitToUsers(userIds, 'stable:update', { stableId }),
-  );
+const emitUpdate = (transaction, context, stableId, userIds) =>
+  emitUserEvent(transaction, context, userIds, 'stable:update', { stableId });
 
 /** Makes the managers' phones sync once `transaction` commits. */
 export const emitToManagers = async (transaction, context, stableId) =>

@@ -1,9 +1,9 @@
 import { formatTimeRange } from '@hoofspoor/shared/arenas.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { formatLongDate } from '../pdf/format.js';
-import { findInviteeId } from '../queries/livery.js';
 import { listManagerIds } from '../queries/stables.js';
-import { notifyUser } from './notices.js';
+import { findVerifiedUserId } from '../queries/users.js';
+import { notifyUser, notifyUsers } from './notices.js';
 
 const BOOKING_VERBS = {
   arena_booked: 'made',
@@ -11,7 +11,12 @@ const BOOKING_VERBS = {
   arena_cancelled: 'cancelled',
 };
 
-/** Notifies each manager except the notice's actor. */
+/** Returns a copy of `notice` for each manager except its actor. */
+const addressToManagers = (notice, managerIds) =>
+  managerIds
+    .filter(userId => userId !== notice.actorId)
+    .map(userId => ({ ...notice, userId }));
+
 export const notifyManagers = async (
   transaction,
   context,
@@ -19,9 +24,11 @@ export const notifyManagers = async (
   notice,
 ) => {
   const managerIds = await listManagerIds(transaction, stableId);
-  for (const userId of managerIds.filter(id => id !== notice.actorId)) {
-    await notifyUser(transaction, context, { ...notice, userId });
-  }
+  await notifyUsers(
+    transaction,
+    context,
+    addressToManagers(notice, managerIds),
+  );
 };
 
 export const notifyLowStock = (transaction, context, item) =>
@@ -36,19 +43,11 @@ export const notifyLowStock = (transaction, context, item) =>
     },
   });
 
-/** Tells the managers what a rider did, or the rider what a manager did. */
-export const notifyBookingChange = async (
-  { transaction, context, user },
-  booking,
-  kind,
-) => {
-  const { stableId, arenaName, startsAt, endsAt, userId } = booking;
-  if (booking.kind === 'block' || new Date(endsAt) < context.now()) {
-    return;
-  }
+const buildBookingNotice = (user, booking, kind) => {
+  const { stableId, arenaName, startsAt, endsAt } = booking;
   const date = toSastDate(startsAt);
   const verb = BOOKING_VERBS[kind];
-  const notice = {
+  return {
     kind,
     actorId: user.id,
     params: { actorName: user.displayName, arenaName, startsAt, endsAt },
@@ -59,11 +58,27 @@ export const notifyBookingChange = async (
       text: `${user.displayName} ${verb} a booking: ${arenaName}, ${formatLongDate(date)}, ${formatTimeRange(booking)}.`,
     },
   };
-  if (userId === user.id) {
-    await notifyManagers(transaction, context, stableId, notice);
-  } else {
-    await notifyUser(transaction, context, { ...notice, userId });
-  }
+};
+
+/** Tells the managers what a rider did, or each rider what a manager did. */
+export const notifyBookingChanges = async (
+  { transaction, context, user, record },
+  bookings,
+  kind,
+) => {
+  const managerIds = await listManagerIds(transaction, record.stableId);
+  const notices = bookings
+    .filter(
+      booking =>
+        booking.kind !== 'block' && new Date(booking.endsAt) >= context.now(),
+    )
+    .flatMap(booking => {
+      const notice = buildBookingNotice(user, booking, kind);
+      return booking.userId === user.id
+        ? addressToManagers(notice, managerIds)
+        : [{ ...notice, userId: booking.userId }];
+    });
+  await notifyUsers(transaction, context, notices);
 };
 
 /** Mails the invitation, and also puts it in the inbox of a verified account. */
@@ -79,7 +94,7 @@ export const notifyInvitee = async (
       'Sign in with this e-mail address, verify it, and accept the invitation under My yard. The yard sees nothing from your account unless you agree to share it.',
     ].join('\n\n'),
   };
-  const inviteeId = await findInviteeId(transaction, client.email);
+  const inviteeId = await findVerifiedUserId(transaction, client.email);
   if (inviteeId) {
     await notifyUser(transaction, context, {
       userId: inviteeId,

@@ -1,25 +1,19 @@
-import { ApiError } from '../errors.js';
-import { isRowVisible, listScopes, listVisibleIds } from '../queries/sync.js';
+import { createNotFoundError } from '../errors.js';
+import {
+  buildScopesSql,
+  isRowVisible,
+  listScopes,
+  listVisibleIds,
+} from '../queries/sync.js';
 
-const OWN_SCOPE_QUERY = "SELECT 'user:' || $1::uuid";
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
-
-export const createNotFoundError = () =>
-  new ApiError(
-    404,
-    'not_found',
-    'The record does not exist or is not visible.',
-  );
 
 /** Reads synced records on behalf of a user. This is `context.records`. */
 export const createVisibleRecords = ({ features, now }) => {
   const resources = features.flatMap(feature => feature.resources ?? []);
-  const scopesSql = [
-    OWN_SCOPE_QUERY,
-    ...features.flatMap(feature => feature.scopeQueries ?? []),
-  ]
-    .map(query => `(${query})`)
-    .join(' UNION ');
+  const scopesSql = buildScopesSql(
+    features.flatMap(feature => feature.scopeQueries ?? []),
+  );
 
   const loadRecords = (database, userId, table, ids) =>
     table.loadRecords(database, ids, { id: userId, requestTime: now() });

@@ -5,8 +5,13 @@ import { after, before, test } from 'node:test';
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import sharp from 'sharp';
 import { removeOrphanedPhotosJob } from '../../server/jobs/removeOrphanedPhotos.js';
-import { MAX_PHOTO_BYTES } from '../../server/routes/photos.js';
+import {
+  MAX_PHOTO_BYTES,
+  UPLOAD_RATE_LIMIT,
+} from '../../server/routes/photos.js';
 import { getPhotoPath } from '../../server/services/photoFiles.js';
+import { attachPhoto } from '../support/accountData.js';
+import { createSharedHorse, postManualRide } from '../support/horseShares.js';
 import { createGeotaggedJpeg, uploadPhoto } from '../support/images.js';
 import { postHorse } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
@@ -116,4 +121,36 @@ test('clean-up removes only the files that no record has listed for 45 days', as
       getPhotoPath(server.context.config.mediaDirectory, photoKey, 'full'),
     );
   assert.deepEqual([hasFile(linked), hasFile(unlinked)], [true, false]);
+});
+
+test("a ride's photo is not served to the horse's team", async () => {
+  const { owner, member, horse } = await createSharedHorse(server);
+  const photoKey = await attachPhoto(
+    member,
+    'rides',
+    await postManualRide(member, horse),
+  );
+
+  const { status } = await owner.api.get(`/api/photos/${photoKey}/full`);
+
+  assert.equal(status, 404);
+});
+
+test('an upload above the daily limit is refused', async () => {
+  const user = await server.createUser();
+  const photoKey = randomUUID();
+  await postHorse(user, { photoKeys: [photoKey] });
+  await server.context.rateLimits.consume(
+    UPLOAD_RATE_LIMIT,
+    user.id,
+    UPLOAD_RATE_LIMIT.limit,
+  );
+
+  const { status } = await uploadPhoto(
+    user,
+    photoKey,
+    await createGeotaggedJpeg(),
+  );
+
+  assert.equal(status, 429);
 });

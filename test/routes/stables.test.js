@@ -133,3 +133,14 @@ test('deleting a stable removes its contracts from the client', async () => {
   );
   assert.deepEqual(await listRecords(user, 'livery-contracts'), []);
 });
+
+test('a removed manager is no longer an admin of the yard group', async () => {
+  const { manager, addGroupMember, addRecord } = suite.yard;
+  const member = await addGroupMember();
+  const staff = await addRecord('stable-staff', { userId: member.id });
+
+  await manager.api.delete(`/api/stable-staff/${staff.id}`);
+
+  const [group] = await listRecords(member, 'groups');
+  assert.equal(group.isAdmin, false);
+});

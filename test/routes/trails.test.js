@@ -4,8 +4,9 @@ import { after, before, test } from 'node:test';
 import { encodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
 import { createWindingPath } from '../../dev/simulation/paths.js';
 import { createRandom } from '../../dev/simulation/random.js';
+import { postTrackedRide } from '../support/accountData.js';
 import { assertNear } from '../support/assertNear.js';
-import { listRecords } from '../support/records.js';
+import { listRecords, postHorse } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 import { unproject } from '../support/trackFixtures.js';
 import { createStraightLine, postTrail } from '../support/trailFixtures.js';
@@ -117,4 +118,19 @@ test('after a downgrade a trail can be deleted', async () => {
   const { owner, path } = await createDowngradedTrail();
   await owner.api.delete(path);
   assert.deepEqual(await listRecords(owner, 'trails'), []);
+});
+
+const postTrailRide = async (user, trail) =>
+  postTrackedRide(user, await postHorse(user), { trailId: trail.id });
+
+test("a ride keeps the id of its rider's trail", async () => {
+  const user = await server.createUser({ tier: 'basic' });
+  const trail = await postTrail(user);
+  assert.equal((await postTrailRide(user, trail)).trailId, trail.id);
+});
+
+test("a ride is saved without the id of another user's trail", async () => {
+  const trail = await postTrail(await server.createUser({ tier: 'basic' }));
+  const ride = await postTrailRide(await server.createUser(), trail);
+  assert.equal(ride.trailId, null);
 });
