@@ -20,20 +20,28 @@ const REPORTS_BY_TIER = {
     {
       summary:
         'A good start. He falls in on the left rein, so keep your inside leg at the girth and look around the turn.',
-      tasks: ['Spiral in and out on a 20 m circle, both reins'],
+      tasks: [
+        {
+          text: 'Spiral in and out on a 20 m circle, both reins',
+          exerciseId: 'spiral-circles',
+        },
+      ],
     },
     {
       summary:
         'Much straighter today. The trot rushes after a canter: sit tall, breathe out and half-halt before you ask.',
-      tasks: ['Ten trot to canter transitions on each rein'],
+      tasks: [{ text: 'Ten trot to canter transitions on each rein' }],
     },
     {
       summary:
         'Your best canter work yet, with a steady contact. Next week we add poles.',
       tasks: [
-        'Five minutes without stirrups in every ride',
-        'Three-loop serpentines in trot',
-        'One relaxed outride',
+        { text: 'Five minutes without stirrups in every ride' },
+        {
+          text: 'Three-loop serpentines in trot',
+          exerciseId: 'three-loop-serpentine',
+        },
+        { text: 'One relaxed outride' },
       ],
     },
   ],
@@ -41,12 +49,17 @@ const REPORTS_BY_TIER = {
     {
       summary:
         'Lovely soft hands. Your heels come up in rising trot, so let your weight drop through your ankles.',
-      tasks: ['Light seat for one long side, then rest'],
+      tasks: [{ text: 'Light seat for one long side, then rest' }],
     },
     {
       summary:
         'You found the right diagonal without looking down. Well done on your first cross pole!',
-      tasks: ['Count the trot rhythm aloud over three poles'],
+      tasks: [
+        {
+          text: 'Count the trot rhythm aloud over three poles',
+          exerciseId: 'trot-poles',
+        },
+      ],
     },
   ],
 };
@@ -104,7 +117,7 @@ const seedReports = async (coach, rider, reportTexts) => {
       await createRecord(coach, 'lesson-reports', {
         bookingId: bookings[index].id,
         summary,
-        homework: tasks.map(text => ({ id: randomUUID(), text })),
+        homework: tasks.map(task => ({ id: randomUUID(), ...task })),
       }),
     );
   }

@@ -1,3 +1,4 @@
+import { findExercise } from '@hoofspoor/shared/exercises/index.js';
 import { updateTier } from '../../server/queries/users.js';
 import { expect, test } from '../support/flows.js';
 import { postStraightRide } from '../support/groups.js';
@@ -14,6 +15,8 @@ import { openYardPhone } from '../support/yardFlows.js';
 
 // The phones run on tomorrow morning, so that no slot is in the server's past at any hour.
 const PHONE_OPTIONS = { startTime: `${getRelativeDate(1)}T08:10:00+02:00` };
+
+const EXERCISE = findExercise('shoulder-in');
 
 const openLessons = async phone => {
   await phone.openTab('You');
@@ -70,6 +73,10 @@ test('acceptance lessons: a coach opens a slot, a rider books it, reads the repo
   await coachPhone.fillField('How it went', 'A much steadier canter today.');
   await coachPhone.tapButton('Add a task');
   await coachPhone.fillField('Task 1', 'Ride without stirrups');
+  await coachPhone.tapButton('From the library');
+  await coachPhone.page.getByRole('searchbox').fill('shoulder');
+  await coachPhone.checkScreen('lessons-exercise-picker');
+  await coachPhone.tapSheetButton(new RegExp(`^${EXERCISE.title}`));
   await coachPhone.checkScreen('lessons-report-form');
   await coachPhone.tapButton('Save report');
   await coachPhone.tapButton(/^Annelie van der Merwe Storm Report/);
@@ -84,6 +91,8 @@ test('acceptance lessons: a coach opens a slot, a rider books it, reads the repo
   await riderPhone.page.getByRole('checkbox', taskQuery).click();
   await expect(coachPhone.page.getByRole('checkbox', taskQuery)).toBeChecked();
   await riderPhone.checkScreen('lessons-report');
+  await riderPhone.tapButton(`Open exercise: ${EXERCISE.title}`);
+  await expect(riderPhone.page.getByText(EXERCISE.steps[0])).toBeVisible();
 });
 
 test('a booking made offline is refused if the slot filled up meanwhile', async ({
@@ -200,6 +209,29 @@ test("a coach writes a due report and finds it on the pupil's page beside shared
   await phone.checkScreen('lessons-pupil');
   await phone.selectHubTab('Shared rides');
   await expect(phone.getButton(/Storm/)).toBeVisible();
+});
+
+test('editing a report keeps the state of its remaining tasks', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, booking } = await createBookedLesson(server);
+  await postReport(coach, booking);
+  const phone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  const { page } = phone;
+  await phone.tapButton(/^Teaching/);
+  await phone.tapButton(/^Annelie van der Merwe/);
+  await page.getByRole('checkbox').click();
+
+  await phone.tapButton('Edit report');
+  await phone.fillField('Task 1', 'Sitting trot');
+  await phone.tapButton('Add a task');
+  await phone.tapButton('Remove task 2');
+  await phone.tapButton('Save report');
+
+  await expect(
+    page.getByRole('checkbox', { name: 'Sitting trot' }),
+  ).toBeChecked();
 });
 
 test('a coach adds and deletes a guest', async ({ server, openPhone }) => {

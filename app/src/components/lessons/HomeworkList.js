@@ -1,5 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useTranslation } from 'react-i18next';
 import { useLessonActions } from '../../hooks/useLessonActions.js';
-import { CheckRow, ListGroup } from '../index.js';
+import { CheckRow, IconButton, ListGroup } from '../index.js';
+
+const ExerciseButton = ({ task }) => {
+  const { t } = useTranslation('lessons');
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={BookOpen}
+      size="small"
+      label={t('homework.openExercise', { title: task.text })}
+      onPress={() =>
+        navigation.navigate('Exercise', {
+          exerciseId: task.exerciseId,
+          isHomework: true,
+        })
+      }
+    />
+  );
+};
 
 export const HomeworkList = ({ report, title }) => {
   const { setTaskState } = useLessonActions();
@@ -12,6 +33,7 @@ export const HomeworkList = ({ report, title }) => {
           isChecked={report.doneTaskIds.includes(task.id)}
           isStruckWhenChecked
           onChange={isDone => setTaskState(report, { taskId: task.id, isDone })}
+          trailing={task.exerciseId ? <ExerciseButton task={task} /> : null}
         />
       ))}
     </ListGroup>
