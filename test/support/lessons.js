@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { toSastInstant } from '@hoofspoor/shared/dates.js';
 import { joinGroup } from './groups.js';
 import { getRelativeDate } from './health.js';
-import { postRecord } from './records.js';
+import { listRecords, postRecord } from './records.js';
+
+// The phones run on tomorrow morning, so that no slot is in the server's past at any hour.
+export const PHONE_OPTIONS = {
+  startTime: `${getRelativeDate(1)}T08:10:00+02:00`,
+};
 
 export const buildSlotValues = ({
   dayOffset = 1,
@@ -58,6 +63,9 @@ export const postReport = (coach, booking) =>
     summary: 'Steadier contact today.',
     homework: [{ id: randomUUID(), text: 'Ride without stirrups' }],
   });
+
+export const listStatuses = async (user, typeName) =>
+  (await listRecords(user, typeName)).map(record => record.status).sort();
 
 export const listCoaches = async user =>
   (await user.api.get('/api/coaches')).body.coaches;
