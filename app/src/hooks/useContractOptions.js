@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listContractsSince } from '../store/books.js';
 import { joinDetails } from '../utils/booksText.js';
 import { formatDayMonth } from '../utils/format.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 import { useStoreQuery } from './useStoreQuery.js';
 
 // A supplier's bill may arrive after the horse has left.

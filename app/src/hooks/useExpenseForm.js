@@ -10,7 +10,7 @@ import { useContractOptions } from './useContractOptions.js';
 import { useHorses } from './useHorses.js';
 import { useRecordActions } from './useRecordActions.js';
 import { useRecords } from './useRecords.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 
 /** The livery horses, the user's horses without a contract, and `expense`'s own. */
 const useSubjectOptions = (stableId, expense) => {

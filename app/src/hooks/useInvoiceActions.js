@@ -6,7 +6,7 @@ import { buildReversal } from '@hoofspoor/shared/books/payments.js';
 import { v4 as createUuid } from 'uuid';
 import { useApi } from './useAccount.js';
 import { useRecordActions } from './useRecordActions.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 import { useShareDownload } from './useShareDownload.js';
 import { useRefresh } from './useSyncStatus.js';
 
@@ -36,11 +36,10 @@ export const useInvoiceActions = invoice => {
         localFields: { status: 'void', voidDate: today },
       }),
 
-    recordPayment: ({ id, ...typedValues }) =>
+    recordPayment: payment =>
       runAction(invoice, 'record-payment', {
-        body: { id, ...typedValues },
-        // A refused write displays the sent fields that its local fields repeat.
-        localFields: { ...typedValues, ...appendEntry({ id, ...typedValues }) },
+        body: payment,
+        localFields: appendEntry(payment),
       }),
 
     reversePayment(payment) {

@@ -5,7 +5,7 @@ import {
 } from '@hoofspoor/shared/books/invoices.js';
 import { liveryClientType } from '@hoofspoor/shared/livery.js';
 import { useRecord, useRecords } from './useRecords.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 import { useStable } from './useStables.js';
 
 /** The sent invoices with a balance, by due date. A client's phone holds only their own. */

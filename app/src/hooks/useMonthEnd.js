@@ -4,7 +4,7 @@ import { getDueMonth } from '@hoofspoor/shared/books/monthEnd.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { loadMonthEnd } from '../store/books.js';
 import { useApi } from './useAccount.js';
-import { useSastToday } from './useSastToday.js';
+import { useSastToday } from './useToday.js';
 import { useStoreQuery } from './useStoreQuery.js';
 import { useRefresh } from './useSyncStatus.js';
 

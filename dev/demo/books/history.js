@@ -12,6 +12,7 @@ import { expenseTable } from '../../../server/queries/expenses.js';
 import { extraTable } from '../../../server/queries/extras.js';
 import {
   insertPayment,
+  invoiceTable,
   listStableContracts,
   lockMonthInvoices,
 } from '../../../server/queries/invoices.js';
@@ -20,7 +21,7 @@ import { runMonthEnd } from '../../../server/services/monthEnd.js';
 import { createRandom } from '../../simulation/random.js';
 import { buildMonthEntries } from './monthlyEntries.js';
 
-// Days from the issue date to each instalment, repeated along the list of clients.
+// Days from the issue date to each instalment, cycled through the clients.
 const PAYMENT_DELAYS = [
   [33],
   [1],
@@ -65,6 +66,9 @@ const billMonth = async (transaction, { stable, month, today }) => {
   });
   for (const [index, { invoice }] of results.entries()) {
     const delays = PAYMENT_DELAYS[index % PAYMENT_DELAYS.length];
+    await invoiceTable.updateRow(transaction, invoice.id, {
+      mailStatus: 'sent',
+    });
     await payInvoice(transaction, invoice, delays, today);
   }
 };

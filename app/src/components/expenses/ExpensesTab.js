@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme.js';
 import { useExpenses } from '../../hooks/useExpenses.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatRandTick, listMonthGroups } from '../../utils/booksText.js';
 import { BarChart, Card, EmptyState, ListGroup, TextButton } from '../index.js';
 import { CsvExportButton } from '../invoices/CsvExportButton.js';

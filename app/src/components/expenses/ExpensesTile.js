@@ -4,7 +4,7 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useExpenses } from '../../hooks/useExpenses.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
 import { StatusTile } from '../index.js';
 

@@ -1,7 +1,7 @@
 import { sumBalances } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { Card, FigureRow } from '../index.js';
 
 export const BalanceCard = ({ label, unpaidInvoices }) => {

@@ -2,7 +2,7 @@ import { listClientBalances } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { ListGroup, ListRow } from '../index.js';
 
 export const ClientBalanceList = ({ unpaidInvoices, emptyState }) => {

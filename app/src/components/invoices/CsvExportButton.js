@@ -7,7 +7,7 @@ import { addMonthsToDate, getMonthStart } from '@hoofspoor/shared/dates.js';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { useShareDownload } from '../../hooks/useShareDownload.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 import {

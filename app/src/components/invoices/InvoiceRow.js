@@ -14,10 +14,9 @@ import { formatDate, formatDayMonth, formatMonth } from '../../utils/format.js';
 import { ListRow } from '../index.js';
 
 const describeInvoice = (t, invoice) => {
-  const balanceCents = getBalanceCents(invoice);
-  if (balanceCents > 0) {
-    return t(invoice.paidCents > 0 ? 'row.balanceDue' : 'row.due', {
-      amount: formatRand(balanceCents),
+  if (getBalanceCents(invoice) > 0) {
+    return t(invoice.paidCents > 0 ? 'row.partPaid' : 'row.due', {
+      amount: formatRand(invoice.paidCents),
       date: formatDayMonth(invoice.dueDate),
     });
   }
@@ -29,6 +28,7 @@ const describeInvoice = (t, invoice) => {
     : t('row.lineCount', { count: invoice.lines.length });
 };
 
+/** Shows the balance while there is one, so that unpaid rows add up to what is owed. */
 export const InvoiceRow = ({
   invoice,
   today,
@@ -37,6 +37,7 @@ export const InvoiceRow = ({
 }) => {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
+  const balanceCents = getBalanceCents(invoice);
   return (
     <ListRow
       title={hasClientName ? invoice.clientName : getInvoiceTitle(invoice)}
@@ -44,7 +45,7 @@ export const InvoiceRow = ({
         hasClientName && invoice.number && formatInvoiceNumber(invoice.number),
         describeInvoice(t, invoice),
       ])}
-      value={formatRand(invoice.totalCents)}
+      value={formatRand(balanceCents > 0 ? balanceCents : invoice.totalCents)}
       badge={getInvoiceBadge(invoice, today)}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
       {...rowProps}

@@ -1,7 +1,7 @@
 import { getBalanceCents } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { getInvoiceBadge } from '../../utils/booksText.js';
 import { formatDate } from '../../utils/format.js';
 import { Badge, Card, DetailRow, Divider, Figure, Row } from '../index.js';

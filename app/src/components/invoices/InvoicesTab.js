@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
 import { useUnbilledMonth } from '../../hooks/useMonthEnd.js';
 import { useRecordCount } from '../../hooks/useRecords.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { EmptyState, FilterChips, TextButton } from '../index.js';
 import { BalanceCard } from './BalanceCard.js';
 import { ClientBalanceList } from './ClientBalanceList.js';

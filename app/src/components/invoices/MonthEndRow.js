@@ -10,6 +10,7 @@ import { InvoiceRow } from './InvoiceRow.js';
 export const MonthEndRow = ({ entry, client, today }) => {
   const { t } = useTranslation('invoices');
   const { horseCount, extraCount, isProrated } = summarizeLines(entry.lines);
+  const total = formatRand(sumLines(entry.lines));
   const subtitle = joinDetails([
     horseCount > 0 && t('stable:horseCount', { count: horseCount }),
     isProrated && t('monthEnd.prorated'),
@@ -18,13 +19,19 @@ export const MonthEndRow = ({ entry, client, today }) => {
   ]);
 
   return entry.id ? (
-    <InvoiceRow isCard invoice={entry} today={today} subtitle={subtitle} />
+    <InvoiceRow
+      isCard
+      invoice={entry}
+      today={today}
+      subtitle={subtitle}
+      value={total}
+    />
   ) : (
     <ListRow
       isCard
       title={client?.name}
       subtitle={subtitle}
-      value={formatRand(sumLines(entry.lines))}
+      value={total}
       badge={{ label: t('monthEnd.notDrafted'), tone: 'warning' }}
     />
   );

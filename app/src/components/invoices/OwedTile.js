@@ -3,7 +3,7 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
 import { StatusTile } from '../index.js';
 

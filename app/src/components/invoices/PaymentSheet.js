@@ -8,7 +8,7 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { getInvoiceTitle, joinDetails } from '../../utils/booksText.js';
 import {
   DateField,

@@ -13,7 +13,7 @@ import {
 } from '../../components/index.js';
 import { MonthPager } from '../../components/invoices/MonthPager.js';
 import { useCostAnalysis } from '../../hooks/useExpenses.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 import { formatMonth } from '../../utils/format.js';
 

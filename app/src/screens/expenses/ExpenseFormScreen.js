@@ -16,7 +16,7 @@ import {
 import { PhotoField } from '../../components/photos/PhotoField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useExpenseForm } from '../../hooks/useExpenseForm.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { formatMonth } from '../../utils/format.js';
 
 const ExpenseForm = ({ stableId, expense, navigation }) => {

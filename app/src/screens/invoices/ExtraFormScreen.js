@@ -12,7 +12,7 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useContractOptions } from '../../hooks/useContractOptions.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 
 const NewExtrasForm = ({ stableId, navigation }) => {
   const { t } = useTranslation('invoices');

@@ -17,7 +17,7 @@ import { SendAllButton } from '../../components/invoices/SendAllButton.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useLiveryClients } from '../../hooks/useLivery.js';
 import { useMonthEnd, useMonthEndActions } from '../../hooks/useMonthEnd.js';
-import { useSastToday } from '../../hooks/useSastToday.js';
+import { useSastToday } from '../../hooks/useToday.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 
 /** Returns the manager's next step, with the invoices that it concerns. */

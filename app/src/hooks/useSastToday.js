@@ -1,1 +1,0 @@
-export { useSastToday } from './useToday.js';
