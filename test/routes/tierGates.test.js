@@ -201,6 +201,29 @@ const GATES = [
       });
     },
   ],
+  [
+    'stable',
+    'add an expense',
+    FROM_PREMIUM,
+    prepareStablePost('expenses', {
+      category: 'feed',
+      amountCents: 1200_00,
+      date: '2026-03-14',
+    }),
+  ],
+  [
+    'stable',
+    'run month-end',
+    FROM_PREMIUM,
+    async user => {
+      const stable = await postRecord(user, 'stables', STABLE_VALUES);
+      return {
+        method: 'post',
+        path: `/api/stables/${stable.id}/month-end`,
+        body: { month: '2020-01' },
+      };
+    },
+  ],
 ];
 
 let server;

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { attachPhoto, postTrackedRide } from './accountData.js';
+import { createBooksApi } from './books.js';
 import { getRelativeDate, postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
 import { postOuting } from './outings.js';
@@ -166,6 +167,16 @@ const addStables = async ({ server, user, horse }) => {
   return { yard, contract };
 };
 
+const addBooks = async ({ yard, contract }) => {
+  const books = createBooksApi(yard);
+  await books.addExtra(contract);
+  await books.addExpense({ contractId: contract.id });
+  await books.runMonthEnd('2020-01');
+  await books.sendAllDrafts();
+  await books.recordPayment((await books.listInvoices())[0]);
+  await books.runMonthEnd('2020-02');
+};
+
 const FEATURE_USAGES = [
   addAccountData,
   addHorses,
@@ -179,6 +190,7 @@ const FEATURE_USAGES = [
   addRideSharing,
   addMedals,
   addStables,
+  addBooks,
 ];
 
 /** Creates a `user` who has used every feature, and a `friend` involved in most. */
