@@ -5,6 +5,8 @@ import { seedHealth } from './health.js';
 import { seedOutings } from './outings.js';
 import { seedHorses } from './horses.js';
 import { seedLessons } from './lessons.js';
+import { seedLungeLogs } from './lunge.js';
+import { seedShows } from './shows.js';
 import { seedTrails } from './trails.js';
 import { seedPlans } from './plans.js';
 import { seedStable } from './stable.js';
@@ -29,6 +31,8 @@ const SEEDERS = [
   seedSharing,
   seedChallenges,
   seedTrails,
+  seedLungeLogs,
+  seedShows,
   seedOutings,
   // After the seeders that add horses.
   seedHealth,

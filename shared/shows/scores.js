@@ -13,7 +13,7 @@ export const SCORE_RULES = {
 };
 
 const UNIT_PATTERN = /(%|km\/[hu]|faults?|foute?|pen(alties)?|strafpunte)$/i;
-const SCORE_UPPER_BOUND = 1000;
+const RANK_UPPER_BOUND = 1000;
 const RANK_KEY_LENGTH = 8;
 
 // No score has a thousands separator, so the comma in "67,125" is a decimal one.
@@ -33,10 +33,14 @@ export const isPossibleScore = ({ discipline, score }) => {
   );
 };
 
-/** Returns text that sorts the better scores of one discipline first. */
-export const getScoreRankKey = ({ discipline, score }) => {
+/** Returns text that sorts the better scores of one discipline first, and equal ones by placing. */
+export const getScoreRankKey = ({ discipline, score, placing }) => {
   const rank = SCORE_RULES[discipline].isHigherBetter
-    ? SCORE_UPPER_BOUND - score
+    ? RANK_UPPER_BOUND - score
     : score;
-  return rank.toFixed(SCORE_DECIMAL_COUNT).padStart(RANK_KEY_LENGTH, '0');
+  return [rank, placing ?? RANK_UPPER_BOUND]
+    .map(value =>
+      value.toFixed(SCORE_DECIMAL_COUNT).padStart(RANK_KEY_LENGTH, '0'),
+    )
+    .join(' ');
 };

@@ -14,6 +14,11 @@ import {
 } from '../support/lessons.js';
 import { postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
+import {
+  buildLungeLog,
+  buildShowEntry,
+  postShowEntry,
+} from '../support/training.js';
 import { createStraightLine } from '../support/trailFixtures.js';
 import { STABLE_VALUES } from '../support/yard.js';
 
@@ -39,6 +44,32 @@ const prepareStablePost = (typeName, values) => async user => {
  * runs while the user is Professional; its request is sent on the tier under test.
  */
 const GATES = [
+  [
+    null,
+    'save a lunge log',
+    TIERS,
+    async user => buildPost('lunge-logs', buildLungeLog(await postHorse(user))),
+  ],
+  [
+    'shows',
+    'add a show entry',
+    ['professional'],
+    async user =>
+      buildPost('show-entries', buildShowEntry(await postHorse(user))),
+  ],
+  [
+    'shows',
+    'add a show result',
+    ['professional'],
+    async user => {
+      const entry = await postShowEntry(user, await postHorse(user));
+      return {
+        method: 'patch',
+        path: `/api/show-entries/${entry.id}`,
+        body: { score: 67.5 },
+      };
+    },
+  ],
   [
     'unlimitedHorses',
     'add a third horse',

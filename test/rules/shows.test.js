@@ -90,6 +90,15 @@ for (const [discipline, expected] of Object.entries({
   });
 }
 
+test('the better placing decides between equal scores', () => {
+  const entries = buildEntries('show_jumping', [
+    { score: 0 },
+    { score: 0, placing: 10 },
+    { score: 0, placing: 2 },
+  ]);
+  assert.equal(summarizeScores(entries).bestEntry.placing, 2);
+});
+
 const JUMPING_ENTRIES = buildEntries('show_jumping', [
   { score: 0, placing: 1 },
   { score: 8 },

@@ -12,6 +12,7 @@ import {
 } from './lessons.js';
 import { createReceipt } from './plans.js';
 import { listRecords, postHorse, postRecord } from './records.js';
+import { postLungeLog, postShowEntry } from './training.js';
 import { postTrail } from './trailFixtures.js';
 import { buildBookingValues, createYard, STABLE_VALUES } from './yard.js';
 
@@ -177,11 +178,19 @@ const addBooks = async ({ yard, contract }) => {
   await books.runMonthEnd('2020-02');
 };
 
+const addLungeLogsAndShows = async ({ user, friend, horse, friendHorse }) => {
+  await postLungeLog(user, friendHorse);
+  await postShowEntry(user, friendHorse);
+  await postLungeLog(friend, horse);
+  await postShowEntry(friend, horse);
+};
+
 const FEATURE_USAGES = [
   addAccountData,
   addHorses,
   addShares,
   addRides,
+  addLungeLogsAndShows,
   addHealthRecords,
   addGroups,
   addNotes,

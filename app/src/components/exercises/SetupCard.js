@@ -4,6 +4,8 @@ import { AppText, Card } from '../index.js';
 import { ArenaDiagram } from './ArenaDiagram.js';
 import { SpacingDiagram } from './SpacingDiagram.js';
 
+const preventUnitBreaks = text => text.replace(/(\d) (c?m)\b/g, '$1\u00a0$2');
+
 const LayoutDiagrams = ({ layout }) => {
   const { t } = useTranslation('exercises');
   const plan = buildArenaPlan(layout);
@@ -27,7 +29,7 @@ export const SetupCard = ({ exercise: { setup, layout } }) => {
   const { t } = useTranslation('exercises');
   return (
     <Card title={t('setup')}>
-      <AppText>{setup}</AppText>
+      <AppText>{preventUnitBreaks(setup)}</AppText>
       {layout ? <LayoutDiagrams layout={layout} /> : null}
     </Card>
   );

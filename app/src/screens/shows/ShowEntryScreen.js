@@ -37,6 +37,10 @@ const ShowEntryDetail = ({ entry, navigation }) => {
     navigation.navigate('ShowEntryForm', params),
   );
 
+  // An entry whose horse no longer exists needs the full form, to pick another.
+  const openResultForm = () =>
+    horseId ? setIsSheetOpen(true) : openForm({ entryId: entry.id });
+
   const deleteEntry = async () => {
     if (
       await confirmDelete(entry, {
@@ -66,7 +70,7 @@ const ShowEntryDetail = ({ entry, navigation }) => {
           <PillButton
             variant={isFuture ? 'secondary' : 'primary'}
             label={t(isFuture ? 'withdraw' : 'addResult')}
-            onPress={guardAction(() => setIsSheetOpen(true))}
+            onPress={guardAction(openResultForm)}
           />
         ) : null
       }
