@@ -55,6 +55,13 @@ export const formatWeekday = (value, { width = 'short' } = {}) =>
 export const formatMonth = (value, { isShort = false } = {}) =>
   formatPattern(value, isShort ? 'MMM' : 'MMMM yyyy');
 
+export const formatMonthRange = (startValue, endValue) =>
+  [startValue, endValue]
+    .map(
+      value => `${formatMonth(value, { isShort: true })} ${formatYear(value)}`,
+    )
+    .join(' – ');
+
 export const formatTime = value => formatPattern(value, 'HH:mm');
 
 export const formatDateTime = value =>

@@ -18,7 +18,7 @@ import {
 import { useAgenda } from '../../hooks/useAgenda.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatMonth } from '../../utils/format.js';
+import { formatMonth, formatMonthRange } from '../../utils/format.js';
 
 const MONTHS_PER_PAGE = 6;
 
@@ -34,9 +34,6 @@ const getPageRange = (today, pageIndex) => {
       : addDaysToDate(addMonthsToDate(firstDate, MONTHS_PER_PAGE), -1);
   return { firstDate, lastDate };
 };
-
-const formatMonthAndYear = date =>
-  `${formatMonth(date, { isShort: true })} ${date.slice(0, 4)}`;
 
 /** Params: optionally the `horseId` to filter by at first. */
 export const DevelopmentScreen = ({ route }) => {
@@ -62,7 +59,7 @@ export const DevelopmentScreen = ({ route }) => {
         <>
           <HorseFilter value={horseId} onChange={setHorseId} />
           <PeriodPager
-            title={`${formatMonthAndYear(firstDate)} – ${formatMonthAndYear(lastDate)}`}
+            title={formatMonthRange(firstDate, lastDate)}
             previousLabel={t('development.showEarlier')}
             nextLabel={t('development.showLater')}
             onPrevious={() => setPageIndex(pageIndex + 1)}

@@ -17,12 +17,7 @@ import { DisciplineAnalytics } from '../../components/shows/DisciplineAnalytics.
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useShowAnalytics } from '../../hooks/useShows.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatMonth, formatYear } from '../../utils/format.js';
-
-const formatPeriod = ({ firstDate, lastDate }) =>
-  [firstDate, lastDate]
-    .map(date => `${formatMonth(date, { isShort: true })} ${formatYear(date)}`)
-    .join(' – ');
+import { formatMonthRange } from '../../utils/format.js';
 
 const ShowAnalytics = ({ initialHorseId }) => {
   const { t } = useTranslation('shows');
@@ -79,7 +74,7 @@ const ShowAnalytics = ({ initialHorseId }) => {
     <>
       <HorseFilter value={horseId} onChange={setHorseId} />
       <PeriodPager
-        title={formatPeriod(period)}
+        title={formatMonthRange(period.firstDate, period.lastDate)}
         previousLabel={t('analytics.earlier')}
         nextLabel={t('analytics.later')}
         onPrevious={
