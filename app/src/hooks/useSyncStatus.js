@@ -4,7 +4,10 @@ import { useStore as useZustandStore } from 'zustand';
 import { OUTBOX_TOPIC } from '../store/outbox.js';
 import { PHOTOS_TOPIC } from '../store/photoStore.js';
 import { useAccountStore } from './useAccount.js';
+import { useExtensions } from './useExtensions.js';
 import { useStoreQuery } from './useStoreQuery.js';
+
+const LISTED_WRITE_COUNT = 20;
 
 const NO_COUNTS = {
   queuedWriteCount: 0,
@@ -23,6 +26,16 @@ const loadCounts = async store => {
     pendingPhotoCount,
     queuedPhotoCount: photos.length - pendingPhotoCount,
   };
+};
+
+const loadLatestQueuedWrites = async store => {
+  const writes = await store.outbox.listQueuedWrites(LISTED_WRITE_COUNT);
+  return Promise.all(
+    writes.map(async write => ({
+      ...write,
+      record: await store.getRecord({ name: write.type }, write.id),
+    })),
+  );
 };
 
 export const useIsOnline = () => {
@@ -68,3 +81,18 @@ export const useRefusedWrites = () => {
   });
   return { writes, retryWrites, discardWrite: outbox.discardWrite };
 };
+
+/** Each write's `record` is null once it has been deleted on this phone. */
+export const useLatestQueuedWrites = () => {
+  const { data: writes = [] } = useStoreQuery({
+    key: ['queuedWrites'],
+    topics: [OUTBOX_TOPIC],
+    load: loadLatestQueuedWrites,
+  });
+  return writes;
+};
+
+export const useSyncDescription = typeName =>
+  useExtensions('sync.descriptions').find(
+    ({ recordType }) => recordType.name === typeName,
+  );

@@ -163,6 +163,14 @@ export const createOutbox = ({ replica, writeHandlers, notifyChange }) => {
     return rows.map(parseWrite);
   };
 
+  /** Newest first. Leaves out the bodies, which may hold whole tracks. */
+  const listQueuedWrites = limit =>
+    database.query(
+      `SELECT sequence, type, id, effect, queued_at AS queuedAt FROM outbox
+       WHERE ${IS_SENDABLE} ORDER BY sequence DESC LIMIT ${Number(limit)}`,
+      [],
+    );
+
   const countWrites = async () => {
     const [counts] = await database.query(
       `SELECT (SELECT COUNT(*) FROM outbox WHERE ${IS_SENDABLE}) AS queuedWriteCount,
@@ -180,6 +188,7 @@ export const createOutbox = ({ replica, writeHandlers, notifyChange }) => {
     discardWrite,
     getNextWrite,
     listRefusedWrites,
+    listQueuedWrites,
     countWrites,
   };
 };

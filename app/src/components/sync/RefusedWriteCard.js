@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useExtensions } from '../../hooks/useExtensions.js';
+import { useSyncDescription } from '../../hooks/useSyncStatus.js';
 import { translateError } from '../../i18n/i18n.js';
 import { listEnteredValues } from '../../utils/enteredValues.js';
 import {
@@ -13,9 +13,7 @@ import {
 
 export const RefusedWriteCard = ({ write, onRetry, onDiscard }) => {
   const { t } = useTranslation('sync');
-  const description = useExtensions('sync.descriptions').find(
-    ({ recordType }) => recordType.name === write.type,
-  );
+  const description = useSyncDescription(write.type);
   const { code, fields, record } = write.refusal;
   const reasons = [...new Set(fields ? Object.values(fields) : [code])].map(
     translateError,

@@ -9,7 +9,9 @@ import {
   PillButton,
   Screen,
   Section,
+  showToast,
 } from '../../components/index.js';
+import { QueuedWriteList } from '../../components/sync/QueuedWriteList.js';
 import { RefusedWriteCard } from '../../components/sync/RefusedWriteCard.js';
 import { usePhotoActions } from '../../hooks/usePhotos.js';
 import { useSetting } from '../../hooks/useSetting.js';
@@ -36,10 +38,15 @@ export const SyncScreen = () => {
   const { value: lastSyncedAt } = useSetting('lastSyncedAt');
   const waitingCount = queuedWriteCount + queuedPhotoCount;
 
+  const syncNow = async () => {
+    const hasSynced = await refresh();
+    showToast(t(hasSynced ? 'syncSucceeded' : 'syncFailed'));
+  };
+
   return (
     <Screen
       title={t('title')}
-      footer={<PillButton label={t('syncNow')} onPress={refresh} />}
+      footer={<PillButton label={t('syncNow')} onPress={syncNow} />}
     >
       <ListRow
         isCard
@@ -96,6 +103,7 @@ export const SyncScreen = () => {
           ))}
         </Section>
       ) : null}
+      <QueuedWriteList />
     </Screen>
   );
 };
