@@ -13,7 +13,7 @@ const NO_ITEMS = [];
  * `{topics, loadItems({store, user, today, firstDate, lastDate, from, before})}`,
  * where `from` and `before` are the range's instants in the phone's time zone.
  * An item is `{id, date, time?, kind, horseId?, title, subtitle?, badge?, isDone?,
- * totals?: {rideCount, distanceM, durationS}, screen, params}`.
+ * totals?: {rideCount, teamRideCount, distanceM, durationS}, screen, params}`.
  */
 export const useAgenda = (slot, firstDate, lastDate) => {
   const sources = useExtensions(slot);

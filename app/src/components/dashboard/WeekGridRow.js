@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, kindColors, radii, spacing } from '../../constants/theme.js';
-import { AppText, Touchable } from '../index.js';
+import { HorseAvatar } from '../horses/HorseAvatar.js';
+import { AppText, Row, Touchable } from '../index.js';
 
 const MAX_MARKS_PER_DAY = 4;
 
@@ -15,14 +16,17 @@ export const WeekGridRow = ({ horse, dates, items, isSelected, onPress }) => {
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <AppText
-        variant="row"
-        tone={isSelected ? 'accent' : 'primary'}
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {horse.name}
-      </AppText>
+      <Row style={styles.heading}>
+        <HorseAvatar horse={horse} size={24} />
+        <AppText
+          variant="row"
+          tone={isSelected ? 'accent' : 'primary'}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {horse.name}
+        </AppText>
+      </Row>
       <View style={styles.days}>
         {dates.map(date => (
           <View
@@ -55,7 +59,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   selectedRow: { backgroundColor: colors.accentTint },
-  name: { paddingHorizontal: spacing.xs },
+  heading: { paddingHorizontal: spacing.xs },
+  name: { flex: 1 },
   days: { flexDirection: 'row' },
   day: {
     flex: 1,

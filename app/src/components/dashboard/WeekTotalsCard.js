@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { formatKilometres } from '../../utils/format.js';
-import { Card, FigureRow } from '../index.js';
+import { AppText, Card, FigureRow } from '../index.js';
 
 const formatHoursAndMinutes = durationS => {
   const minuteCount = Math.round(durationS / 60);
@@ -11,6 +11,7 @@ const formatHoursAndMinutes = durationS => {
 export const WeekTotalsCard = ({ items }) => {
   const { t } = useTranslation('dashboard');
   const sumTotal = field => sum(items, item => item.totals?.[field]);
+  const teamRideCount = sumTotal('teamRideCount');
   return (
     <Card isDark testID="week-totals">
       <FigureRow
@@ -28,6 +29,11 @@ export const WeekTotalsCard = ({ items }) => {
           },
         ]}
       />
+      {teamRideCount > 0 ? (
+        <AppText variant="caption" tone="secondary">
+          {t('totals.teamRides', { count: teamRideCount })}
+        </AppText>
+      ) : null}
     </Card>
   );
 };

@@ -7,8 +7,9 @@ import { ListGroup, ListRow } from '../index.js';
 
 /**
  * Lists the links contributed to `slot`: `{order, icon, titleKey, subtitleKey?,
- * screen, feature?, isVisible?}`. A link opens its screen with `params`; a locked
- * screen explains the lock itself. `isVisible` receives `user` and the other props.
+ * screen, feature?, isUnlocked?, isVisible?}`. A link opens its screen with `params`;
+ * a locked screen explains the lock itself. `isUnlocked` replaces `feature` where the
+ * user's tier alone does not decide. Both functions receive `user` and the other props.
  */
 export const MenuSlot = ({ slot, title, params, ...props }) => {
   const { t } = useTranslation();
@@ -18,19 +19,24 @@ export const MenuSlot = ({ slot, title, params, ...props }) => {
     link => link.isVisible?.({ user, ...props }) ?? true,
   );
 
+  const isLinkUnlocked = ({ feature, isUnlocked }) =>
+    feature
+      ? hasFeature(user.tier, feature)
+      : (isUnlocked?.({ user, ...props }) ?? true);
+
   if (links.length === 0) {
     return null;
   }
   return (
     <ListGroup title={title}>
-      {links.map(({ icon, titleKey, subtitleKey, screen, feature }) => (
+      {links.map(link => (
         <ListRow
-          key={titleKey}
-          icon={icon}
-          title={t(titleKey)}
-          subtitle={subtitleKey && t(subtitleKey)}
-          isLocked={feature !== undefined && !hasFeature(user.tier, feature)}
-          onPress={() => navigation.navigate(screen, params)}
+          key={link.titleKey}
+          icon={link.icon}
+          title={t(link.titleKey)}
+          subtitle={link.subtitleKey && t(link.subtitleKey)}
+          isLocked={!isLinkUnlocked(link)}
+          onPress={() => navigation.navigate(link.screen, params)}
         />
       ))}
     </ListGroup>

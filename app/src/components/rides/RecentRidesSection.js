@@ -1,8 +1,10 @@
+import { hasHorsePermission } from '@hoofspoor/shared/horses.js';
 import { rideType } from '@hoofspoor/shared/rides.js';
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
-import { AppText, Card, Section, Stack } from '../index.js';
+import { AppText, PillButton, Section, Stack } from '../index.js';
 import { RideRow } from './RideRow.js';
 
 const RECENT_RIDE_COUNT = 3;
@@ -28,14 +30,22 @@ export const RecentRidesSection = ({ horse }) => {
     >
       <Stack gap="sm">
         {rides.map(ride => (
-          <RideRow key={ride.id} ride={ride} />
+          <RideRow key={ride.id} ride={ride} hasHorseName={!horse} />
         ))}
         {rides.length === 0 && (
-          <Card>
-            <AppText tone="secondary">{t('list.emptyMessage')}</AppText>
-          </Card>
+          <AppText tone="secondary">{t('list.emptyMessage')}</AppText>
         )}
       </Stack>
+      {horse && hasHorsePermission(horse, 'addRide') ? (
+        <PillButton
+          variant="secondary"
+          icon={Plus}
+          label={t('manual.title')}
+          onPress={() =>
+            navigation.navigate('ManualRide', { horseId: horse.id })
+          }
+        />
+      ) : null}
     </Section>
   );
 };

@@ -4,11 +4,15 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useRideHorseName } from '../../hooks/useRides.js';
-import { formatRideStart, formatRideTotals } from '../../utils/rideText.js';
+import {
+  formatRideStart,
+  formatRideTitle,
+  formatRideTotals,
+} from '../../utils/rideText.js';
 import { AppText, Badge, Card, Row, Stack } from '../index.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 
-export const RideRow = ({ ride }) => {
+export const RideRow = ({ ride, hasHorseName = true }) => {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const horseName = useRideHorseName(ride);
@@ -29,11 +33,11 @@ export const RideRow = ({ ride }) => {
               : `${formatRideStart(ride)} · ${ride.riderName}`}
           </AppText>
           <AppText variant="button" numberOfLines={1}>
-            {horseName}
+            {hasHorseName ? horseName : formatRideTitle(ride)}
           </AppText>
           <AppText variant="detail">{formatRideTotals(ride)}</AppText>
         </Stack>
-        {ride.isLesson && (
+        {ride.isLesson && hasHorseName && (
           <Stack>
             <Badge label={t('lesson')} tone="success" />
           </Stack>

@@ -18,6 +18,7 @@ export const accountsFeature = {
   },
   fullScreens: { VerifyEmail: VerifyEmailScreen },
   extensions: {
+    'dashboard.shortcuts': [{ order: 0, Component: VerifyEmailBanner }],
     'you.cards': [{ order: 0, Component: VerifyEmailBanner }],
   },
 };

@@ -60,6 +60,7 @@ export const challengesFeature = {
         order: 60,
         icon: Award,
         titleKey: 'challenges:menuTitle',
+        subtitleKey: 'challenges:menuSubtitle',
         screen: 'Challenges',
       },
     ],

@@ -6,17 +6,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GroupFormSheet } from '../../components/groups/GroupFormSheet.js';
 import { InviteCard } from '../../components/groups/InviteCard.js';
 import { MemberRow } from '../../components/groups/MemberRow.js';
 import {
   IconButton,
-  ListGroup,
-  ListRow,
   ListScreen,
   OptionSheet,
+  PillButton,
+  Stack,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { spacing } from '../../constants/theme.js';
 import { useGroupActions } from '../../hooks/useGroupActions.js';
 import { useGroupMembers } from '../../hooks/useGroups.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
@@ -70,26 +72,24 @@ const GroupMembers = ({ group }) => {
           />
         )}
         listFooter={
-          <ListGroup>
+          <Stack gap="sm" style={styles.actions}>
             {actions.canLeave && (
-              <ListRow
-                isDestructive
-                hasChevron={false}
+              <PillButton
+                variant="danger"
                 icon={LogOut}
-                title={t('leave.action')}
+                label={t('leave.action')}
                 onPress={actions.leaveGroup}
               />
             )}
             {group.isAdmin && (
-              <ListRow
-                isDestructive
-                hasChevron={false}
+              <PillButton
+                variant="danger"
                 icon={Trash}
-                title={t('delete.action')}
+                label={t('delete.action')}
                 onPress={actions.deleteGroup}
               />
             )}
-          </ListGroup>
+          </Stack>
         }
       />
       {selectedMember && (
@@ -115,3 +115,5 @@ export const GroupMembersScreen = ({ route }) => (
     {group => <GroupMembers group={group} />}
   </RecordLoader>
 );
+
+const styles = StyleSheet.create({ actions: { marginTop: spacing.sm } });

@@ -1,4 +1,7 @@
-import { healthRecordType } from '@hoofspoor/shared/health/records.js';
+import {
+  healthRecordType,
+  isHealthUnlocked,
+} from '@hoofspoor/shared/health/records.js';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { CareAlertScheduler } from '../../components/health/CareAlertScheduler.js';
@@ -47,6 +50,7 @@ export const healthFeature = {
         titleKey: 'health:timeline.title',
         subtitleKey: 'health:timeline.menuSubtitle',
         screen: 'Health',
+        isUnlocked: ({ user, horse }) => isHealthUnlocked(user, horse),
       },
     ],
     'you.ridingMenu': [

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
 import { HorseRow } from '../../components/horses/HorseRow.js';
 import {
   EmptyState,
@@ -40,6 +41,7 @@ export const HorsesScreen = ({ navigation }) => {
           />
         ) : null
       }
+      header={<ExtensionSlot slot="horses.alerts" />}
       data={horses.filter(horse => matchesSearch(horse.name, searchText))}
       renderItem={({ item }) => (
         <HorseRow

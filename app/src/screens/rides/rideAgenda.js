@@ -2,16 +2,19 @@ import { toLocalDate, toLocalTime } from '@hoofspoor/shared/dates.js';
 import { rideType } from '@hoofspoor/shared/rides.js';
 import { formatRideTitle, formatRideTotals } from '../../utils/rideText.js';
 
-const buildAgendaItem = ride => ({
+const NO_BREAK_SPACE = '\u00A0';
+
+const buildAgendaItem = (ride, user) => ({
   id: ride.id,
   kind: 'ride',
   date: toLocalDate(ride.startedAt),
   time: toLocalTime(ride.startedAt),
   horseId: ride.horseId,
   title: formatRideTitle(ride),
-  subtitle: formatRideTotals(ride),
+  subtitle: formatRideTotals(ride).replace(/ /g, NO_BREAK_SPACE),
   totals: {
     rideCount: 1,
+    teamRideCount: ride.userId === user.id ? 0 : 1,
     distanceM: ride.distanceM,
     durationS: ride.durationS,
   },
@@ -21,12 +24,12 @@ const buildAgendaItem = ride => ({
 
 export const rideAgendaSource = {
   topics: [rideType],
-  async loadItems({ store, from, before }) {
+  async loadItems({ store, user, from, before }) {
     const rides = await store.listRecords(rideType, {
       index: 'byDate',
       from,
       before,
     });
-    return rides.map(buildAgendaItem);
+    return rides.map(ride => buildAgendaItem(ride, user));
   },
 };

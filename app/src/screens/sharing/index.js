@@ -50,6 +50,7 @@ export const sharingFeature = {
   },
   extensions: {
     'dashboard.alerts': [{ order: 30, Component: InvitationsBanner }],
+    'horses.alerts': [{ Component: InvitationsBanner }],
     'horse.menu': [
       {
         order: 80,
