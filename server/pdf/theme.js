@@ -1,13 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
 const readFont = weight =>
-  readFileSync(
+  openSync(
     require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
   );
 
+// Parsed once: given a buffer, pdfkit would parse the layout tables for every document.
 export const FONTS = {
   regular: readFont('400Regular'),
   bold: readFont('700Bold'),
