@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import {
   addDaysToDate,
+  countDaysBetween,
+  getWeekStart,
   MINUTE_MS,
   toLocalDate,
   toLocalInstant,
@@ -12,6 +14,7 @@ import {
   idField,
   instantField,
   integerField,
+  listField,
   optionalField,
   textField,
   timeField,
@@ -96,6 +99,14 @@ export const seriesOptionsSchema = z.object({
   includesLaterSlots: booleanField(),
 });
 
+/** New details for a slot and the later slots of its series, with the new start of each. */
+export const seriesUpdateSchema = slotDetailsSchema.extend({
+  slots: listField(
+    z.object({ id: idField(), startsAt: instantField() }),
+    MAX_WEEK_COUNT,
+  ),
+});
+
 export const lessonHorseSchema = z.object({
   horseId: lessonBookingType.schema.shape.horseId,
 });
@@ -105,6 +116,7 @@ export const slotFormSchema = slotDetailsSchema.extend({
   time: timeField(),
   weekCount: integerField({ min: 1, max: MAX_WEEK_COUNT }),
   pupilId: optionalField(idField()),
+  ...seriesOptionsSchema.shape,
 });
 
 export const getEndInstant = ({ startsAt, durationMin }) =>
@@ -123,6 +135,21 @@ export const listWeeklyStarts = ({ date, time, weekCount }) =>
   Array.from({ length: weekCount }, (_, weekIndex) =>
     toLocalInstant(addDaysToDate(date, weekIndex * 7), time),
   );
+
+/** Moves `slots[0]` to `date` and `time`. Each other slot keeps its offset in calendar weeks. */
+export const listMovedStarts = (slots, { date, time }) => {
+  const getSlotWeek = slot => getWeekStart(toLocalDate(slot.startsAt));
+  return slots.map(slot => {
+    const dayOffset = countDaysBetween(
+      getSlotWeek(slots[0]),
+      getSlotWeek(slot),
+    );
+    return {
+      id: slot.id,
+      startsAt: toLocalInstant(addDaysToDate(date, dayOffset), time),
+    };
+  });
+};
 
 export const areSlotsOverlapping = (first, second) =>
   first.startsAt < getEndInstant(second) &&

@@ -15,10 +15,11 @@ CREATE TABLE lesson_slots (
   status text NOT NULL DEFAULT 'scheduled' CHECK (status IN ('scheduled', 'completed', 'cancelled')),
   created_at timestamptz NOT NULL DEFAULT now(),
   CONSTRAINT lesson_slots_within_capacity CHECK (booked_count <= capacity),
-  -- The ranges are half-open, which allows back-to-back slots.
+  -- The ranges are half-open, which allows back-to-back slots. DEFERRABLE checks
+  -- at the end of a statement, so that one UPDATE can move a series by whole weeks.
   CONSTRAINT lesson_slots_no_overlap
     EXCLUDE USING gist (coach_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
-    WHERE (status <> 'cancelled')
+    WHERE (status <> 'cancelled') DEFERRABLE
 );
 CREATE INDEX lesson_slots_coach_id_index ON lesson_slots (coach_id, starts_at);
 

@@ -95,11 +95,11 @@ export const copyBookingToSlots = (transaction, bookingId, slotIds) =>
     [bookingId, slotIds],
   );
 
-export const listActiveBookingIds = (database, slotId) =>
+export const listActiveBookingIds = (database, slotIds) =>
   queryIds(
     database,
-    'SELECT id FROM lesson_bookings WHERE slot_id = $1 AND NOT is_cancelled',
-    [slotId],
+    'SELECT id FROM lesson_bookings WHERE slot_id = ANY ($1) AND NOT is_cancelled',
+    [slotIds],
   );
 
 /** Returns the ids of the bookings that were cancelled with the slots. */

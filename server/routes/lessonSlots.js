@@ -3,6 +3,7 @@ import {
   hasLessonStarted,
   lessonSlotType,
   seriesOptionsSchema,
+  seriesUpdateSchema,
 } from '@hoofspoor/shared/lessons.js';
 import { consumeSchedulingQuota } from '../access/lessons.js';
 import { requireFeature } from '../access/users.js';
@@ -27,6 +28,66 @@ const requireEditableSlot = ({ user, record }) => {
   if (record.status === 'cancelled') {
     throw new ApiError(409, 'lesson_unavailable', 'The slot is cancelled.');
   }
+};
+
+const requireCapacity = ({ bookedCount }, capacity) => {
+  if (capacity < bookedCount) {
+    throw new ApiError(
+      409,
+      'capacity_below_bookings',
+      `capacity must be at least bookedCount (${bookedCount}).`,
+    );
+  }
+};
+
+/** `updates` are `{previous, slot}`. Notifies the pupils of those whose schedule changed. */
+const publishUpdates = async (request, updates) => {
+  const movedSlotIds = updates
+    .filter(({ previous, slot }) =>
+      SCHEDULE_FIELDS.some(field => slot[field] !== previous[field]),
+    )
+    .map(({ slot }) => slot.id);
+  if (movedSlotIds.length > 0) {
+    await consumeSchedulingQuota(request);
+    const bookingIds = await listActiveBookingIds(
+      request.transaction,
+      movedSlotIds,
+    );
+    await notifyLessonChange(request, 'changed', bookingIds);
+  }
+  await publishChange(request);
+};
+
+/** Ignores an entry of `values.slots` that is neither this slot nor a later scheduled one. */
+const updateSeries = async request => {
+  const { transaction, context, user, id } = request;
+  const { slots, ...details } = request.values;
+  requireEditableSlot(request);
+  const startsBySlotId = new Map(slots.map(slot => [slot.id, slot.startsAt]));
+  const seriesSlotIds = [id, ...(await lockLaterSlots(transaction, id))];
+  const previousSlots = await context.records.loadRecords(
+    transaction,
+    user.id,
+    lessonSlotTable,
+    seriesSlotIds.filter(slotId => startsBySlotId.has(slotId)),
+  );
+  const updates = previousSlots.map(previous => {
+    requireCapacity(previous, details.capacity);
+    const values = { ...details, startsAt: startsBySlotId.get(previous.id) };
+    const slot = {
+      ...values,
+      id: previous.id,
+      endsAt: getEndInstant(values),
+      // The calendar attachment uses revision as its SEQUENCE.
+      revision: previous.revision + 1,
+    };
+    return { previous, slot };
+  });
+  await lessonSlotTable.updateRows(
+    transaction,
+    updates.map(({ slot }) => slot),
+  );
+  await publishUpdates(request, updates);
 };
 
 const updateStatus = async (request, status) => {
@@ -65,31 +126,20 @@ export const lessonSlotResource = {
   },
 
   prepareUpdate(request) {
-    const { record, values } = request;
     requireEditableSlot(request);
-    if (values.capacity < record.bookedCount) {
-      throw new ApiError(
-        409,
-        'capacity_below_bookings',
-        `capacity must be at least bookedCount (${record.bookedCount}).`,
-      );
-    }
-    return { endsAt: getEndInstant(values) };
+    requireCapacity(request.record, request.values.capacity);
+    return { endsAt: getEndInstant(request.values) };
   },
 
   afterCreate: publishChange,
 
-  async afterUpdate(request) {
-    const { transaction, id, record, previous } = request;
-    if (SCHEDULE_FIELDS.some(field => record[field] !== previous[field])) {
-      await consumeSchedulingQuota(request);
-      const bookingIds = await listActiveBookingIds(transaction, id);
-      await notifyLessonChange(request, 'changed', bookingIds);
-    }
-    await publishChange(request);
-  },
+  afterUpdate: request =>
+    publishUpdates(request, [
+      { previous: request.previous, slot: request.record },
+    ]),
 
   actions: {
+    'update-series': { schema: seriesUpdateSchema, run: updateSeries },
     cancel: { schema: seriesOptionsSchema, run: cancelSlot },
     complete: { run: completeSlot },
     reopen: { run: request => updateStatus(request, 'scheduled') },

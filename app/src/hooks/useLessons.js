@@ -37,15 +37,18 @@ export const useDiarySlots = (firstDate, dayCount) => {
 };
 
 /** The number of scheduled slots that follow `slot` in its weekly series. */
-export const useLaterSlotCount = slot => {
+/** The scheduled slots that follow `slot` in its series. `slot` may be undefined. */
+export const useLaterSlots = slot => {
   const { records } = useRecords(lessonSlotType, {
     index: 'bySeries',
-    prefix: [slot.seriesId],
-    from: slot.startsAt,
-    isEnabled: Boolean(slot.seriesId),
+    prefix: [slot?.seriesId],
+    from: slot?.startsAt,
+    isEnabled: Boolean(slot?.seriesId),
   });
-  return records.filter(other => other.id !== slot.id).length;
+  return records.filter(other => other.id !== slot.id);
 };
+
+export const useLaterSlotCount = slot => useLaterSlots(slot).length;
 
 /** A lesson is a booking with its `report`, which may be null. */
 export const useLessons = query => {

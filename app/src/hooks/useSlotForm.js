@@ -1,6 +1,7 @@
 import {
   getLocalStart,
   lessonSlotType,
+  listMovedStarts,
   listWeeklyStarts,
   slotFormSchema,
 } from '@hoofspoor/shared/lessons.js';
@@ -18,30 +19,59 @@ const createFieldError = (field, code) =>
     fields: { [field]: code },
   });
 
-const requireNoOverlap = async (store, slot) => {
-  if (await hasOverlappingSlot(store, slot)) {
-    throw createFieldError(
-      'time',
-      `slot_overlap_on:${formatShortDate(slot.startsAt)}`,
-    );
+const requireNoOverlap = async (store, newSlots, replacedSlots = []) => {
+  const replacedSlotIds = replacedSlots.map(({ id }) => id);
+  for (const newSlot of newSlots) {
+    if (await hasOverlappingSlot(store, newSlot, replacedSlotIds)) {
+      throw createFieldError(
+        'time',
+        `slot_overlap_on:${formatShortDate(newSlot.startsAt)}`,
+      );
+    }
   }
 };
 
-/** A form that creates one or more weekly slots, or edits `slot`. `onSaved` receives the first date. */
-export const useSlotForm = ({ slot, defaultValues, pupils, onSaved }) => {
+/**
+ * A form that creates one or more weekly slots, or edits `slot` and optionally
+ * its `laterSlots`. `onSaved` receives the first date.
+ */
+export const useSlotForm = ({
+  slot,
+  laterSlots,
+  defaultValues,
+  pupils,
+  onSaved,
+}) => {
   const store = useAccountStore();
-  const { createRecord, updateRecord } = useRecordActions(lessonSlotType);
+  const { createRecord, updateRecord, runAction } =
+    useRecordActions(lessonSlotType);
   const { bookPupil } = useLessonActions();
   const [openedSlot] = useState(slot);
 
-  const updateSlot = async values => {
-    if (values.capacity < slot.bookedCount) {
+  const updateSlots = async ({ start, details, includesLaterSlots }) => {
+    const editedSlots = includesLaterSlots ? [slot, ...laterSlots] : [slot];
+    if (editedSlots.some(({ bookedCount }) => details.capacity < bookedCount)) {
       throw createFieldError('capacity', 'capacity_below_bookings');
     }
-    await updateRecord(openedSlot, values);
+    const starts = listMovedStarts(editedSlots, start);
+    const newSlots = starts.map(({ startsAt }) => ({ ...details, startsAt }));
+    await requireNoOverlap(store, newSlots, editedSlots);
+    if (includesLaterSlots) {
+      await runAction(slot, 'update-series', {
+        body: { ...details, slots: starts },
+        localFields: newSlots[0],
+      });
+    } else {
+      await updateRecord(openedSlot, newSlots[0]);
+    }
   };
 
-  const createSlots = async (weeklyValues, pupil) => {
+  const createSlots = async ({ start, details, weekCount, pupilId }) => {
+    const weeklyValues = listWeeklyStarts({ ...start, weekCount }).map(
+      startsAt => ({ ...details, startsAt }),
+    );
+    await requireNoOverlap(store, weeklyValues);
+    const pupil = pupils.find(({ id }) => id === pupilId);
     const isSeries = weeklyValues.length > 1;
     const seriesId = isSeries ? createUuid() : null;
     const slots = [];
@@ -66,20 +96,19 @@ export const useSlotForm = ({ slot, defaultValues, pupils, onSaved }) => {
         ? { ...openedSlot, ...getLocalStart(openedSlot) }
         : defaultValues),
     },
-    async onSubmit({ date, time, weekCount, pupilId, ...details }) {
-      const weeklyValues = listWeeklyStarts({ date, time, weekCount }).map(
-        startsAt => ({ ...details, startsAt }),
-      );
-      for (const values of weeklyValues) {
-        await requireNoOverlap(store, { ...values, id: openedSlot?.id });
-      }
+    async onSubmit({
+      date,
+      time,
+      weekCount,
+      pupilId,
+      includesLaterSlots,
+      ...details
+    }) {
+      const start = { date, time };
       if (openedSlot) {
-        await updateSlot(weeklyValues[0]);
+        await updateSlots({ start, details, includesLaterSlots });
       } else {
-        await createSlots(
-          weeklyValues,
-          pupils.find(pupil => pupil.id === pupilId),
-        );
+        await createSlots({ start, details, weekCount, pupilId });
       }
       onSaved(date);
     },

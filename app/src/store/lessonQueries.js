@@ -106,17 +106,17 @@ export const listLessonsWithHomework = async store => {
   return lessons.filter(Boolean);
 };
 
-/** `slot.id`, if set, is excluded from the comparison. */
-export const hasOverlappingSlot = async (store, slot) => {
+export const hasOverlappingSlot = async (store, slot, ignoredSlotIds) => {
   // Stored slots never overlap each other, so only the latest other one can overlap `slot`.
   const precedingSlots = await store.listRecords(lessonSlotType, {
     index: 'byStart',
     before: getEndInstant(slot),
     isDescending: true,
-    limit: 2,
+    limit: ignoredSlotIds.length + 1,
   });
   return precedingSlots.some(
-    other => other.id !== slot.id && areSlotsOverlapping(other, slot),
+    other =>
+      !ignoredSlotIds.includes(other.id) && areSlotsOverlapping(other, slot),
   );
 };
 

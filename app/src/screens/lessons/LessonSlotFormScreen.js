@@ -20,11 +20,12 @@ import {
   Screen,
   SelectField,
   showToast,
+  SwitchField,
   TextField,
   TimeField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useBookablePupils } from '../../hooks/useLessons.js';
+import { useBookablePupils, useLaterSlots } from '../../hooks/useLessons.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSlotForm } from '../../hooks/useSlotForm.js';
 import { formatShortDate } from '../../utils/format.js';
@@ -47,8 +48,10 @@ const suggestSlotValues = (date, previousSlot) => {
 const LessonSlotForm = ({ slot, date, recentSlots, navigation }) => {
   const { t } = useTranslation('lessons');
   const pupils = useBookablePupils();
+  const laterSlots = useLaterSlots(slot);
   const form = useSlotForm({
     slot,
+    laterSlots,
     pupils,
     defaultValues: suggestSlotValues(date, recentSlots[0]),
     onSaved(savedDate) {
@@ -61,11 +64,7 @@ const LessonSlotForm = ({ slot, date, recentSlots, navigation }) => {
   });
 
   return (
-    <FormScreen
-      title={t(slot ? 'slot.edit' : 'slot.add')}
-      subtitle={slot?.seriesId ? t('slot.editHint') : undefined}
-      form={form}
-    >
+    <FormScreen title={t(slot ? 'slot.edit' : 'slot.add')} form={form}>
       <FieldRow>
         <DateField name="date" label={t('labels.date')} />
         <TimeField name="time" label={t('fields.start')} />
@@ -84,6 +83,13 @@ const LessonSlotForm = ({ slot, date, recentSlots, navigation }) => {
         label={t('fields.venue')}
         suggestions={recentSlots.map(({ venue }) => venue)}
       />
+      {laterSlots.length > 0 ? (
+        <SwitchField
+          name="includesLaterSlots"
+          label={t('slot.editLaterWeeks')}
+          hint={t('slot.editLaterWeeksHint', { count: laterSlots.length })}
+        />
+      ) : null}
       {slot ? null : (
         <ChipsField
           name="weekCount"
