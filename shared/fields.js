@@ -69,6 +69,11 @@ export const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
 export const pastDateField = errorCode =>
   dateField().refine(isPastDate, errorCode);
 
+export const monthField = () =>
+  z
+    .string(reportAs('invalid_date'))
+    .regex(/^(19|2[01])\d\d-(0[1-9]|1[0-2])$/, 'invalid_date');
+
 export const timeField = () =>
   z.iso.time({ precision: -1, ...reportAs('invalid_time') });
 

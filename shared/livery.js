@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { z } from 'zod';
 import {
   booleanField,
@@ -6,7 +7,9 @@ import {
   enumField,
   idField,
   integerField,
+  listField,
   moneyField,
+  monthField,
   notesField,
   optionalField,
   textField,
@@ -18,6 +21,7 @@ export const LIVERY_TYPES = ['full', 'part', 'grass', 'diy'];
 export const CONTRACT_STATUSES = ['onboarding', 'active', 'ended'];
 export const VACCINATION_CHECKS = ['up_to_date', 'outstanding'];
 export const DEFAULT_NOTICE_DAYS = 30;
+const MAX_PREVIOUS_RATE_COUNT = 200;
 
 /** For documents and mail, which the server writes in English. */
 export const LIVERY_TYPE_NAMES = {
@@ -69,7 +73,20 @@ export const END_BEFORE_START_ISSUE = {
   message: 'contract_ends_before_start',
 };
 
-/** The server adds `clientName` and `isHorseShared`. Both dates are inclusive. */
+const previousRatesField = () =>
+  listField(
+    z.object({
+      type: enumField(LIVERY_TYPES),
+      monthlyFeeCents: moneyField(),
+      lastMonth: monthField(),
+    }),
+    MAX_PREVIOUS_RATE_COUNT,
+  ).transform(rates => sort(rates, rate => rate.lastMonth));
+
+/**
+ * The server adds `clientName` and `isHorseShared`. Both dates are inclusive.
+ * `type` and `monthlyFeeCents` are the latest rate: see liveryRates.js.
+ */
 export const liveryContractType = defineRecordType({
   name: 'livery-contracts',
   schema: z
@@ -81,6 +98,7 @@ export const liveryContractType = defineRecordType({
       isYardProfile: booleanField(),
       type: enumField(LIVERY_TYPES),
       monthlyFeeCents: moneyField(),
+      previousRates: previousRatesField(),
       depositCents: optionalField(moneyField()),
       noticeDays: integerField({ min: 0, max: 365 }).default(
         DEFAULT_NOTICE_DAYS,

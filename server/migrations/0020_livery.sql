@@ -50,6 +50,8 @@ CREATE TABLE livery_contracts (
   consent_user_id uuid REFERENCES users ON DELETE SET NULL,
   type text NOT NULL CHECK (type IN ('full', 'part', 'grass', 'diy')),
   monthly_fee_cents integer NOT NULL CHECK (monthly_fee_cents >= 0),
+  -- [{type, monthlyFeeCents, lastMonth}]: what applied before type and monthly_fee_cents.
+  previous_rates jsonb NOT NULL DEFAULT '[]',
   deposit_cents integer CHECK (deposit_cents >= 0),
   notice_days integer NOT NULL DEFAULT 30 CHECK (notice_days >= 0),
   terms text,

@@ -1,5 +1,6 @@
 import { getPlanDailyKg } from '@hoofspoor/shared/feedStock.js';
 import { LIVERY_TYPE_NAMES } from '@hoofspoor/shared/livery.js';
+import { getRate, listLaterRates } from '@hoofspoor/shared/liveryRates.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import {
   drawColumns,
@@ -17,11 +18,15 @@ const SIGNATURE_LINE = '_'.repeat(34);
 const formatDayCount = dayCount =>
   `${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
 
-const drawSummary = (document, stable, contract) => {
+const describeLaterRate = ({ firstMonth, type, monthlyFeeCents }) =>
+  `From ${formatLongDate(`${firstMonth}-01`)}: ${LIVERY_TYPE_NAMES[type]} at ${formatRand(monthlyFeeCents)} a month.`;
+
+const drawSummary = (document, { stable, contract, month }) => {
+  const { type, monthlyFeeCents } = getRate(contract, month);
   const { endDate, depositCents } = contract;
   drawColumns(document, [
     { label: 'Horse', heading: contract.horseName },
-    { label: 'Livery', heading: LIVERY_TYPE_NAMES[contract.type] },
+    { label: 'Livery', heading: LIVERY_TYPE_NAMES[type] },
     { label: 'First day', heading: formatLongDate(contract.startDate) },
     {
       label: 'Last day',
@@ -31,7 +36,7 @@ const drawSummary = (document, stable, contract) => {
   drawColumns(document, [
     {
       label: 'Monthly fee',
-      heading: formatRand(contract.monthlyFeeCents),
+      heading: formatRand(monthlyFeeCents),
       lines: [stable.vatNumber && 'VAT included'],
     },
     {
@@ -44,6 +49,9 @@ const drawSummary = (document, stable, contract) => {
     },
     { label: 'Notice period', heading: formatDayCount(contract.noticeDays) },
   ]);
+  for (const rate of listLaterRates(contract, month)) {
+    drawParagraph(document, describeLaterRate(rate));
+  }
 };
 
 const drawFeedPlan = (document, plans) => {
@@ -74,7 +82,8 @@ const drawSignatures = (document, stable, client) => {
   ]);
 };
 
-export const renderContractPdf = ({ stable, client, contract, plans }) =>
+/** Shows the rate of `month`, and the rates that start after it. */
+export const renderContractPdf = ({ stable, client, contract, plans, month }) =>
   renderPdf(
     { title: `Livery contract for ${contract.horseName} at ${stable.name}` },
     document => {
@@ -89,7 +98,7 @@ export const renderContractPdf = ({ stable, client, contract, plans }) =>
         describeParty('The yard', stable),
         describeParty('The client', client),
       ]);
-      drawSummary(document, stable, contract);
+      drawSummary(document, { stable, contract, month });
       drawSectionTitle(document, 'Terms');
       drawParagraph(document, contract.terms);
       drawParagraph(

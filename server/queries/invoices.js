@@ -76,7 +76,8 @@ export const listPayments = (database, stableId, period) =>
 
 export const listStableContracts = (database, stableId) =>
   database.query(
-    `SELECT id, client_id, horse_name, type, monthly_fee_cents, start_date, end_date, status
+    `SELECT id, client_id, horse_name, type, monthly_fee_cents, previous_rates,
+       start_date, end_date, status
      FROM livery_contracts WHERE stable_id = $1 ORDER BY start_date`,
     [stableId],
   );

@@ -24,6 +24,7 @@ export const liveryInvitationTable = defineTable({
 
 export const liveryContractTable = defineTable({
   name: 'livery_contracts',
+  jsonFields: ['previousRates'],
   select: `
     SELECT livery_contracts.*, client.name AS client_name, horses.id IS NOT NULL AS is_horse_shared
     FROM livery_contracts

@@ -1,3 +1,4 @@
+import { getMonth } from '@hoofspoor/shared/books/months.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import {
   getContractStatus,
@@ -89,7 +90,7 @@ export const liveryContractsFeature = {
   jobs: [endExpiredContractsJob],
   constraintErrors: { livery_contracts_no_overlap: 'contract_overlap' },
 
-  registerRoutes(router, { database, records }) {
+  registerRoutes(router, { database, records, now }) {
     router.get('/api/livery-contracts/:id/pdf', async (request, response) => {
       const contract = await records.requireRecord(
         database,
@@ -102,6 +103,7 @@ export const liveryContractsFeature = {
         stable: await findStable(database, contract.stableId),
         client: await findLiveryClient(database, contract.clientId),
         plans: await listContractPlans(database, contract.id),
+        month: getMonth(toSastDate(now())),
       });
       sendPdf(response, 'Livery contract.pdf', content);
     });

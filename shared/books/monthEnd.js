@@ -4,7 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { dequal } from 'dequal';
 import { z } from 'zod';
 import { addDaysToDate } from '../dates.js';
+import { monthField } from '../fields.js';
 import { LIVERY_TYPE_NAMES } from '../livery.js';
+import { getRate } from '../liveryRates.js';
 import { getNameKey } from '../stables.js';
 import { splitCents } from './amounts.js';
 import { EXTRA_KIND_NAMES } from './extras.js';
@@ -20,9 +22,7 @@ import {
 
 const MONTH_END_DAY = 25;
 
-export const monthEndSchema = z.object({
-  month: z.string().regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/, 'invalid_date'),
-});
+export const monthEndSchema = z.object({ month: monthField() });
 
 /** The month whose run is due: this one from MONTH_END_DAY, the previous one before. */
 export const getDueMonth = today =>
@@ -67,29 +67,26 @@ const listGaps = (monthPeriod, billedPeriods) => {
   return [...gaps, { firstDate, lastDate: monthPeriod.lastDate }];
 };
 
-const findContract = (contracts, { contractId }) =>
-  contracts.find(contract => contract.id === contractId);
+const getPeriodRate = (contract, period) =>
+  getRate(contract, getMonth(period.firstDate));
 
-/** True if `line` bills days that its contract no longer covers. */
-export const isLineUncovered = ({ source }, contracts) => {
+/** True if the dates or the fee of its contract no longer match `line`. */
+export const isLineOutdated = ({ source }, contracts) => {
   if (!source?.period) {
     return false;
   }
-  const contract = findContract(contracts, source);
+  const { contractId, period, monthlyFeeCents } = source;
+  const contract = contracts.find(({ id }) => id === contractId);
   return (
-    !contract || !dequal(clipPeriod(source.period, contract), source.period)
+    !contract ||
+    !dequal(clipPeriod(period, contract), period) ||
+    getPeriodRate(contract, period).monthlyFeeCents !== monthlyFeeCents
   );
 };
 
-/** True if the dates or the fee of its contract no longer match `line`. */
-export const isLineOutdated = (line, contracts) =>
-  Boolean(line.source?.period) &&
-  (isLineUncovered(line, contracts) ||
-    findContract(contracts, line.source).monthlyFeeCents !==
-      line.source.monthlyFeeCents);
-
 const listLiveryLines = (contract, monthPeriod, billedLines) => {
-  const { id: contractId, horseName, monthlyFeeCents } = contract;
+  const { id: contractId, horseName } = contract;
+  const { type, monthlyFeeCents } = getPeriodRate(contract, monthPeriod);
   if (monthlyFeeCents === 0) {
     return [];
   }
@@ -111,7 +108,7 @@ const listLiveryLines = (contract, monthPeriod, billedLines) => {
     monthDayCount - sum(dayCounts),
   ]);
   return periods.map((period, index) => ({
-    description: `${horseName}: ${LIVERY_TYPE_NAMES[contract.type]}, ${describePeriod(period, monthDayCount)}`,
+    description: `${horseName}: ${LIVERY_TYPE_NAMES[type]}, ${describePeriod(period, monthDayCount)}`,
     quantity: 1,
     unitCents: shares[index],
     source: { contractId, monthlyFeeCents, period },

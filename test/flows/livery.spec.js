@@ -100,7 +100,10 @@ test('a manager edits a contract, shares its PDF and ends it', async ({
   await phone.tapButton(/Storm/);
   await phone.tapButton('Edit contract');
   await phone.fillField('Monthly fee', '6500');
+  await phone.tapButton('Save');
   await phone.checkScreen('livery-contract-form');
+  await phone.tapButton(/Applies from/);
+  await phone.selectOption('The contract’s first day');
   await phone.tapButton('Save');
   await expect(page.getByText('R6,500')).toBeVisible();
   await phone.tapButton('Share as PDF');

@@ -1,7 +1,10 @@
 import { sumTotals } from '@hoofspoor/shared/books/invoices.js';
 import { getDueMonth } from '@hoofspoor/shared/books/monthEnd.js';
+import { getMonth, shiftMonth } from '@hoofspoor/shared/books/months.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { range, sort } from 'd3-array';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { addLiveryHorses } from '../support/books.js';
 import { createBooksYard, openHubTab } from '../support/booksFlows.js';
 import { expect, test } from '../support/flows.js';
@@ -125,4 +128,32 @@ test('extras logged offline are billed by the next month-end', async ({
   await phone.checkScreen('month-end-outdated');
   await phone.tapButton('Update drafts');
   await expect(summary).toContainText('2 drafts to reviewR27,030.50');
+});
+
+test('fees raised from next month leave the due month at the old fee', async ({
+  server,
+  openPhone,
+}) => {
+  const { yard, books } = await createBooksYard(server);
+  await addLiveryHorses(server, yard, 4);
+  const nextMonth = shiftMonth(getMonth(toSastDate(Date.now())), 1);
+  const phone = await openHubTab(openPhone, yard, 'Livery');
+  await phone.tapButton('Change fees');
+  await phone.fillField('New monthly fee', '6 650');
+  await phone.tapButton(/Applies from/);
+  await phone.selectOption(format(parseISO(nextMonth), 'MMMM yyyy'));
+  await phone.checkScreen('change-fees');
+  await phone.tapSheetButton('Change for 4 horses');
+  await phone.tapButton(/Storm 1.*R6,200/);
+  await expect(phone.page.getByText('Full livery · R6,650')).toBeVisible();
+  await phone.checkScreen('livery-contract-later-rate');
+  await phone.tapButton('Back');
+
+  await phone.selectHubTab('Overview');
+  await phone.tapButton(/Time for month-end/);
+  await phone.tapButton('Draft 2 invoices');
+  await expect(phone.getButton('Send all')).toBeVisible();
+  await books.runMonthEnd(nextMonth);
+
+  expect(sumTotals(await books.listInvoices())).toBe(4 * (6200_00 + 6650_00));
 });

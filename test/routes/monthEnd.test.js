@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { sumTotals } from '@hoofspoor/shared/books/invoices.js';
+import { applyRate } from '@hoofspoor/shared/liveryRates.js';
 import { range, sort } from 'd3-array';
 import { collectStatuses } from '../support/accounts.js';
 import { addLiveryHorses, buildLine } from '../support/books.js';
@@ -205,4 +206,25 @@ test('a billed contract cannot be deleted', async () => {
 
 test('a month after the next one is refused', async () => {
   assertRefused(await runMonthEnd('2030-05'), 'month_not_billable');
+});
+
+test('a month that is run after a rate change is billed at its own rate', async () => {
+  const rate = { type: 'grass', monthlyFeeCents: 2600_00 };
+  await patchRecord(
+    'livery-contracts',
+    contract,
+    applyRate(contract, rate, '2030-04'),
+  );
+
+  await runMonthEnd('2030-03');
+  await runMonthEnd('2030-04');
+
+  const invoices = await suite.books.listInvoices();
+  assert.deepEqual(
+    invoices.map(({ lines: [line] }) => [line.description, line.unitCents]),
+    [
+      ['Storm: Full livery, March 2030', 6200_00],
+      ['Storm: Grass livery, April 2030', 2600_00],
+    ],
+  );
 });

@@ -25,6 +25,7 @@ const CONTRACT = {
   type: 'full',
   status: 'active',
   monthlyFeeCents: 6200_00,
+  previousRates: [],
   startDate: '2020-01-01',
   endDate: null,
 };

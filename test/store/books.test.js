@@ -51,9 +51,9 @@ test('a sent invoice is flagged when its contract then ends earlier', async () =
   await yard.manager.api.patch(`/api/livery-contracts/${contract.id}`, {
     endDate: '2024-02-20',
   });
-  const { overbilledInvoices } = await loadPhoneMonthEnd();
+  const { outdatedInvoices } = await loadPhoneMonthEnd();
   assert.deepEqual(
-    overbilledInvoices.map(invoice => invoice.clientId),
+    outdatedInvoices.map(invoice => invoice.clientId),
     [contract.clientId],
   );
 });

@@ -11,7 +11,7 @@ import { useRefresh } from './useSyncStatus.js';
 const EMPTY_MONTH_END = {
   drafts: [],
   sentInvoices: [],
-  overbilledInvoices: [],
+  outdatedInvoices: [],
   changes: [],
   onboardingContracts: [],
 };

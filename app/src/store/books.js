@@ -7,7 +7,7 @@ import { expenseType } from '@hoofspoor/shared/books/expenses.js';
 import { extraType } from '@hoofspoor/shared/books/extras.js';
 import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
 import {
-  isLineUncovered,
+  isLineOutdated,
   planMonthEnd,
 } from '@hoofspoor/shared/books/monthEnd.js';
 import { getMonthPeriod } from '@hoofspoor/shared/books/months.js';
@@ -63,8 +63,8 @@ export const loadMonthEnd = async (store, stableId, month) => {
   return {
     drafts: invoices.filter(invoice => invoice.status === 'draft'),
     sentInvoices,
-    overbilledInvoices: sentInvoices.filter(({ lines }) =>
-      lines.some(line => isLineUncovered(line, contracts)),
+    outdatedInvoices: sentInvoices.filter(({ lines }) =>
+      lines.some(line => isLineOutdated(line, contracts)),
     ),
     changes: planMonthEnd({
       month,

@@ -1,4 +1,5 @@
 import { getContractStatus } from '@hoofspoor/shared/livery.js';
+import { formatRand } from '@hoofspoor/shared/money.js';
 import { i18n } from '../i18n/i18n.js';
 import { formatDayMonth } from './format.js';
 
@@ -39,3 +40,6 @@ export const getContractBadge = (contract, today) => {
     }
   );
 };
+
+export const formatRate = ({ type, monthlyFeeCents }) =>
+  `${i18n.t(`livery:types.${type}`)} · ${formatRand(monthlyFeeCents)}`;

@@ -11,7 +11,7 @@ export const MonthEndWarnings = ({ stableId, monthEnd }) => {
   const isOnline = useIsOnline();
   const stable = useStable(stableId);
   const openLivery = useOpenStableTab(stableId, 'livery');
-  const { changes, drafts, onboardingContracts, overbilledInvoices } = monthEnd;
+  const { changes, drafts, onboardingContracts, outdatedInvoices } = monthEnd;
   const isUnfinished = changes.length + drafts.length > 0;
 
   return (
@@ -37,11 +37,11 @@ export const MonthEndWarnings = ({ stableId, monthEnd }) => {
           onPress={openLivery}
         />
       ) : null}
-      {overbilledInvoices.map(({ id, clientName }) => (
+      {outdatedInvoices.map(({ id, clientName }) => (
         <Banner
           key={id}
           tone="warning"
-          message={t('monthEnd.overbilled', { name: clientName })}
+          message={t('monthEnd.outdated', { name: clientName })}
           onPress={() => navigation.navigate('Invoice', { invoiceId: id })}
         />
       ))}

@@ -8,7 +8,8 @@ import {
   TextField,
 } from '../index.js';
 
-export const ContractFields = ({ hasEndDate = false }) => {
+/** `rateMonthField` is rendered below the fee. */
+export const ContractFields = ({ hasEndDate = false, rateMonthField }) => {
   const { t } = useTranslation('livery');
   return (
     <>
@@ -25,6 +26,7 @@ export const ContractFields = ({ hasEndDate = false }) => {
         label={t('contract.fee')}
         hint={t('contract.feeHint')}
       />
+      {rateMonthField}
       <DateField name="startDate" label={t('contract.startDate')} />
       {hasEndDate ? (
         <DateField name="endDate" label={t('contract.endDate')} isOptional />

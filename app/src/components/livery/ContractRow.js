@@ -1,3 +1,5 @@
+import { getMonth } from '@hoofspoor/shared/books/months.js';
+import { getRate } from '@hoofspoor/shared/liveryRates.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +11,8 @@ export const ContractRow = ({ contract, hasClientName = false }) => {
   const { t } = useTranslation('livery');
   const navigation = useNavigation();
   const today = useSastToday();
-  const typeName = t(`types.${contract.type}`);
+  const { type, monthlyFeeCents } = getRate(contract, getMonth(today));
+  const typeName = t(`types.${type}`);
   const isOnboarding = contract.status === 'onboarding';
   const details = [
     hasClientName && contract.clientName,
@@ -20,7 +23,7 @@ export const ContractRow = ({ contract, hasClientName = false }) => {
     <ListRow
       title={contract.horseName}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={isOnboarding ? undefined : formatRand(contract.monthlyFeeCents)}
+      value={isOnboarding ? undefined : formatRand(monthlyFeeCents)}
       badge={getContractBadge(contract, today)}
       onPress={() =>
         navigation.navigate('LiveryContract', { contractId: contract.id })

@@ -18,6 +18,7 @@ import {
   SearchInput,
   SegmentedControl,
 } from '../index.js';
+import { ChangeFeesButton } from './ChangeFeesButton.js';
 import { ContractRow } from './ContractRow.js';
 import { PagedListGroup } from './PagedListGroup.js';
 
@@ -135,7 +136,10 @@ export const LiveryTab = ({ stable }) => {
         placeholder={t('list.search')}
       />
       {view === 'horses' ? (
-        <ContractList contracts={contracts} searchText={searchText} />
+        <>
+          <ChangeFeesButton contracts={contracts} />
+          <ContractList contracts={contracts} searchText={searchText} />
+        </>
       ) : (
         <ClientList
           stableId={stable.id}
