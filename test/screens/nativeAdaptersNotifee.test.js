@@ -52,8 +52,17 @@ const createTasks = (permission = 'granted') =>
     location: { getPermission: async () => permission },
   });
 
+/** Calls the registered runner as Android does. Returns a mock that observes its end. */
+const startRunner = () => {
+  const [runService] = notifee.registerForegroundService.mock.lastCall;
+  const onFinish = jest.fn();
+  runService().then(onFinish);
+  return onFinish;
+};
+
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.spyOn(notifee, 'registerForegroundService');
   jest.replaceProperty(Platform, 'OS', 'android');
   nativeModule.getInitialNotification.mockResolvedValue(null);
 });
@@ -95,6 +104,29 @@ describe('shared foreground service', () => {
     const tasks = createTasks();
     await Promise.all([tasks.start('ride', RIDE_TEXT), tasks.stop('ride')]);
     expect(nativeModule.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps its runner pending while a task is active', async () => {
+    const tasks = createTasks();
+    await tasks.start('ride', RIDE_TEXT);
+    await tasks.start('lunge', LUNGE_TEXT);
+    const onFinish = startRunner();
+
+    await tasks.stop('lunge');
+    await flushPromises();
+
+    expect(onFinish).not.toHaveBeenCalled();
+  });
+
+  test('finishes its runner when the last task stops', async () => {
+    const tasks = createTasks();
+    await tasks.start('ride', RIDE_TEXT);
+    const onFinish = startRunner();
+
+    await tasks.stop('ride');
+    await flushPromises();
+
+    expect(onFinish).toHaveBeenCalled();
   });
 
   test('rejects a ride without the location permission', async () => {

@@ -46,13 +46,23 @@ const updateForegroundService = async tasks => {
 const createAndroidTasks = location => {
   const mutex = new Mutex();
   let activeTasks = [];
+  let runnerPromise = Promise.resolve();
+  let resolveRunner = null;
 
-  // JavaScript timers run in the background only while this promise is pending.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  // Background timers and HeadlessTaskWakeLock.kt last until runnerPromise resolves.
+  notifee.registerForegroundService(() => runnerPromise);
 
   const setActiveTasks = async tasks => {
+    if (activeTasks.length === 0) {
+      runnerPromise = new Promise(resolve => {
+        resolveRunner = resolve;
+      });
+    }
     await updateForegroundService(tasks);
     activeTasks = tasks;
+    if (tasks.length === 0) {
+      resolveRunner();
+    }
   };
 
   const listOtherTasks = kind => activeTasks.filter(task => task.kind !== kind);
