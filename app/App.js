@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { ErrorBoundary, OverlayHost } from './src/components/index.js';
+import { colors } from './src/constants/theme.js';
 import { FeaturesContext } from './src/contexts/FeaturesContext.js';
 import { ServicesContext } from './src/contexts/ServicesContext.js';
 import { SessionContext } from './src/contexts/SessionContext.js';
@@ -66,5 +67,6 @@ export const App = ({ services }) => {
 };
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  // Opaque, because the native splash stays behind the root view.
+  root: { flex: 1, backgroundColor: colors.page },
 });

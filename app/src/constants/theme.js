@@ -205,6 +205,7 @@ export const sizes = {
   iconButton: 48,
   control: 56,
   glove: 64,
+  splashMark: 128,
 };
 
 export const opacities = { pressed: 0.6, disabled: 0.4 };

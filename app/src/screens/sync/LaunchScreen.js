@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ErrorState, HoofprintMark } from '../../components/index.js';
-import { colors } from '../../constants/theme.js';
+import { colors, sizes } from '../../constants/theme.js';
 
 /** Continues the native splash screen while the account's store opens. */
 export const LaunchScreen = ({ hasFailed, onRetry }) =>
@@ -10,7 +10,7 @@ export const LaunchScreen = ({ hasFailed, onRetry }) =>
     </View>
   ) : (
     <View style={styles.splash}>
-      <HoofprintMark size={96} color={colors.white} />
+      <HoofprintMark size={sizes.splashMark} color={colors.white} />
     </View>
   );
 

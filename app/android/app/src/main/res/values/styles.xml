@@ -2,7 +2,7 @@
     <!-- The app has one appearance, so system dialogs stay light in dark mode. -->
     <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
         <item name="colorAccent">@color/accent</item>
-        <item name="android:windowBackground">@color/page</item>
+        <item name="android:windowBackground">@drawable/splash_background</item>
         <item name="android:editTextBackground">@android:color/transparent</item>
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
     </style>
