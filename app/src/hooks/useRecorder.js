@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore as useZustandStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useAccountStore } from './useAccount.js';
+import {
+  useForegroundStore,
+  useRenderInterval,
+} from './useForegroundUpdates.js';
 
 const CLOCK_TICK_MS = 500;
 
@@ -11,15 +13,11 @@ export const useRecorder = () => useAccountStore().recorder;
 
 /** Selects from the state in store/rides/recorder.js, which changes on every fix. */
 export const useRecording = selector =>
-  useZustandStore(useRecorder().state, selector);
+  useForegroundStore(useRecorder().state, selector);
 
 /** Returns the recorder's clock, rendering again as it advances. */
 export const useRecordingTime = () => {
-  const [, requestRender] = useReducer(count => count + 1, 0);
-  useEffect(() => {
-    const timerId = setInterval(requestRender, CLOCK_TICK_MS);
-    return () => clearInterval(timerId);
-  }, []);
+  useRenderInterval(CLOCK_TICK_MS);
   return useRecorder().getTime();
 };
 

@@ -10,6 +10,8 @@ export const useSyncTriggers = store => {
   const { connectivity } = useServices();
 
   useEffect(() => {
+    // When Android recreates the root view, the 'active' event precedes this effect.
+    focusManager.setFocused(AppState.currentState !== 'background');
     store.requestSync();
     const unsubscribeConnectivity = connectivity.subscribe(isOnline => {
       onlineManager.setOnline(isOnline);

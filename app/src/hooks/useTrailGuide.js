@@ -1,13 +1,13 @@
-import { useStore as useZustandStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useAccountStore } from './useAccount.js';
+import { useForegroundStore } from './useForegroundUpdates.js';
 import { useRecorder, useRecordingCommands } from './useRecorder.js';
 
 const MIN_MAP_RADIUS_M = 200;
 
 /** Selects from the state in store/trailGuide.js. */
 export const useTrailGuide = selector =>
-  useZustandStore(useAccountStore().trailGuide.state, selector);
+  useForegroundStore(useAccountStore().trailGuide.state, selector);
 
 /** Returns a radius that shows the nearest part of the followed trail, or null. */
 export const useTrailMapRadiusM = () =>

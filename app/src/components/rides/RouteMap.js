@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,10 +8,25 @@ import { PlainRouteMap } from './PlainRouteMap.js';
 
 const NO_MARKERS = [];
 
+/** `fallback` covers the map until it reports loaded, which it may never do without signal. */
+const TileMap = ({ fallback, ...mapProps }) => {
+  const { Map: MapView } = useServices().views;
+  const [isLoaded, setIsLoaded] = useState(false);
+  return (
+    <>
+      <MapView
+        {...mapProps}
+        onLoaded={() => setIsLoaded(true)}
+        style={StyleSheet.absoluteFill}
+      />
+      {!isLoaded && fallback}
+    </>
+  );
+};
+
 /**
  * `lines` is a memoised `[{points, color, width, isDashed}]` and `markers` is
- * `[{id, lat, lng, color}]`; routeLayers.js builds both. The plain route covers
- * the tile map until that reports loaded, which it may never do without signal.
+ * `[{id, lat, lng, color}]`; routeLayers.js builds both.
  */
 export const RouteMap = ({
   lines,
@@ -21,9 +37,15 @@ export const RouteMap = ({
   style,
 }) => {
   const { t } = useTranslation('rides');
-  const TileMap = useServices().views.Map;
-  const [areTilesLoaded, setAreTilesLoaded] = useState(false);
+  const hasMapView = Boolean(useServices().views.Map);
+  // Covered screens stay mounted, and each native map holds a graphics surface.
+  const isFocused = useIsFocused();
   const content = { lines, markers, followPoint };
+  const plainMap = (
+    <Surface name="dark">
+      <PlainRouteMap {...content} followRadiusM={followRadiusM} />
+    </Surface>
+  );
 
   return (
     <View
@@ -32,18 +54,14 @@ export const RouteMap = ({
       aria-label={t('routeMap')}
       style={[styles.frame, style]}
     >
-      {TileMap && (
+      {hasMapView && isFocused ? (
         <TileMap
           {...content}
           isInteractive={isInteractive}
-          onLoaded={() => setAreTilesLoaded(true)}
-          style={StyleSheet.absoluteFill}
+          fallback={plainMap}
         />
-      )}
-      {!areTilesLoaded && (
-        <Surface name="dark">
-          <PlainRouteMap {...content} followRadiusM={followRadiusM} />
-        </Surface>
+      ) : (
+        plainMap
       )}
     </View>
   );

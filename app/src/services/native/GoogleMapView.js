@@ -36,6 +36,23 @@ const RouteLine = ({ line: { points, color, width, isDashed } }) => {
   );
 };
 
+// With tracksViewChanges, iOS redraws a custom marker on every frame.
+const RouteMarker = ({ marker }) => {
+  const [hasLayout, setHasLayout] = useState(false);
+  return (
+    <Marker
+      coordinate={convertToCoordinate(marker)}
+      anchor={MARKER_ANCHOR}
+      tracksViewChanges={!hasLayout}
+    >
+      <View
+        onLayout={() => setHasLayout(true)}
+        style={[styles.marker, { backgroundColor: marker.color }]}
+      />
+    </Marker>
+  );
+};
+
 /** Mounting this without a Maps API key crashes the app natively. */
 export const GoogleMapView = ({
   lines,
@@ -104,13 +121,7 @@ export const GoogleMapView = ({
           <RouteLine key={index} line={line} />
         ))}
         {markers.map(marker => (
-          <Marker
-            key={marker.id}
-            coordinate={convertToCoordinate(marker)}
-            anchor={MARKER_ANCHOR}
-          >
-            <View style={[styles.marker, { backgroundColor: marker.color }]} />
-          </Marker>
+          <RouteMarker key={marker.id} marker={marker} />
         ))}
       </MapView>
     </View>
