@@ -1,4 +1,3 @@
-import { typography } from '../../constants/theme.js';
 import { AppText } from '../layout/AppText.js';
 import { Stack } from '../layout/Stack.js';
 
@@ -34,7 +33,7 @@ export const Figure = ({
         <AppText
           variant="detail"
           tone="secondary"
-          style={{ lineHeight: typography[VALUE_VARIANTS[size]].lineHeight }}
+          adjustsFontSizeToFit
         >{` ${unit}`}</AppText>
       ) : null}
     </AppText>

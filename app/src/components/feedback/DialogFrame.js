@@ -1,14 +1,9 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { colors, radii, shadows, spacing } from '../../constants/theme.js';
 import { Surface } from '../layout/Surface.js';
+import { useAndroidBackButton } from '../layout/useAndroidBackButton.js';
 import { animations } from './animations.js';
 import { Backdrop } from './Backdrop.js';
 
@@ -24,24 +19,14 @@ export const DialogFrame = ({
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onDismiss();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useAndroidBackButton(onDismiss);
 
   return (
     <View
       role={role}
       aria-modal
+      // View does not map aria-modal to its iOS equivalent.
+      accessibilityViewIsModal
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.container]}
     >

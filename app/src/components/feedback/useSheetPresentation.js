@@ -1,4 +1,6 @@
 import { useEffect, useId } from 'react';
+import { Platform } from 'react-native';
+import { useIsScreenFocused } from '../layout/useIsScreenFocused.js';
 import { useOverlayStore } from './overlayStore.js';
 
 /** iOS ignores a request to present a view controller while another is being dismissed. */
@@ -24,8 +26,15 @@ export const useSheetPresentation = () => {
   const isPresented = useOverlayStore(state =>
     state.sheetIds.includes(sheetId),
   );
+  const isScreenFocused = useIsScreenFocused();
+  // Android dismisses the Modal of a covered screen without an event, which
+  // would hide every later toast and confirmation.
+  const canPresent = isScreenFocused || Platform.OS !== 'android';
 
   useEffect(() => {
+    if (!canPresent) {
+      return undefined;
+    }
     let timeoutId;
     if (Date.now() - lastDismissalTime < SHEET_DISMISSAL_MS) {
       timeoutId = setTimeout(() => addSheet(sheetId), SHEET_DISMISSAL_MS);
@@ -36,7 +45,7 @@ export const useSheetPresentation = () => {
       clearTimeout(timeoutId);
       removeSheet(sheetId);
     };
-  }, [sheetId]);
+  }, [sheetId, canPresent]);
 
   return { sheetId, isPresented };
 };

@@ -25,10 +25,16 @@ export const AppText = ({
         { color: surface.text[tone] },
         isCentered && styles.centered,
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...textProps}
     />
   );
 };
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // If layout rounding makes the frame lower than a fixed lineHeight, no font
+  // size fits and iOS draws the text at 4 points.
+  fitted: { lineHeight: undefined, includeFontPadding: false },
+});

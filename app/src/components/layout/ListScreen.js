@@ -54,6 +54,8 @@ export const ListScreen = ({
     >
       <FlatList
         keyboardShouldPersistTaps="handled"
+        // Clipping detaches a row on Android, which dismisses a Sheet inside it.
+        removeClippedSubviews={false}
         refreshControl={refreshControl}
         onScroll={handleScroll}
         scrollEventThrottle={32}

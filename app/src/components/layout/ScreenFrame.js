@@ -1,5 +1,3 @@
-import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, surfaces } from '../../constants/theme.js';
@@ -7,10 +5,7 @@ import { ScreenHeader } from './ScreenHeader.js';
 import { Stack } from './Stack.js';
 import { Surface } from './Surface.js';
 import { useBottomInset } from './TabBarVisibleContext.js';
-
-// Screens stay mounted under other screens and tabs, so only the focused one sets the style.
-const FocusedStatusBar = props =>
-  useIsFocused() ? <StatusBar {...props} /> : null;
+import { useIsScreenFocused } from './useIsScreenFocused.js';
 
 /** The safe areas, header, keyboard avoidance and footer around a screen's body. */
 export const ScreenFrame = ({
@@ -22,14 +17,15 @@ export const ScreenFrame = ({
 }) => {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const ScreenStatusBar = useContext(NavigationContext)
-    ? FocusedStatusBar
-    : StatusBar;
+  const isFocused = useIsScreenFocused();
   const surfaceName = isDark ? 'dark' : 'page';
 
   return (
     <Surface name={surfaceName}>
-      <ScreenStatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* Screens stay mounted under other screens and tabs, so only the focused one sets the style. */}
+      {isFocused && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
       {/* Edge-to-edge Android does not resize the window, so both platforms pad. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { typography } from '../../constants/theme.js';
+import { useAndroidBackButton } from './useAndroidBackButton.js';
+import { useIsScreenFocused } from './useIsScreenFocused.js';
 
 // navigation.canGoBack() is also true on a tab's first screen, which has no back button.
 const useDefaultBackHandler = () => {
@@ -30,6 +32,8 @@ export const useScreenHeader = ({
   const [isScrolled, setIsScrolled] = useState(false);
   const backHandler = onBack === undefined ? defaultBackHandler : onBack;
   const isTitleInContent = Boolean(title && backHandler) && !hasCompactTitle;
+  const isFocused = useIsScreenFocused();
+  useAndroidBackButton(isFocused ? onBack : null);
 
   return {
     isTitleInContent,
