@@ -8,9 +8,13 @@ export const SERVER_ENTRY = fileURLToPath(
   new URL('../../server/index.js', import.meta.url),
 );
 
-/** Runs the production entry in a child process that ends with the test. */
-export const startServerProcess = async (testContext, env) => {
-  const child = spawn(process.execPath, [SERVER_ENTRY], {
+/** Runs `entry` in a child process that ends with the test. */
+export const startServerProcess = async (
+  testContext,
+  env,
+  entry = SERVER_ENTRY,
+) => {
+  const child = spawn(process.execPath, [entry], {
     env: { ...process.env, ...env, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -18,17 +18,8 @@ export const buildBookingValues = (arena, date, startTime, endTime) => ({
   endsAt: toSastInstant(date, endTime),
 });
 
-/** Creates a Premium manager with a stable. `stableValues` override STABLE_VALUES. */
-export const createYard = async (server, stableValues) => {
-  const manager = await server.createUser({
-    tier: 'premium',
-    displayName: 'Sipho Dlamini',
-  });
-  const stable = await postRecord(manager, 'stables', {
-    ...STABLE_VALUES,
-    ...stableValues,
-  });
-
+/** Functions that add to `stable` as its `manager`. */
+export const createYardApi = (server, manager, stable) => {
   /** Creates a record of this stable as its manager. */
   const addRecord = (typeName, values) =>
     postRecord(manager, typeName, { stableId: stable.id, ...values });
@@ -114,4 +105,17 @@ export const createYard = async (server, stableValues) => {
     addFeedPlan,
     addArena,
   };
+};
+
+/** Creates a Premium manager with a stable. `stableValues` override STABLE_VALUES. */
+export const createYard = async (server, stableValues) => {
+  const manager = await server.createUser({
+    tier: 'premium',
+    displayName: 'Sipho Dlamini',
+  });
+  const stable = await postRecord(manager, 'stables', {
+    ...STABLE_VALUES,
+    ...stableValues,
+  });
+  return createYardApi(server, manager, stable);
 };
