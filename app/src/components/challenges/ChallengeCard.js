@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   useChallengeProgress,
   useIsChallengeLocked,
@@ -45,12 +46,10 @@ export const ChallengeCard = ({ challenge, caption, onPress, children }) => {
               {caption}
             </AppText>
           ) : null}
-          <Row align="flex-start">
-            <Stack isFlexible>
-              <AppText variant="button">
-                {formatChallengeTitle(challenge)}
-              </AppText>
-            </Stack>
+          <Row justify="space-between" isWrapping style={styles.heading}>
+            <AppText variant="button">
+              {formatChallengeTitle(challenge)}
+            </AppText>
             {!isLocked && (
               <AppText variant="button">
                 {formatAmount(challenge.metric, progress.total)}
@@ -78,3 +77,5 @@ export const ChallengeCard = ({ challenge, caption, onPress, children }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 } });

@@ -14,7 +14,13 @@ export const DetailRow = ({
     return null;
   }
   return (
-    <Row gap="lg" align="baseline" style={style} testID={testID}>
+    <Row
+      gap="lg"
+      align="baseline"
+      isWrapping
+      style={[styles.row, style]}
+      testID={testID}
+    >
       <AppText
         variant={isStrong ? 'button' : 'body'}
         tone={isStrong ? 'primary' : 'secondary'}
@@ -34,7 +40,9 @@ export const DetailRow = ({
   );
 };
 
+// A value that does not fit beside its label moves to the next line.
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  row: { rowGap: 0 },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

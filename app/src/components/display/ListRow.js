@@ -1,14 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { radii, toneColors } from '../../constants/theme.js';
 import { useAsyncAction } from '../controls/useAsyncAction.js';
 import { useSurface } from '../layout/Surface.js';
+import { Badge } from './Badge.js';
 import { IconTile } from './IconTile.js';
 import { RowFrame } from './RowFrame.js';
 import { RowText } from './RowText.js';
-import { RowValue } from './RowValue.js';
+import { getBadgeProps, RowValue } from './RowValue.js';
+
+// Above this scale, a badge beside the title leaves it too narrow for whole words.
+const MAX_INLINE_BADGE_FONT_SCALE = 1.15;
 
 export const ListRow = ({
   title,
@@ -18,6 +22,7 @@ export const ListRow = ({
   leading,
   value,
   badge,
+  isBadgeBelow = false,
   trailing,
   onPress,
   hasChevron = Boolean(onPress) && !trailing && !(value && badge),
@@ -30,6 +35,8 @@ export const ListRow = ({
   const { t } = useTranslation();
   const surface = useSurface();
   const { isPending, runAction } = useAsyncAction(onPress);
+  const { fontScale } = useWindowDimensions();
+  const isStacked = isBadgeBelow || fontScale > MAX_INLINE_BADGE_FONT_SCALE;
 
   const renderAccessory = () => {
     if (isPending) {
@@ -66,8 +73,10 @@ export const ListRow = ({
         title={title}
         subtitle={subtitle}
         tone={isDestructive ? 'danger' : 'primary'}
-      />
-      <RowValue value={value} badge={badge} />
+      >
+        {badge && isStacked ? <Badge {...getBadgeProps(badge)} /> : null}
+      </RowText>
+      <RowValue value={value} badge={isStacked ? undefined : badge} />
       {renderAccessory()}
     </RowFrame>
   );

@@ -34,6 +34,7 @@ export const InviteCard = ({ group }) => {
         <AppText
           selectable
           variant="figure"
+          maxFontSizeMultiplier={1.1}
           testID="invite-code"
           style={styles.code}
         >

@@ -12,7 +12,8 @@ export const HorseRow = ({ horse, onPress }) => {
   return (
     <ListRow
       isCard
-      leading={<HorseAvatar horse={horse} size={56} />}
+      isBadgeBelow
+      leading={<HorseAvatar horse={horse} size={64} />}
       title={horse.name}
       subtitle={describeHorse(horse)}
       badge={
