@@ -62,9 +62,9 @@ export const guestPupilType = defineRecordType({
 
 /**
  * Only its coach and its rider receive a booking. The server adds the slot's
- * `startsAt`, `durationMin` and `venue`, and `coachId`, `coachName`, `pupilId`,
- * `pupilName`, `horseName`, `isViewerCoach` and `status` (booked, completed or
- * cancelled).
+ * `startsAt`, `durationMin`, `venue` and `seriesId`, and `coachId`, `coachName`,
+ * `pupilId`, `pupilName`, `horseName`, `isViewerCoach` and `status` (booked,
+ * completed or cancelled).
  */
 export const lessonBookingType = defineRecordType({
   name: 'lesson-bookings',
@@ -87,6 +87,10 @@ export const lessonBookingType = defineRecordType({
         : null,
     byPupil: booking =>
       booking.isViewerCoach ? [booking.pupilId, booking.startsAt] : null,
+    bySeries: booking =>
+      booking.seriesId && booking.status === 'booked'
+        ? [booking.seriesId, booking.pupilId, booking.startsAt]
+        : null,
     bySlot: booking =>
       booking.status === 'cancelled'
         ? null
@@ -94,7 +98,7 @@ export const lessonBookingType = defineRecordType({
   },
 });
 
-/** Extends a coach's booking or cancellation to the later slots of the series. */
+/** Extends a booking, edit or cancellation to the later slots of the series. */
 export const seriesOptionsSchema = z.object({
   includesLaterSlots: booleanField(),
 });

@@ -10,7 +10,7 @@ export const guestPupilTable = defineTable({ name: 'guest_pupils' });
 export const lessonBookingTable = defineTable({
   name: 'lesson_bookings',
   select: `
-    SELECT lesson_bookings.*, slots.starts_at, slots.duration_min, slots.venue,
+    SELECT lesson_bookings.*, slots.starts_at, slots.duration_min, slots.venue, slots.series_id,
       slots.revision AS slot_revision, coaches.display_name AS coach_name,
       coalesce(riders.display_name, guests.name) AS pupil_name, horses.name AS horse_name,
       lesson_bookings.coach_id = viewer.id AS is_viewer_coach,
@@ -100,6 +100,15 @@ export const listActiveBookingIds = (database, slotIds) =>
     database,
     'SELECT id FROM lesson_bookings WHERE slot_id = ANY ($1) AND NOT is_cancelled',
     [slotIds],
+  );
+
+/** Returns the ids of the bookings that were cancelled. */
+export const cancelPupilBookings = (transaction, pupilId, slotIds) =>
+  queryIds(
+    transaction,
+    `UPDATE lesson_bookings SET is_cancelled = true
+     WHERE pupil_id = $1 AND slot_id = ANY ($2) AND NOT is_cancelled RETURNING id`,
+    [pupilId, slotIds],
   );
 
 /** Returns the ids of the bookings that were cancelled with the slots. */

@@ -11,6 +11,7 @@ import {
 import { requireFeature } from '../access/users.js';
 import { parseInput } from '../errors.js';
 import {
+  cancelPupilBookings,
   copyBookingToSlots,
   lessonBookingTable,
   lockLaterSlots,
@@ -34,15 +35,21 @@ const bookLaterSlots = async ({ transaction, body, record }) => {
 };
 
 const cancelBooking = async request => {
-  const { transaction, id, record } = request;
+  const { transaction, record, values } = request;
   if (record.isCancelled) {
     return;
   }
   if (!record.isViewerCoach) {
     requireNotStarted(request, record);
   }
-  await lessonBookingTable.updateRow(transaction, id, { isCancelled: true });
-  await notifyLessonChange(request, 'cancelled', [id]);
+  const laterSlotIds = values.includesLaterSlots
+    ? await lockLaterSlots(transaction, record.slotId)
+    : [];
+  const bookingIds = await cancelPupilBookings(transaction, record.pupilId, [
+    record.slotId,
+    ...laterSlotIds,
+  ]);
+  await notifyLessonChange(request, 'cancelled', bookingIds);
   await publishChange(request);
 };
 
@@ -79,5 +86,5 @@ export const lessonBookingResource = {
 
   afterUpdate: publishChange,
 
-  actions: { cancel: { run: cancelBooking } },
+  actions: { cancel: { schema: seriesOptionsSchema, run: cancelBooking } },
 };

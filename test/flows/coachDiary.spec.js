@@ -2,10 +2,12 @@ import { expect, test } from '../support/flows.js';
 import { postStraightRide } from '../support/groups.js';
 import {
   createBookedLesson,
+  createCoachingGroup,
   PHONE_OPTIONS,
   postBooking,
   postReport,
   postSlot,
+  postWeeklySlots,
   listStatuses,
 } from '../support/lessons.js';
 import { listRecords, postRecord } from '../support/records.js';
@@ -142,4 +144,52 @@ test('a coach adds and deletes a guest', async ({ server, openPhone }) => {
   await phone.tapSheetButton('Delete');
   await phone.confirmDialog('Delete');
   await expect.poll(() => listRecords(coach, 'guest-pupils')).toEqual([]);
+});
+
+const createWeeklyLessons = async server => {
+  const { coach, addRider } = await createCoachingGroup(server);
+  const rider = await addRider({ tier: 'free' });
+  const [slot] = await postWeeklySlots(coach, 4);
+  await postBooking(coach, slot, {
+    riderId: rider.id,
+    includesLaterSlots: true,
+  });
+  return { coach, rider };
+};
+
+test('a coach moves a weekly lesson in one edit', async ({
+  server,
+  openPhone,
+}) => {
+  const { coach, rider } = await createWeeklyLessons(server);
+  const phone = await openYardPhone(openPhone, coach, PHONE_OPTIONS);
+  await phone.tapButton(/Coach diary/);
+  await phone.tapButton(/10:00–10:45/);
+  await phone.tapButton('Edit slot');
+  await phone.pickTime('Starts', '10:30');
+  await phone.page.getByRole('switch').click();
+  await phone.checkScreen('lessons-slot-series-form');
+  await phone.tapButton('Save');
+
+  await expect
+    .poll(() => listRecords(rider, 'lesson-bookings'))
+    .toMatchObject(
+      Array(4).fill({ startsAt: expect.stringContaining('T08:30') }),
+    );
+});
+
+test('a Free pupil cancels all later weeks at once', async ({
+  server,
+  openPhone,
+}) => {
+  const { rider } = await createWeeklyLessons(server);
+  const phone = await openYardPhone(openPhone, rider, PHONE_OPTIONS);
+  await phone.tapButton(/Lesson with Priya Naidoo/);
+  await phone.tapButton('Cancel booking');
+  await phone.tapSheetButton('This and all later weeks');
+  await phone.confirmDialog('Cancel bookings');
+
+  await expect
+    .poll(() => listStatuses(rider, 'lesson-bookings'))
+    .toEqual(Array(4).fill('cancelled'));
 });

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { updateTier } from '../../server/queries/users.js';
 import {
   createCoachingGroup,
+  listStatuses,
   postBooking,
   postSlot,
   postWeeklySlots,
@@ -120,4 +121,26 @@ test('a series update needs Professional', async () => {
   const { body } = await moveSlots(slots, HOUR_MS);
 
   assert.equal(body.error.code, 'tier_required');
+});
+
+test('cancelling later weeks keeps earlier bookings and those of other pupils', async () => {
+  const otherRider = await addRider();
+  await coach.api.patch(`/api/lesson-slots/${slots[2].id}`, { capacity: 2 });
+  await postBooking(otherRider, slots[2]);
+  const rider = await bookWeeklyRider();
+  const bookings = await listRecords(rider, 'lesson-bookings');
+  const { id } = bookings.find(({ slotId }) => slotId === slots[1].id);
+
+  await rider.api.post(`/api/lesson-bookings/${id}/cancel`, {
+    includesLaterSlots: true,
+  });
+
+  assert.deepEqual(await listStatuses(rider, 'lesson-bookings'), [
+    'booked',
+    'cancelled',
+    'cancelled',
+  ]);
+  assert.deepEqual(await listStatuses(otherRider, 'lesson-bookings'), [
+    'booked',
+  ]);
 });

@@ -60,8 +60,9 @@ export const useLessonActions = () => {
         },
       ),
 
-    cancelBooking: booking =>
+    cancelBooking: (booking, { includesLaterSlots }) =>
       bookingActions.runAction(booking, 'cancel', {
+        body: { includesLaterSlots },
         localFields: { status: 'cancelled' },
       }),
 

@@ -50,6 +50,17 @@ export const useLaterSlots = slot => {
 
 export const useLaterSlotCount = slot => useLaterSlots(slot).length;
 
+/** Counts the pupil's bookings that follow `booking` in its series. */
+export const useLaterBookingCount = booking => {
+  const { records } = useRecords(lessonBookingType, {
+    index: 'bySeries',
+    prefix: [booking.seriesId, booking.pupilId],
+    from: booking.startsAt,
+    isEnabled: Boolean(booking.seriesId),
+  });
+  return records.filter(other => other.id !== booking.id).length;
+};
+
 /** A lesson is a booking with its `report`, which may be null. */
 export const useLessons = query => {
   const { data: lessons = [], isLoading } = useStoreQuery({

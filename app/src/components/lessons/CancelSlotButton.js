@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLessonActions } from '../../hooks/useLessonActions.js';
 import { useLaterSlotCount } from '../../hooks/useLessons.js';
-import { confirmAction, OptionSheet, PillButton } from '../index.js';
+import { confirmAction } from '../index.js';
+import { CancelWeeksButton } from './CancelWeeksButton.js';
 
 export const CancelSlotButton = ({ slot, onCancelled }) => {
   const { t } = useTranslation('lessons');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const laterSlotCount = useLaterSlotCount(slot);
   const { cancelSlot } = useLessonActions();
 
@@ -24,28 +23,12 @@ export const CancelSlotButton = ({ slot, onCancelled }) => {
       onCancelled();
     }
   };
-  const cancelOneSlot = () =>
-    confirmCancellation({ includesLaterSlots: false });
-  const cancelSeries = () => confirmCancellation({ includesLaterSlots: true });
 
   return (
-    <>
-      <PillButton
-        variant="danger"
-        label={t('slot.cancel', { count: 1 })}
-        onPress={
-          laterSlotCount > 0 ? () => setIsSheetOpen(true) : cancelOneSlot
-        }
-      />
-      <OptionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('slot.cancelScope')}
-        options={[
-          { label: t('slot.thisWeekOnly'), onPress: cancelOneSlot },
-          { label: t('slot.thisAndLaterWeeks'), onPress: cancelSeries },
-        ]}
-      />
-    </>
+    <CancelWeeksButton
+      label={t('slot.cancel', { count: 1 })}
+      hasLaterWeeks={laterSlotCount > 0}
+      onCancel={confirmCancellation}
+    />
   );
 };

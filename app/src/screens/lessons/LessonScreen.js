@@ -4,17 +4,12 @@ import {
 } from '@hoofspoor/shared/lessons.js';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import {
-  confirmAction,
-  EmptyState,
-  PillButton,
-  Screen,
-} from '../../components/index.js';
+import { EmptyState, PillButton, Screen } from '../../components/index.js';
 import { BookingStatusBanner } from '../../components/lessons/BookingStatusBanner.js';
+import { CancelBookingButton } from '../../components/lessons/CancelBookingButton.js';
 import { LessonDetailRows } from '../../components/lessons/LessonDetailRows.js';
 import { ReportSection } from '../../components/lessons/ReportSection.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
 import { useReport } from '../../hooks/useLessons.js';
 import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
 import { useRefusedWrites } from '../../hooks/useSyncStatus.js';
@@ -24,37 +19,18 @@ import { formatShortDate } from '../../utils/format.js';
 import {
   formatLessonTimes,
   formatLessonTitle,
-  getCounterpartName,
   joinDetails,
 } from '../../utils/lessonText.js';
 
 const Lesson = ({ booking }) => {
   const { t } = useTranslation('lessons');
   const { report, isLoading } = useReport(booking.id);
-  const { cancelBooking } = useLessonActions();
   const openReportForm = useOpenReportForm();
   const hasStarted = hasLessonStarted(booking, useCurrentMinute());
   const { isViewerCoach, status } = booking;
   const canCancel = status === 'booked' && (isViewerCoach || !hasStarted);
   const canWriteReport =
     isViewerCoach && !isLoading && (status !== 'cancelled' || report !== null);
-
-  const confirmCancellation = async () => {
-    const willNotify = Boolean(booking.riderId) && !hasStarted;
-    const isConfirmed = await confirmAction({
-      title: t('lesson.cancelTitle'),
-      message: t(
-        willNotify ? 'lesson.cancelAndNotifyMessage' : 'lesson.cancelMessage',
-        { name: getCounterpartName(booking) },
-      ),
-      confirmLabel: t('lesson.cancel'),
-      cancelLabel: t('keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await cancelBooking(booking);
-    }
-  };
 
   return (
     <Screen
@@ -76,11 +52,7 @@ const Lesson = ({ booking }) => {
       {report ? <ReportSection report={report} /> : null}
       <LessonDetailRows booking={booking} />
       {canCancel ? (
-        <PillButton
-          variant="danger"
-          label={t('lesson.cancel')}
-          onPress={confirmCancellation}
-        />
+        <CancelBookingButton booking={booking} hasStarted={hasStarted} />
       ) : null}
     </Screen>
   );
