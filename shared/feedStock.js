@@ -1,5 +1,6 @@
 import { groups, sort, sum } from 'd3-array';
 import { z } from 'zod';
+import { positiveMoneyField } from './books/fields.js';
 import { countDaysBetween, listDates } from './dates.js';
 import {
   dateField,
@@ -72,8 +73,10 @@ export const feedMovementType = defineRecordType({
 });
 
 /** Movements are typed in packs and stored in kilograms. */
+/** A delivery's `amountCents` is saved as an expense. */
 export const movementFormSchema = z.object({
   packCount: packCountField(),
+  amountCents: optionalField(positiveMoneyField()),
   date: dateField(),
 });
 

@@ -97,3 +97,22 @@ test('cost analysis shows income against costs, categories and horses offline', 
   );
   await phone.checkScreen('cost-analysis-horse-sheet');
 });
+
+test('the amount of a feed delivery is saved as an expense', async ({
+  server,
+  openPhone,
+}) => {
+  const { yard } = await createBooksYard(server);
+  await yard.addFeedItem();
+  const phone = await openHubTab(openPhone, yard, 'Feed');
+  await phone.tapButton(/12% meal/);
+  await phone.tapButton('Delivery');
+  await phone.fillField('Quantity delivered', '20');
+  await phone.fillField('Amount paid', '7 450,50');
+  await phone.checkScreen('feed-delivery-amount');
+  await phone.tapSheetButton('Save');
+  await phone.tapButton('Back');
+  await phone.selectHubTab('Expenses');
+
+  await expect(phone.getButton(/12% meal.*R7,450.50/)).toBeVisible();
+});
