@@ -157,3 +157,19 @@ test('fees raised from next month leave the due month at the old fee', async ({
 
   expect(sumTotals(await books.listInvoices())).toBe(4 * (6200_00 + 6650_00));
 });
+
+test('month-end points to a month that was skipped', async ({
+  server,
+  openPhone,
+}) => {
+  const { yard } = await createBooksYard(server);
+  await addLiveryHorses(server, yard, 2);
+  const startTime = `${shiftMonth(getMonth(toSastDate(Date.now())), 1)}-26T08:00:00Z`;
+  const phone = await openHubTab(openPhone, yard, 'Overview', { startTime });
+  await phone.tapButton(/Time for month-end/);
+
+  await phone.tapButton(/still has livery to invoice/);
+
+  await expect(phone.getButton('still has livery to invoice')).toBeHidden();
+  await expect(phone.getButton('Draft 1 invoice')).toBeVisible();
+});

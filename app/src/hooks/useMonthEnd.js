@@ -1,9 +1,12 @@
 import { extraType } from '@hoofspoor/shared/books/extras.js';
 import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
 import { getDueMonth } from '@hoofspoor/shared/books/monthEnd.js';
+import { getMonth, shiftMonth } from '@hoofspoor/shared/books/months.js';
+import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { loadMonthEnd } from '../store/books.js';
 import { useApi } from './useAccount.js';
+import { useStable } from './useStables.js';
 import { useSastToday } from './useToday.js';
 import { useStoreQuery } from './useStoreQuery.js';
 import { useRefresh } from './useSyncStatus.js';
@@ -30,6 +33,20 @@ export const useUnbilledMonth = stableId => {
   const month = getDueMonth(useSastToday());
   const { changes, drafts } = useMonthEnd(stableId, month);
   return changes.length + drafts.length > 0 ? month : null;
+};
+
+/** The month before `month` if it has livery that is on no sent invoice, or null. */
+export const useSkippedMonth = (stableId, month) => {
+  const stable = useStable(stableId);
+  const previousMonth = shiftMonth(month, -1);
+  const { changes, drafts } = useMonthEnd(stableId, previousMonth);
+  const hasUnsentLivery = [...changes, ...drafts].some(({ lines }) =>
+    lines.some(line => line.source?.period),
+  );
+  // Months before the stable was created were billed outside the app.
+  const isManagedMonth =
+    stable && previousMonth >= getMonth(toSastDate(stable.createdAt));
+  return hasUnsentLivery && isManagedMonth ? previousMonth : null;
 };
 
 /** Both actions need signal. */

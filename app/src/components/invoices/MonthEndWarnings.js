@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useStable } from '../../hooks/useStables.js';
 import { useOpenStableTab } from '../../hooks/useStableTab.js';
 import { useIsOnline } from '../../hooks/useSyncStatus.js';
+import { useSkippedMonth } from '../../hooks/useMonthEnd.js';
+import { formatMonth } from '../../utils/format.js';
 import { Banner } from '../index.js';
 
-export const MonthEndWarnings = ({ stableId, monthEnd }) => {
+export const MonthEndWarnings = ({ stableId, month, monthEnd }) => {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const stable = useStable(stableId);
+  const skippedMonth = useSkippedMonth(stableId, month);
   const openLivery = useOpenStableTab(stableId, 'livery');
   const { changes, drafts, onboardingContracts, outdatedInvoices } = monthEnd;
   const isUnfinished = changes.length + drafts.length > 0;
@@ -24,6 +27,13 @@ export const MonthEndWarnings = ({ stableId, monthEnd }) => {
           tone="warning"
           message={t('monthEnd.noBankDetails')}
           onPress={() => navigation.navigate('StableForm', { stableId })}
+        />
+      ) : null}
+      {skippedMonth ? (
+        <Banner
+          tone="warning"
+          message={t('monthEnd.skipped', { month: formatMonth(skippedMonth) })}
+          onPress={() => navigation.setParams({ month: skippedMonth })}
         />
       ) : null}
       {onboardingContracts.length > 0 ? (

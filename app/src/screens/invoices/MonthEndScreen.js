@@ -102,7 +102,11 @@ export const MonthEndScreen = ({ navigation, route }) => {
               onAction={runMonthEnd}
             />
           ) : null}
-          <MonthEndWarnings stableId={stableId} monthEnd={monthEnd} />
+          <MonthEndWarnings
+            stableId={stableId}
+            month={month}
+            monthEnd={monthEnd}
+          />
         </Stack>
       }
       isLoading={isLoading}
