@@ -34,12 +34,12 @@ export const OwnLiverySections = ({ client }) => {
             <HorseConsentBanner key={contract.id} contract={contract} />
           ))}
       </Section>
+      <ExtensionSlot slot="myYard.sections" client={client} />
       {currentContracts.map(({ id, horseName }) => (
         <Section key={id} title={t('myYard.feedPlan', { name: horseName })}>
           <FeedPlanRows recipientId={id} />
         </Section>
       ))}
-      <ExtensionSlot slot="myYard.sections" client={client} />
     </>
   );
 };
