@@ -4,7 +4,9 @@ import {
   invoiceType,
 } from '@hoofspoor/shared/books/invoices.js';
 import { liveryClientType } from '@hoofspoor/shared/livery.js';
-import { useRecord, useRecords } from './useRecords.js';
+import { hasContractCharges } from '../store/books.js';
+import { useAccountStore } from './useAccount.js';
+import { useRecord, useRecordCount, useRecords } from './useRecords.js';
 import { useSastToday } from './useToday.js';
 import { useStable } from './useStables.js';
 
@@ -29,4 +31,13 @@ export const useIssuePreview = invoice => {
   return invoice.status === 'draft' && stable && client
     ? buildIssueFields({ draft: invoice, stable, client, today })
     : null;
+};
+
+export const useHasInvoices = clientId =>
+  useRecordCount(invoiceType, { index: 'byClient', prefix: [clientId] }) > 0;
+
+/** Returns a function that resolves with whether `contract` has extras or invoice lines. */
+export const useChargeCheck = () => {
+  const store = useAccountStore();
+  return contract => hasContractCharges(store, contract);
 };

@@ -79,6 +79,21 @@ export const loadMonthEnd = async (store, stableId, month) => {
   };
 };
 
+/** The server refuses to delete a contract for which this is true. */
+export const hasContractCharges = async (store, { id, stableId, clientId }) => {
+  const [extras, invoices] = await Promise.all([
+    store.listRecords(extraType, { index: 'unbilled', prefix: [stableId] }),
+    store.listRecords(invoiceType, { index: 'byClient', prefix: [clientId] }),
+  ]);
+  const lines = invoices
+    .filter(invoice => invoice.status !== 'void')
+    .flatMap(invoice => invoice.lines);
+  return (
+    extras.some(extra => extra.contractId === id) ||
+    lines.some(line => line.source?.contractId === id)
+  );
+};
+
 export const getExpensesQuery = (stableId, months) => {
   const period = getMonthPeriod(months[0], months[months.length - 1]);
   return {

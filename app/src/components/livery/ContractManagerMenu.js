@@ -11,8 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useHorses } from '../../hooks/useHorses.js';
+import { useChargeCheck } from '../../hooks/useInvoices.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { HorseIcon, ListGroup, ListRow } from '../index.js';
+import { HorseIcon, ListGroup, ListRow, showToast } from '../index.js';
 import { EndContractSheet } from './EndContractSheet.js';
 
 export const ContractManagerMenu = ({ contract }) => {
@@ -20,12 +21,17 @@ export const ContractManagerMenu = ({ contract }) => {
   const navigation = useNavigation();
   const { guardAction } = useFeatureGate('stable');
   const confirmDelete = useConfirmedDelete(liveryContractType);
+  const hasCharges = useChargeCheck();
   const [isEnding, setIsEnding] = useState(false);
   const { clientId, horseId } = contract;
   const isHorseVisible = useHorses().horsesById.has(horseId);
   const isActive = getContractStatus(contract, useSastToday()) === 'active';
 
   const deleteContract = async () => {
+    if (await hasCharges(contract)) {
+      showToast(t('invoices:errors.contract_has_charges'));
+      return;
+    }
     const isDeleted = await confirmDelete(contract, {
       title: t('contract.deleteTitle'),
       message: t('contract.deleteMessage'),

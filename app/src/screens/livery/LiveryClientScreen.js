@@ -17,6 +17,7 @@ import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { ContactCard } from '../../components/stable/ContactCard.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useHasInvoices } from '../../hooks/useInvoices.js';
 import { useClientContracts } from '../../hooks/useLivery.js';
 import { useStable } from '../../hooks/useStables.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
@@ -28,6 +29,7 @@ const LiveryClient = ({ client, navigation }) => {
   const refresh = useRefresh();
   const stable = useStable(client.stableId);
   const contracts = useClientContracts(client.id);
+  const hasInvoices = useHasInvoices(client.id);
 
   const deleteClient = async () => {
     const isDeleted = await confirmDelete(client, {
@@ -76,7 +78,7 @@ const LiveryClient = ({ client, navigation }) => {
         <ContactCard party={client} />
         <ClientLinkBanner client={client} />
       </Section>
-      {contracts.length === 0 ? (
+      {contracts.length === 0 && !hasInvoices ? (
         <PillButton
           variant="danger"
           icon={Trash}
