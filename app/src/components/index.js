@@ -77,7 +77,6 @@ export { SubmitButton } from './forms/SubmitButton.js';
 export { SwitchField } from './forms/SwitchField.js';
 export { TextField } from './forms/TextField.js';
 export { TimeField } from './forms/TimeField.js';
-export { matchesSearch } from './forms/matchesSearch.js';
 export { useFormField } from './forms/useFormField.js';
 export { useSchemaForm } from './forms/useSchemaForm.js';
 

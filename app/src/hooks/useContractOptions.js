@@ -2,8 +2,7 @@ import { addMonthsToDate } from '@hoofspoor/shared/dates.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { useTranslation } from 'react-i18next';
 import { listContractsSince } from '../store/books.js';
-import { joinDetails } from '../utils/booksText.js';
-import { formatDayMonth } from '../utils/format.js';
+import { formatDayMonth, joinDetails } from '../utils/format.js';
 import { useSastToday } from './useToday.js';
 import { useStoreQuery } from './useStoreQuery.js';
 

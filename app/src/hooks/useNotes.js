@@ -1,5 +1,6 @@
 import { noteType } from '@hoofspoor/shared/notes.js';
 import { useDeferredValue, useMemo } from 'react';
+import { buildHorseQuery } from '../utils/horseQuery.js';
 import { filterNotes } from '../utils/noteFilters.js';
 import { useCurrentUser } from './useAccount.js';
 import { usePagedRecords, useRecords } from './useRecords.js';
@@ -10,9 +11,7 @@ export const useNotes = ({ horseId, visibility, searchText }) => {
   const deferredSearchText = useDeferredValue(searchText);
   const isFiltered = visibility !== null || deferredSearchText !== '';
   const query = {
-    ...(horseId
-      ? { index: 'byHorse', prefix: [horseId] }
-      : { index: 'byDate' }),
+    ...buildHorseQuery(horseId),
     isDescending: true,
   };
   const page = usePagedRecords(noteType, query);

@@ -1,4 +1,5 @@
 import { i18n } from '../i18n/i18n.js';
+import { joinDetails } from './format.js';
 
 /** Names who holds the time, as far as the viewer may know. */
 export const describeHolder = (booking, viewerId) => {
@@ -12,9 +13,11 @@ export const describeHolder = (booking, viewerId) => {
 };
 
 export const describeBooking = (booking, viewerId) =>
-  [describeHolder(booking, viewerId), booking.horseName, booking.note]
-    .filter(Boolean)
-    .join(' · ');
+  joinDetails([
+    describeHolder(booking, viewerId),
+    booking.horseName,
+    booking.note,
+  ]);
 
 export const getBookingBadge = booking =>
   booking.isPending

@@ -4,7 +4,7 @@ import {
 } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { i18n } from '../i18n/i18n.js';
-import { formatDecimal, formatMonth } from './format.js';
+import { formatDecimal, formatMonth, joinDetails } from './format.js';
 
 const CENTS_PER_THOUSAND_RAND = 1000_00;
 
@@ -17,8 +17,6 @@ const STATUS_TONES = {
   overdue: 'danger',
   void: 'neutral',
 };
-
-export const joinDetails = details => details.filter(Boolean).join(' · ');
 
 const getDisplayStatus = (invoice, today) => {
   if (invoice.status === 'sent' && !invoice.number) {

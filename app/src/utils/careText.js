@@ -1,6 +1,7 @@
 import { countDaysBetween } from '@hoofspoor/shared/dates.js';
 import { isReminderOpen } from '@hoofspoor/shared/health/reminders.js';
 import { i18n } from '../i18n/i18n.js';
+import { joinDetails } from './format.js';
 
 const MAX_DAYS_SHOWN = 20;
 const MAX_WEEKS_SHOWN = 9;
@@ -14,9 +15,7 @@ export const formatCareName = ({ kind, disease, product }) =>
 
 /** Returns a line such as "Booster · ProteqFlu · Dr Botha". */
 export const formatCareDetails = ({ dose, product, practitioner }) =>
-  [dose && i18n.t(`health:doses.${dose}`), product, practitioner]
-    .filter(Boolean)
-    .join(' · ');
+  joinDetails([dose && i18n.t(`health:doses.${dose}`), product, practitioner]);
 
 const formatDaySpan = dayCount => {
   const weekCount = Math.round(dayCount / 7);

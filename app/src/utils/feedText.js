@@ -1,5 +1,5 @@
 import { i18n } from '../i18n/i18n.js';
-import { formatDecimal } from './format.js';
+import { formatDecimal, joinDetails } from './format.js';
 
 export const formatKilograms = (kilograms, maxDigits = 3) =>
   `${formatDecimal(kilograms, maxDigits)} ${i18n.t('units.kg')}`;
@@ -24,4 +24,4 @@ export const describeDaysLeft = ({ stockKg, daysLeft }) => {
 };
 
 export const describeMeals = meals =>
-  meals.map(meal => i18n.t(`feedStock:meals.${meal}`)).join(' · ');
+  joinDetails(meals.map(meal => i18n.t(`feedStock:meals.${meal}`)));

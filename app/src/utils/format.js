@@ -91,6 +91,10 @@ export const formatRelativeDay = value => {
   return key ? i18n.t(key) : formatShortDate(value);
 };
 
+/** "Yesterday, 07:15" */
+export const formatRelativeDateTime = value =>
+  `${formatRelativeDay(value)}, ${formatTime(value)}`;
+
 export const formatTimeAgo = value => {
   const elapsedMs = Date.now() - parseValue(value).getTime();
   if (elapsedMs < MINUTE_MS) {
@@ -120,6 +124,12 @@ export const formatKilometres = (distanceM, digits = 1) =>
 export const formatDistance = (distanceM, digits = 1) =>
   appendUnit(formatKilometres(distanceM, digits), 'km');
 
+export const formatMetres = metres => appendUnit(formatDecimal(metres, 0), 'm');
+
+/** "85 m" below a kilometre, and "1.2 km" from there. */
+export const formatShortDistance = metres =>
+  metres < 1000 ? formatMetres(metres) : formatDistance(metres);
+
 export const formatSpeed = speedKmh => appendUnit(speedKmh.toFixed(1), 'kmh');
 
 export const formatDuration = durationS => {
@@ -146,3 +156,6 @@ export const formatStopwatch = durationS => {
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 };
+
+/** Joins the truthy `details` into one line, such as "Mare · Bay". */
+export const joinDetails = details => details.filter(Boolean).join(' · ');

@@ -2,8 +2,6 @@ import { getEndInstant } from '@hoofspoor/shared/lessons.js';
 import { i18n } from '../i18n/i18n.js';
 import { formatTime } from './format.js';
 
-export const joinDetails = details => details.filter(Boolean).join(' · ');
-
 export const formatLessonTimes = lesson =>
   `${formatTime(lesson.startsAt)}–${formatTime(getEndInstant(lesson))}`;
 

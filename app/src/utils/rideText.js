@@ -2,8 +2,8 @@ import { i18n } from '../i18n/i18n.js';
 import {
   formatDistance,
   formatDuration,
-  formatRelativeDay,
-  formatTime,
+  formatRelativeDateTime,
+  joinDetails,
 } from './format.js';
 
 const AFTERNOON_START_HOUR = 12;
@@ -25,10 +25,14 @@ export const formatRideTitle = ({ startedAt, isLesson }) =>
 
 /** "Yesterday, 07:15" */
 export const formatRideStart = ({ startedAt }) =>
-  `${formatRelativeDay(startedAt)}, ${formatTime(startedAt)}`;
+  formatRelativeDateTime(startedAt);
 
 /** "12.4 km · 1 h 5 min" */
 export const formatRideTotals = ({ distanceM, durationS }) =>
   distanceM > 0
     ? `${formatDistance(distanceM)} · ${formatDuration(durationS)}`
     : formatDuration(durationS);
+
+/** "Storm · Yesterday, 07:15" */
+export const formatHorseAndStart = ride =>
+  joinDetails([ride.horseName, formatRideStart(ride)]);

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { gaitColors } from '../../constants/theme.js';
 import {
   formatGait,
-  formatShortDistance,
   formatStride,
   formatTempo,
 } from '../../utils/analysisText.js';
-import { formatStopwatch } from '../../utils/format.js';
+import { formatShortDistance, formatStopwatch } from '../../utils/format.js';
 import {
   AppText,
   Card,

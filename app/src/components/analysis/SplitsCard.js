@@ -2,8 +2,11 @@ import { SPLIT_M } from '@hoofspoor/shared/analysis/splits.js';
 import { greatest, max } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { chartColors, colors } from '../../constants/theme.js';
-import { formatMetres } from '../../utils/analysisText.js';
-import { formatSpeed, formatStopwatch } from '../../utils/format.js';
+import {
+  formatMetres,
+  formatSpeed,
+  formatStopwatch,
+} from '../../utils/format.js';
 import { AppText, Card, ProgressBar, Row, Stack } from '../index.js';
 
 const SplitRow = ({ split, maxSpeedKmh, isFastest }) => {

@@ -3,11 +3,10 @@ import { extent, nice } from 'd3-array';
 import { chartColors } from '../../constants/theme.js';
 import {
   formatGait,
-  formatMetres,
   formatStride,
   formatTempo,
 } from '../../utils/analysisText.js';
-import { formatSpeed } from '../../utils/format.js';
+import { formatMetres, formatSpeed } from '../../utils/format.js';
 
 const TICK_COUNT = 3;
 

@@ -13,6 +13,7 @@ import {
   formatNextGoal,
   formatTimeLeft,
 } from '../../utils/challengeText.js';
+import { joinDetails } from '../../utils/format.js';
 import { AppText, Badge, Card, Row, Stack } from '../index.js';
 import { MedalIcon } from '../medals/MedalIcon.js';
 import { ThresholdBar } from './ThresholdBar.js';
@@ -57,7 +58,7 @@ export const ChallengeCard = ({ challenge, caption, onPress, children }) => {
             )}
           </Row>
           <AppText variant="detail" tone="secondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </AppText>
         </Stack>
         {isLocked && (

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme.js';
-import { formatDecimal } from '../../utils/format.js';
+import { formatDecimal, joinDetails } from '../../utils/format.js';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
@@ -87,7 +87,7 @@ const LineChartBody = ({
         />
         <ScrubArea
           label={title}
-          valueText={readoutParts.filter(Boolean).join(' · ')}
+          valueText={joinDetails(readoutParts)}
           position={cursor ? xScale(cursor.x) / width : 0}
           height={height}
           onWidthChange={setWidth}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { groups } from 'd3-array';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
+import { joinDetails } from '../../utils/format.js';
 import { AgendaDay, AgendaRow } from '../index.js';
 
 /** Renders the sorted items of `useAgenda`, grouped by day. */
@@ -17,13 +18,11 @@ export const AgendaList = ({ items, hasMonth }) => {
           key={item.id}
           kind={item.kind}
           title={item.title}
-          subtitle={[
+          subtitle={joinDetails([
             horsesById.get(item.horseId)?.name,
             item.time,
             item.subtitle,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
           badge={item.badge}
           isDone={item.isDone}
           isToday={date === today}

@@ -1,8 +1,8 @@
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { describeExpense, joinDetails } from '../../utils/booksText.js';
-import { formatDayMonth } from '../../utils/format.js';
+import { describeExpense } from '../../utils/booksText.js';
+import { formatDayMonth, joinDetails } from '../../utils/format.js';
 import { ListRow } from '../index.js';
 import { CATEGORY_ICONS } from './categoryIcons.js';
 

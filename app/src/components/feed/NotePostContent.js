@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
+import { joinDetails } from '../../utils/format.js';
 import { AppText, Card, ColorDot, Row, Stack } from '../index.js';
 
 export const NotePostContent = ({ post: { note } }) => {
@@ -15,7 +16,7 @@ export const NotePostContent = ({ post: { note } }) => {
         <ColorDot color={kindColors.note} />
         <Stack isFlexible>
           <AppText variant="label" tone="secondary">
-            {[t('note'), note.horseName].filter(Boolean).join(' · ')}
+            {joinDetails([t('note'), note.horseName])}
           </AppText>
         </Stack>
       </Row>

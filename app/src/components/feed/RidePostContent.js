@@ -3,11 +3,10 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
-import { formatRideTotals } from '../../utils/rideText.js';
+import { formatHorseAndStart, formatRideTotals } from '../../utils/rideText.js';
 import { AppText, Card, Stack } from '../index.js';
 import { PlainRouteMap } from '../rides/PlainRouteMap.js';
 import { buildRouteLines } from '../rides/routeLayers.js';
-import { formatHorseAndStart } from './sharedRideText.js';
 
 const NO_MARKERS = [];
 

@@ -1,8 +1,7 @@
 import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
-import { formatRideTotals } from '../../utils/rideText.js';
+import { formatHorseAndStart, formatRideTotals } from '../../utils/rideText.js';
 import { ListRow } from '../index.js';
 import { RouteThumbnail } from '../rides/RouteThumbnail.js';
-import { formatHorseAndStart } from './sharedRideText.js';
 
 /** A ride from useRidesSharedBy or useRidesSharedWithMe. */
 export const SharedRideRow = ({ ride }) => {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { matchesSearch } from '../../utils/search.js';
 import { CheckRow } from '../controls/CheckRow.js';
 import { PillButton } from '../controls/PillButton.js';
 import { SearchInput } from '../controls/SearchInput.js';
 import { ListGroup } from '../display/ListGroup.js';
 import { Sheet } from '../feedback/Sheet.js';
 import { AppText } from '../layout/AppText.js';
-import { matchesSearch } from './matchesSearch.js';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 

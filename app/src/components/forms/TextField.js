@@ -1,8 +1,8 @@
+import { matchesSearch } from '../../utils/search.js';
 import { Chip } from '../controls/Chip.js';
 import { TextBox } from '../controls/TextBox.js';
 import { HorizontalScroller } from '../layout/HorizontalScroller.js';
 import { FieldFrame } from './FieldFrame.js';
-import { matchesSearch } from './matchesSearch.js';
 import { useFormField } from './useFormField.js';
 
 const MAX_SUGGESTION_COUNT = 12;

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { formatRelativeDay, formatTime } from '../../utils/format.js';
+import { formatRelativeDateTime } from '../../utils/format.js';
 import { AppText, Avatar, Card, IconButton, Row, Stack } from '../index.js';
 
 /** The frame of a feed post or an announcement: its author, time and menu button. */
@@ -16,9 +16,7 @@ export const PostCard = ({ post, onOpenMenu, children }) => {
             {authorName}
           </AppText>
           <AppText variant="caption" tone="secondary">
-            {isPending
-              ? t('post.pending')
-              : `${formatRelativeDay(createdAt)}, ${formatTime(createdAt)}`}
+            {isPending ? t('post.pending') : formatRelativeDateTime(createdAt)}
           </AppText>
         </Stack>
         {onOpenMenu && (

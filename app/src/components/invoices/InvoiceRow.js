@@ -5,12 +5,13 @@ import {
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { getInvoiceBadge, getInvoiceTitle } from '../../utils/booksText.js';
 import {
-  getInvoiceBadge,
-  getInvoiceTitle,
+  formatDate,
+  formatDayMonth,
+  formatMonth,
   joinDetails,
-} from '../../utils/booksText.js';
-import { formatDate, formatDayMonth, formatMonth } from '../../utils/format.js';
+} from '../../utils/format.js';
 import { ListRow } from '../index.js';
 
 const describeInvoice = (t, invoice) => {

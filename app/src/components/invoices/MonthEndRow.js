@@ -2,7 +2,7 @@ import { sumLines } from '@hoofspoor/shared/books/amounts.js';
 import { summarizeLines } from '@hoofspoor/shared/books/lineSummary.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../utils/booksText.js';
+import { joinDetails } from '../../utils/format.js';
 import { ListRow } from '../index.js';
 import { InvoiceRow } from './InvoiceRow.js';
 

@@ -4,8 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
-import { joinDetails } from '../../utils/booksText.js';
-import { formatDate } from '../../utils/format.js';
+import { formatDate, joinDetails } from '../../utils/format.js';
 import { confirmAction, IconButton, ListGroup, ListRow } from '../index.js';
 
 const ReverseButton = ({ invoice, payment }) => {

@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { getInvoiceTitle, joinDetails } from '../../utils/booksText.js';
+import { getInvoiceTitle } from '../../utils/booksText.js';
+import { joinDetails } from '../../utils/format.js';
 import {
   DateField,
   FormSheet,

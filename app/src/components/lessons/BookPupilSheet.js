@@ -13,14 +13,8 @@ import {
 } from '../../hooks/useLessons.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { formatDateTime } from '../../utils/format.js';
-import {
-  ListGroup,
-  ListRow,
-  matchesSearch,
-  SearchInput,
-  Sheet,
-  SwitchRow,
-} from '../index.js';
+import { matchesSearch } from '../../utils/search.js';
+import { ListGroup, ListRow, SearchInput, Sheet, SwitchRow } from '../index.js';
 import { PupilList } from './PupilList.js';
 
 export const BookPupilSheet = ({ slot, bookedPupilIds, onClose }) => {

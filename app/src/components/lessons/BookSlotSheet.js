@@ -2,12 +2,8 @@ import { lessonHorseSchema } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
 import { useLessonActions } from '../../hooks/useLessonActions.js';
-import { formatShortDate } from '../../utils/format.js';
-import {
-  formatLessonTimes,
-  formatVacancies,
-  joinDetails,
-} from '../../utils/lessonText.js';
+import { formatShortDate, joinDetails } from '../../utils/format.js';
+import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';
 import { HorseField } from '../horses/HorseField.js';
 import { AppText, FormSheet, useSchemaForm } from '../index.js';
 

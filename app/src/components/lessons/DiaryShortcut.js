@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useDiarySlots, useUnreportedLessons } from '../../hooks/useLessons.js';
 import { useCurrentMinute, useToday } from '../../hooks/useToday.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { joinDetails } from '../../utils/format.js';
 import { ListRow } from '../index.js';
 
 const DiarySummaryRow = () => {

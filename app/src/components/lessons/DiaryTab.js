@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { kindColors, toneColors } from '../../constants/theme.js';
 import { useDiarySlots } from '../../hooks/useLessons.js';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
+import { joinDetails } from '../../utils/format.js';
 import {
   formatLessonTimes,
   formatPupilNames,
   formatVacancies,
   getLessonBadge,
-  joinDetails,
 } from '../../utils/lessonText.js';
 import { AgendaDay, AgendaRow, EmptyState } from '../index.js';
 import { DayPicker } from '../stable/DayPicker.js';

@@ -3,8 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
 import { useUnreportedLessons } from '../../hooks/useLessons.js';
 import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
-import { formatDateTime } from '../../utils/format.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { formatDateTime, joinDetails } from '../../utils/format.js';
 import {
   Avatar,
   EmptyState,

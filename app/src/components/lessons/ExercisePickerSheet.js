@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchExercises } from '../../utils/exerciseSearch.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { joinDetails } from '../../utils/format.js';
 import { AppText, ListGroup, ListRow, SearchInput, Sheet } from '../index.js';
 
 export const ExercisePickerSheet = ({ onSelect, onClose }) => {

@@ -1,8 +1,8 @@
 import { listOpenTasks } from '@hoofspoor/shared/lessonReports.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDateTime } from '../../utils/format.js';
-import { getLessonBadge, joinDetails } from '../../utils/lessonText.js';
+import { formatDateTime, joinDetails } from '../../utils/format.js';
+import { getLessonBadge } from '../../utils/lessonText.js';
 import { AppText, Badge, Card, Row, RowText } from '../index.js';
 
 const ReportPreview = ({ report }) => {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLessonsWithHomework } from '../../hooks/useLessons.js';
-import { formatShortDate } from '../../utils/format.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { formatShortDate, joinDetails } from '../../utils/format.js';
 import { Section } from '../index.js';
 import { HomeworkList } from './HomeworkList.js';
 

@@ -11,12 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useCurrentMinute, useToday } from '../../hooks/useToday.js';
-import { formatWeekday } from '../../utils/format.js';
-import {
-  formatLessonTimes,
-  formatVacancies,
-  joinDetails,
-} from '../../utils/lessonText.js';
+import { formatWeekday, joinDetails } from '../../utils/format.js';
+import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';
 import { AgendaDay, AgendaRow, EmptyState } from '../index.js';
 import { BookSlotSheet } from './BookSlotSheet.js';
 

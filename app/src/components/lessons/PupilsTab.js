@@ -3,13 +3,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePupils } from '../../hooks/useLessons.js';
-import {
-  AppText,
-  EmptyState,
-  LoadingState,
-  matchesSearch,
-  SearchInput,
-} from '../index.js';
+import { matchesSearch } from '../../utils/search.js';
+import { AppText, EmptyState, LoadingState, SearchInput } from '../index.js';
 import { PupilList } from './PupilList.js';
 
 export const PupilsTab = () => {

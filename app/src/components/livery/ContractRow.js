@@ -4,6 +4,7 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSastToday } from '../../hooks/useToday.js';
+import { joinDetails } from '../../utils/format.js';
 import { getContractBadge } from '../../utils/liveryText.js';
 import { ListRow } from '../index.js';
 
@@ -22,7 +23,7 @@ export const ContractRow = ({ contract, hasClientName = false }) => {
   return (
     <ListRow
       title={contract.horseName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={isOnboarding ? undefined : formatRand(monthlyFeeCents)}
       badge={getContractBadge(contract, today)}
       onPress={() =>

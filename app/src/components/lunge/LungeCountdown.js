@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useLungeTimer } from '../../hooks/useLungeTimer.js';
-import { formatStopwatch } from '../../utils/format.js';
+import { formatStopwatch, joinDetails } from '../../utils/format.js';
 import {
   Banner,
   Card,
@@ -71,7 +71,7 @@ export const LungeCountdown = ({
     <Screen
       isDark
       hasCompactTitle
-      title={[status, horse?.name].filter(Boolean).join(' · ')}
+      title={joinDetails([status, horse?.name])}
       footer={<TimerControls isPaused={progress.isPaused} />}
       style={styles.content}
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCurrentUser } from '../../hooks/useAccount.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import {
   formatExactDuration,
   formatLungeInterval,
@@ -17,13 +17,11 @@ export const LungeLogRow = ({ log, horseName, isCard }) => {
       icon={RotateCw}
       tone="neutral"
       title={formatRelativeDay(log.date)}
-      subtitle={[
+      subtitle={joinDetails([
         horseName,
         formatLungeInterval(log),
         !isOwnLog && log.authorName,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       value={formatExactDuration(log.durationS)}
       onPress={() => navigation.navigate('LungeLog', { logId: log.id })}
     />

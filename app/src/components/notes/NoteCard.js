@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import { AppText, Badge, Card, ColorDot, Row, Stack } from '../index.js';
 
 const BADGE_PROPS = {
@@ -28,7 +28,7 @@ export const NoteCard = ({ note, onPress }) => {
         <ColorDot color={kindColors.note} />
         <Stack isFlexible>
           <AppText variant="detail" tone="secondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </AppText>
         </Stack>
         <Badge

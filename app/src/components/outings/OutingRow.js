@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
+import { joinDetails } from '../../utils/format.js';
 import { formatOutingType } from '../../utils/outingText.js';
 import { AgendaDay, AgendaRow } from '../index.js';
 import { getReadinessBadge } from './readinessAppearance.js';
@@ -14,7 +15,7 @@ export const OutingRow = ({ outing }) => {
       <AgendaRow
         kind="outing"
         title={formatOutingType(outing)}
-        subtitle={[horse?.name, outing.venue].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([horse?.name, outing.venue])}
         badge={getReadinessBadge(outing.score)}
         isToday={outing.date === today}
         isDone={outing.date < today}

@@ -1,11 +1,10 @@
 import { createProjection } from '@hoofspoor/shared/track/geometry.js';
 import { range } from 'd3-array';
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, spacing } from '../../constants/theme.js';
-import { formatDistance } from '../../utils/format.js';
+import { formatDistance, formatMetres } from '../../utils/format.js';
 import { AppText } from '../index.js';
 import { chooseScaleLengthM, createViewport } from './routeViewport.js';
 
@@ -73,14 +72,11 @@ const LineLayer = memo(({ drawing, size }) => (
 ));
 
 const ScaleBar = ({ pointsPerMetre }) => {
-  const { t } = useTranslation();
   const lengthM = chooseScaleLengthM(MAX_SCALE_WIDTH / pointsPerMetre);
   return (
     <View style={styles.scale}>
       <AppText variant="caption" tone="secondary">
-        {lengthM < 1000
-          ? `${lengthM} ${t('units.m')}`
-          : formatDistance(lengthM, 0)}
+        {lengthM < 1000 ? formatMetres(lengthM) : formatDistance(lengthM, 0)}
       </AppText>
       <View style={[styles.scaleBar, { width: lengthM * pointsPerMetre }]} />
     </View>

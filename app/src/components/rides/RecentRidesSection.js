@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
+import { buildHorseQuery } from '../../utils/horseQuery.js';
 import { AppText, PillButton, Section, Stack } from '../index.js';
 import { RideRow } from './RideRow.js';
 
@@ -14,7 +15,7 @@ export const RecentRidesSection = ({ horse }) => {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const { records: rides, isLoading } = useRecords(rideType, {
-    ...(horse ? { index: 'byHorse', prefix: [horse.id] } : { index: 'byDate' }),
+    ...buildHorseQuery(horse?.id),
     isDescending: true,
     limit: RECENT_RIDE_COUNT,
   });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatDecimal, formatSpeed } from '../../utils/format.js';
+import { formatMetres, formatSpeed } from '../../utils/format.js';
 import { Card, DetailRow } from '../index.js';
 
 export const RideFactsCard = ({ ride, horseName, isOwnRide }) => {
@@ -18,7 +18,7 @@ export const RideFactsCard = ({ ride, horseName, isOwnRide }) => {
           />
           <DetailRow
             label={t('figures.climb')}
-            value={`${formatDecimal(ride.elevGainM, 0)} ${t('units.m')}`}
+            value={formatMetres(ride.elevGainM)}
           />
         </>
       )}

@@ -1,5 +1,6 @@
 import { summarizeScores } from '@hoofspoor/shared/shows/analytics.js';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../utils/format.js';
 import { formatScore } from '../../utils/showText.js';
 import { ListRow } from '../index.js';
 
@@ -11,10 +12,5 @@ export const ResultGroupRow = ({ starts, ...rowProps }) => {
     t('analytics.starts', { count: starts.length }),
     bestEntry && t('analytics.best', { score: formatScore(bestEntry) }),
   ];
-  return (
-    <ListRow
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      {...rowProps}
-    />
-  );
+  return <ListRow subtitle={joinDetails(subtitleParts)} {...rowProps} />;
 };

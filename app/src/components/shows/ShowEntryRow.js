@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import {
   formatEntryTitle,
   formatScore,
@@ -17,9 +17,10 @@ export const ShowEntryRow = ({
   const navigation = useNavigation();
   const horse = useHorses().horsesById.get(entry.horseId);
   const today = useToday();
-  const dateAndHorse = [formatRelativeDay(entry.date), horse?.name]
-    .filter(Boolean)
-    .join(' · ');
+  const dateAndHorse = joinDetails([
+    formatRelativeDay(entry.date),
+    horse?.name,
+  ]);
   return (
     <ListRow
       title={title}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import { AgendaRow, Section } from '../index.js';
 
 export const UpcomingEventsSection = ({ stableId }) => {
@@ -24,9 +24,7 @@ export const UpcomingEventsSection = ({ stableId }) => {
           key={event.id}
           kind="note"
           title={event.title}
-          subtitle={[formatRelativeDay(event.date), event.time]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails([formatRelativeDay(event.date), event.time])}
           onPress={() =>
             navigation.navigate('YardEvent', { eventId: event.id })
           }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { joinDetails } from '../../utils/format.js';
 import { AppText } from '../index.js';
 
 /** Appears only when work is held up, so that an ordinary save does not shift the layout. */
@@ -24,7 +25,7 @@ export const SyncStrip = () => {
     <View role="status" style={styles.strip}>
       <Icon size={14} color={colors.onDarkSecondary} />
       <AppText variant="caption" tone="secondary" numberOfLines={1}>
-        {parts.filter(Boolean).join(' · ')}
+        {joinDetails(parts)}
       </AppText>
     </View>
   );

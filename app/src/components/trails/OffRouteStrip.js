@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme.js';
 import { useTrailGuide } from '../../hooks/useTrailGuide.js';
 import { openScreen } from '../../navigation/openScreen.js';
-import { formatShortDistance } from '../../utils/analysisText.js';
+import { formatShortDistance } from '../../utils/format.js';
 import { AppText, Surface, Touchable } from '../index.js';
 
 /** Explains the off-route alert on every tab, and leads back to the map. */

@@ -3,7 +3,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useTrailGuide } from '../../hooks/useTrailGuide.js';
-import { formatShortDistance } from '../../utils/analysisText.js';
+import { formatShortDistance } from '../../utils/format.js';
 import { AppText, IconTile, Row, Stack } from '../index.js';
 
 const STATUS_STYLES = {

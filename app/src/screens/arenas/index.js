@@ -11,7 +11,7 @@ import { TodayBookingsTile } from '../../components/arenas/TodayBookingsTile.js'
 import af from '../../i18n/af/arenas.json';
 import en from '../../i18n/en/arenas.json';
 import { i18n } from '../../i18n/i18n.js';
-import { formatShortDate } from '../../utils/format.js';
+import { formatShortDate, joinDetails } from '../../utils/format.js';
 import { ownBookingsSource, stableBookingsSource } from './agendaSources.js';
 import { ArenaBookingFormScreen } from './ArenaBookingFormScreen.js';
 import { ArenaBookingScreen } from './ArenaBookingScreen.js';
@@ -20,11 +20,11 @@ import { ArenasScreen } from './ArenasScreen.js';
 const NOTICE_KINDS = ['arena_booked', 'arena_moved', 'arena_cancelled'];
 
 const describeSchedule = booking =>
-  [
+  joinDetails([
     booking.arenaName,
     formatShortDate(toSastDate(booking.startsAt)),
     formatTimeRange(booking),
-  ].join(' · ');
+  ]);
 
 export const arenasFeature = {
   name: 'arenas',

@@ -12,6 +12,7 @@ import { PhotoCarousel } from '../../components/photos/PhotoCarousel.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { joinDetails } from '../../utils/format.js';
 
 const HorseProfile = ({ horse, navigation }) => {
   const { t } = useTranslation('horses');
@@ -33,9 +34,7 @@ const HorseProfile = ({ horse, navigation }) => {
   return (
     <Screen
       title={horse.name}
-      subtitle={
-        [horse.colour, horse.breed].filter(Boolean).join(' · ') || undefined
-      }
+      subtitle={joinDetails([horse.colour, horse.breed]) || undefined}
       onRefresh={refresh}
       actions={
         hasHorsePermission(horse, 'editProfile') ? (

@@ -12,8 +12,8 @@ import {
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useUnbilledExtras } from '../../hooks/useInvoices.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { describeExtra, joinDetails } from '../../utils/booksText.js';
-import { formatShortDate } from '../../utils/format.js';
+import { describeExtra } from '../../utils/booksText.js';
+import { formatShortDate, joinDetails } from '../../utils/format.js';
 
 export const ExtrasScreen = ({ navigation, route }) => {
   const { t } = useTranslation('invoices');

@@ -14,11 +14,8 @@ import { OwedTile } from '../../components/invoices/OwedTile.js';
 import af from '../../i18n/af/invoices.json';
 import en from '../../i18n/en/invoices.json';
 import { i18n } from '../../i18n/i18n.js';
-import {
-  describeExtra,
-  getInvoiceTitle,
-  joinDetails,
-} from '../../utils/booksText.js';
+import { describeExtra, getInvoiceTitle } from '../../utils/booksText.js';
+import { joinDetails } from '../../utils/format.js';
 import { ExtraFormScreen } from './ExtraFormScreen.js';
 import { ExtrasScreen } from './ExtrasScreen.js';
 import { InvoiceFormScreen } from './InvoiceFormScreen.js';

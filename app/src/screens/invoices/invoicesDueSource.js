@@ -3,7 +3,7 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import { groups } from 'd3-array';
 import { defineStableSource } from '../../hooks/useStableAgenda.js';
 import { i18n } from '../../i18n/i18n.js';
-import { joinDetails } from '../../utils/booksText.js';
+import { joinDetails } from '../../utils/format.js';
 
 /** One item per date, because a month-end's invoices all fall due together. */
 export const invoicesDueSource = defineStableSource({

@@ -19,8 +19,7 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useLessonActions } from '../../hooks/useLessonActions.js';
 import { useReport } from '../../hooks/useLessons.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { formatDateTime } from '../../utils/format.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { formatDateTime, joinDetails } from '../../utils/format.js';
 
 const ReportForm = ({ booking, report, navigation }) => {
   const { t } = useTranslation('lessons');

@@ -15,11 +15,10 @@ import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
 import { useRefusedWrites } from '../../hooks/useSyncStatus.js';
 import { useCurrentMinute } from '../../hooks/useToday.js';
 import { translateError } from '../../i18n/i18n.js';
-import { formatShortDate } from '../../utils/format.js';
+import { formatShortDate, joinDetails } from '../../utils/format.js';
 import {
   formatLessonTimes,
   formatLessonTitle,
-  joinDetails,
 } from '../../utils/lessonText.js';
 
 const Lesson = ({ booking }) => {

@@ -14,7 +14,7 @@ import { LessonHistoryScreen } from '../../components/lessons/LessonHistoryScree
 import { usePupils } from '../../hooks/useLessons.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useRidesSharedBy } from '../../hooks/useSharedRides.js';
-import { joinDetails } from '../../utils/lessonText.js';
+import { joinDetails } from '../../utils/format.js';
 
 const PupilLessons = ({ pupil, ...screenProps }) => {
   const { t } = useTranslation('lessons');

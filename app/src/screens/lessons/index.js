@@ -17,8 +17,8 @@ import {
 import af from '../../i18n/af/lessons.json';
 import en from '../../i18n/en/lessons.json';
 import { i18n } from '../../i18n/i18n.js';
-import { formatDateTime } from '../../utils/format.js';
-import { formatLessonTitle, joinDetails } from '../../utils/lessonText.js';
+import { formatDateTime, joinDetails } from '../../utils/format.js';
+import { formatLessonTitle } from '../../utils/lessonText.js';
 import { BookLessonScreen } from './BookLessonScreen.js';
 import { CoachDiaryScreen } from './CoachDiaryScreen.js';
 import { DevelopmentScreen } from './DevelopmentScreen.js';

@@ -19,7 +19,7 @@ import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useGroups } from '../../hooks/useGroups.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { formatDateTime } from '../../utils/format.js';
+import { formatDateTime, joinDetails } from '../../utils/format.js';
 
 const AuthorControls = ({ note, onEdit, onDeleted }) => {
   const { t } = useTranslation('notes');
@@ -98,9 +98,7 @@ const NoteDetail = ({ note, navigation }) => {
   return (
     <Screen
       title={t('detailTitle')}
-      subtitle={[note.horseName, formatDateTime(note.createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([note.horseName, formatDateTime(note.createdAt)])}
       actions={
         isAuthor ? (
           <IconButton icon={Pencil} label={t('edit')} onPress={editNote} />

@@ -14,7 +14,7 @@ import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useVaccinationWarnings } from '../../hooks/useHealthRecords.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import { formatOutingType } from '../../utils/outingText.js';
 
 const OutingResult = ({ outing, navigation }) => {
@@ -47,9 +47,11 @@ const OutingResult = ({ outing, navigation }) => {
   return (
     <Screen
       title={formatOutingType(outing)}
-      subtitle={[horse?.name, formatRelativeDay(outing.date), outing.venue]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([
+        horse?.name,
+        formatRelativeDay(outing.date),
+        outing.venue,
+      ])}
       actions={
         <IconButton
           icon={Pencil}

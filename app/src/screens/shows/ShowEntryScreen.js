@@ -22,7 +22,7 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatRelativeDay } from '../../utils/format.js';
+import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 
 const ShowEntryDetail = ({ entry, navigation }) => {
   const { t } = useTranslation('shows');
@@ -55,9 +55,7 @@ const ShowEntryDetail = ({ entry, navigation }) => {
   return (
     <Screen
       title={showName}
-      subtitle={[horse?.name, formatRelativeDay(date)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([horse?.name, formatRelativeDay(date)])}
       actions={
         <IconButton
           icon={Pencil}
