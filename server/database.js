@@ -6,7 +6,10 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 10;
 
 const DEADLOCK_DETECTED = '40P01';
+// "cached plan must not change result type", after another instance has migrated a table.
+const STALE_STATEMENT = '0A000';
 const MAX_TRANSACTION_ATTEMPTS = 3;
+const MAX_STATEMENT_COUNT = 1000;
 
 const BEGIN_STATEMENTS = {
   'read committed': 'BEGIN',
@@ -36,9 +39,28 @@ const getPropertyName = columnName => {
   return propertyNames.get(columnName);
 };
 
+const statementNames = new Map();
+
+/** A named statement is parsed and planned once per connection. */
+const getStatementName = text => {
+  // Bounded, because an UPDATE's text depends on the fields in the request.
+  if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+};
+
 const createQueryMethods = client => {
-  const query = async (text, values = []) => {
-    const result = await client.query({ text, values, rowMode: 'array' });
+  const runStatement = (text, values = []) =>
+    client.query({
+      // A text without `values` may hold several statements, which cannot be prepared.
+      name: values.length > 0 ? getStatementName(text) : undefined,
+      text,
+      values,
+      rowMode: 'array',
+    });
+  const query = async (text, values) => {
+    const result = await runStatement(text, values);
     const keys = result.fields.map(field => getPropertyName(field.name));
     return result.rows.map(columns => {
       const row = {};
@@ -52,7 +74,7 @@ const createQueryMethods = client => {
     (await query(text, values))[0] ?? null;
   /** Returns the first column of each row. */
   const queryColumn = async (text, values) => {
-    const result = await client.query({ text, values, rowMode: 'array' });
+    const result = await runStatement(text, values);
     return result.rows.map(([value]) => value);
   };
   return { query, queryOne, queryColumn };
@@ -126,7 +148,8 @@ export const createDatabase = ({ config, logger }) => {
       }
     } catch (error) {
       await client.query('ROLLBACK').then(
-        () => client.release(),
+        // release(true) closes the connection, and with it its prepared statements.
+        () => client.release(error.code === STALE_STATEMENT),
         rollbackError => client.release(rollbackError),
       );
       throw error;

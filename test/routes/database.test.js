@@ -77,3 +77,31 @@ test('a connection lost within a transaction fails only that transaction', async
   await assert.rejects(result, /terminat/);
   assert.equal(await findRow(3), null);
 });
+
+test('a statement with parameters is prepared once per connection', async () => {
+  const text = 'SELECT $1::integer AS prepared_value';
+
+  const statements = await database.runTransaction(async transaction => {
+    await transaction.query(text, [1]);
+    await transaction.query(text, [2]);
+    return transaction.queryColumn(
+      'SELECT statement FROM pg_prepared_statements WHERE statement = $1',
+      [text],
+    );
+  });
+
+  assert.deepEqual(statements, [text]);
+});
+
+test('a statement that a migration made stale succeeds on the next request', async () => {
+  await database.query('CREATE TABLE migrated AS SELECT 1 AS id');
+  const readRow = () =>
+    database.runTransaction(transaction =>
+      transaction.queryOne('SELECT * FROM migrated WHERE id = $1', [1]),
+    );
+  await readRow();
+  await database.query('ALTER TABLE migrated ADD name text');
+  await readRow().catch(() => {});
+
+  assert.deepEqual(await readRow(), { id: 1, name: null });
+});
