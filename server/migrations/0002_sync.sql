@@ -29,9 +29,9 @@ DECLARE
 BEGIN
   -- Taken at commit and held until it ends, so versions become visible in order.
   PERFORM pg_advisory_xact_lock(hashtext('sync_version'), 0);
-  EXECUTE format('SELECT get_sync_scopes(changed) FROM %I changed WHERE id = $1', TG_TABLE_NAME)
-    INTO scopes USING changed_id;
-  scopes := ARRAY(SELECT DISTINCT scope FROM unnest(scopes) scope WHERE scope IS NOT NULL);
+  scopes := ARRAY(
+    SELECT DISTINCT scope FROM unnest(load_sync_scopes(coalesce(NEW, OLD))) scope
+    WHERE scope IS NOT NULL);
 
   INSERT INTO sync_entries (scope, record_type, record_id, version)
   SELECT scope, changed_type, changed_id, get_next_sync_version() FROM unnest(scopes) scope
@@ -50,6 +50,12 @@ BEGIN
   EXECUTE format(
     'ALTER TABLE %I ADD revision integer NOT NULL DEFAULT 0,
        ADD field_edits jsonb NOT NULL DEFAULT ''{}''', table_name);
+  -- Reads the row as it is at commit. One function per table, so that its plan is cached.
+  EXECUTE format(
+    'CREATE FUNCTION load_sync_scopes(changed %1$I) RETURNS text[] LANGUAGE plpgsql AS $body$
+     BEGIN
+       RETURN (SELECT get_sync_scopes(stored) FROM %1$I stored WHERE stored.id = changed.id);
+     END $body$', table_name);
   EXECUTE format(
     'CREATE CONSTRAINT TRIGGER log_sync_change AFTER INSERT OR UPDATE OR DELETE ON %I
        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION log_sync_change()', table_name);

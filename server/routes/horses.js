@@ -26,8 +26,12 @@ const horseResource = {
     await emitHorseUpdate(request.transaction, request.context, request.id);
   },
 
-  afterDelete: ({ transaction, user }) =>
-    resyncOwnedHorses(transaction, user.id),
+  async afterDelete({ transaction, user }) {
+    // On a paid tier no horse is read-only, whatever their number.
+    if (user.tier === 'free') {
+      await resyncOwnedHorses(transaction, user.id);
+    }
+  },
 };
 
 export const horsesFeature = {
