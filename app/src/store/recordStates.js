@@ -1,16 +1,17 @@
 // A record's state is {type, id, serverData, writes, scopes}: the server's last
 // copy, its queued writes in order, and the scopes that make it visible.
-import { listIndexKeys, listPhotoReferenceKeys } from './recordKeys.js';
+import { splitIntoChunks } from '@hoofspoor/shared/arrays.js';
 
-// SQLite on Android 7 allows 999 bound variables in one statement.
-const IDS_PER_QUERY = 500;
+// The limit of SQLite on Android 7.
+export const MAX_BOUND_VARIABLES = 999;
+
+export const buildPlaceholders = values => values.map(() => '?').join();
 
 const queryByIds = async (database, buildSql, ids) => {
   const rows = [];
-  for (let offset = 0; offset < ids.length; offset += IDS_PER_QUERY) {
-    const chunk = ids.slice(offset, offset + IDS_PER_QUERY);
+  for (const chunk of splitIntoChunks(ids, MAX_BOUND_VARIABLES)) {
     rows.push(
-      ...(await database.query(buildSql(chunk.map(() => '?').join()), chunk)),
+      ...(await database.query(buildSql(buildPlaceholders(chunk)), chunk)),
     );
   }
   return rows;
@@ -69,44 +70,3 @@ const applyWrite = (record, { effect, patch }) => {
 
 export const getVisibleRecord = ({ serverData, writes }) =>
   writes.reduce(applyWrite, serverData);
-
-/**
- * Returns the statements that replace everything stored for one record.
- * `recordType` is undefined for a type that only a newer release knows; such a
- * record is stored now and indexed after the upgrade.
- */
-export const buildStateStatements = (recordType, state) => {
-  const { type, id, serverData, writes, scopes } = state;
-  const deletions = ['records', 'record_keys', 'record_scopes'].map(table => [
-    `DELETE FROM ${table} WHERE id = ? AND type = ?`,
-    [id, type],
-  ]);
-  const record = getVisibleRecord(state);
-  if (!serverData && !record) {
-    return deletions;
-  }
-  const keys = [
-    ...(record && recordType ? listIndexKeys(recordType, record) : []),
-    ...(serverData ? listPhotoReferenceKeys(serverData) : []),
-  ];
-  return [
-    ...deletions,
-    [
-      'INSERT INTO records (type, id, server_data, local_data) VALUES (?, ?, ?, ?)',
-      [
-        type,
-        id,
-        JSON.stringify(serverData),
-        writes.length > 0 ? JSON.stringify(record) : null,
-      ],
-    ],
-    ...keys.map(key => [
-      'INSERT OR REPLACE INTO record_keys (key, type, id) VALUES (?, ?, ?)',
-      [key, type, id],
-    ]),
-    ...[...scopes].map(scope => [
-      'INSERT INTO record_scopes (scope, type, id) VALUES (?, ?, ?)',
-      [scope, type, id],
-    ]),
-  ];
-};

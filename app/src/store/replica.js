@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { buildStateStatements, loadRecordStates } from './recordStates.js';
+import { loadRecordStates } from './recordStates.js';
 import { buildSettingStatement, readSetting } from './settings.js';
+import { buildStateStatements } from './stateStatements.js';
 
 const getIndexSignature = ({ indexes, indexVersion }) =>
   `${indexVersion}:${Object.keys(indexes)}`;
@@ -15,9 +16,7 @@ export const createReplica = ({ database, recordTypes, notifyChange }) => {
   /** Stores `states` and runs `statements` in one transaction. */
   const commitStates = async (states, statements) => {
     await database.executeBatch([
-      ...states.flatMap(state =>
-        buildStateStatements(typesByName.get(state.type), state),
-      ),
+      ...buildStateStatements(typesByName, states),
       ...statements,
     ]);
     notifyChange(...new Set(states.map(state => state.type)));
