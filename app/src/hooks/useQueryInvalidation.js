@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { SERVER_QUERY_KEY } from '../store/queryCache.js';
 
 const refetchTopics = async (queryClient, topics) => {
   const filters = {
@@ -17,8 +16,6 @@ export const useQueryInvalidation = (store, queryClient) => {
       store.subscribe(event => {
         if (event.kind === 'change') {
           refetchTopics(queryClient, event.topics);
-        } else if (event.kind === 'synced' && event.hasChanges) {
-          queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] });
         }
       }),
     [store, queryClient],

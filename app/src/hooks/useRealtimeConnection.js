@@ -9,9 +9,18 @@ export const useRealtimeConnection = ({ token, store, queryClient }) => {
 
   useEffect(() => {
     const connection = realtime.connect({ url: config.apiUrl, token });
-    const refreshData = () => {
-      store.requestSync();
+    let areViewsOutdated = false;
+    const refetchViews = () => {
+      areViewsOutdated = false;
       queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY] });
+    };
+    // Events that arrive during one sync share one refetch of the server views.
+    const refreshData = async () => {
+      areViewsOutdated = true;
+      await store.requestSync();
+      if (areViewsOutdated) {
+        refetchViews();
+      }
     };
     connection.on('connect', refreshData);
     connection.onAny(refreshData);
@@ -21,8 +30,11 @@ export const useRealtimeConnection = ({ token, store, queryClient }) => {
         store.requestSync();
       }
     });
-    // Socket.IO does not retry a handshake that the server failed.
     const unsubscribeStore = store.subscribe(event => {
+      if (event.kind === 'synced' && event.hasChanges) {
+        refetchViews();
+      }
+      // Socket.IO does not retry a handshake that the server failed.
       if (event.kind === 'synced' && !connection.active) {
         connection.connect();
       }
