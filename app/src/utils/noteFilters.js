@@ -1,13 +1,23 @@
 import { getNoteVisibility } from '@hoofspoor/shared/notes.js';
-import { matchesSearch } from './search.js';
+import { createSearchMatcher, normalizeText } from './search.js';
 
-const getSearchableText = note =>
-  [note.body, note.horseName, note.ownerName].join(' ');
+// Normalising costs more than matching, and every keystroke searches the same notes.
+const searchableTexts = new WeakMap();
+
+const getSearchableText = note => {
+  if (!searchableTexts.has(note)) {
+    const text = [note.body, note.horseName, note.ownerName].join(' ');
+    searchableTexts.set(note, normalizeText(text));
+  }
+  return searchableTexts.get(note);
+};
 
 /** `visibility` is one of NOTE_VISIBILITIES, or null for all. */
-export const filterNotes = (notes, { userId, visibility, searchText }) =>
-  notes.filter(
+export const filterNotes = (notes, { userId, visibility, searchText }) => {
+  const isMatch = createSearchMatcher(searchText);
+  return notes.filter(
     note =>
       (visibility === null || getNoteVisibility(note, userId) === visibility) &&
-      matchesSearch(getSearchableText(note), searchText),
+      isMatch(getSearchableText(note)),
   );
+};
