@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { flatGroup } from 'd3-array';
 import { z } from 'zod';
 import { parseInput } from '../errors.js';
 import { listSyncEntries } from '../queries/sync.js';
@@ -30,13 +31,17 @@ const loadChanges = async (transaction, { records }, userId, entries) => {
       }
     }
   }
-  return entries.map(({ scope, recordType, recordId, isRemoved }) => ({
-    scope,
-    type: recordType,
-    id: recordId,
-    record: isRemoved
-      ? null
-      : (recordsByKey.get(`${recordType}/${recordId}`) ?? null),
+  // A record in several of the caller's scopes, as every own ride is, is sent once.
+  return flatGroup(
+    entries,
+    entry => entry.recordType,
+    entry => entry.recordId,
+    entry => entry.isRemoved,
+  ).map(([type, id, isRemoved, recordEntries]) => ({
+    scopes: recordEntries.map(entry => entry.scope),
+    type,
+    id,
+    record: isRemoved ? null : (recordsByKey.get(`${type}/${id}`) ?? null),
   }));
 };
 

@@ -6,6 +6,7 @@ import {
   encodeTrack,
 } from '@hoofspoor/shared/track/codec.js';
 import { assertNear } from '../support/assertNear.js';
+import { postTrackedRide } from '../support/accountData.js';
 import { postHorse } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 import {
@@ -264,4 +265,20 @@ test("each create, update and delete notifies the horse's team", async testConte
     .map(call => call.arguments)
     .filter(([, eventName]) => eventName === 'share:update');
   assert.deepEqual(calls, [expectedCall, expectedCall, expectedCall]);
+});
+
+test("a sync page holds a ride once for the rider's and the horse's scope", async () => {
+  const user = await server.createUser();
+  const horse = await postHorse(user);
+  const ride = await postTrackedRide(user, horse);
+  const { scopeDigest } = (await user.api.post('/api/sync', { since: 0 })).body;
+
+  const { body } = await user.api.post('/api/sync', { since: 0, scopeDigest });
+
+  assert.deepEqual(
+    body.changes
+      .filter(change => change.id === ride.id)
+      .map(change => change.scopes.sort()),
+    [[`horse:${horse.id}`, `user:${user.id}`]],
+  );
 });

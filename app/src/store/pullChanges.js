@@ -5,7 +5,7 @@ import { buildSettingStatement, readSetting } from './settings.js';
 // A page of 500 records is about 100 KB compressed.
 const PAGE_EXTRA_TIMEOUT_MS = 20000;
 
-/** Applies `{scope, type, id, record}` changes; a null record leaves the scope. */
+/** Applies `{scopes, type, id, record}` changes; a null record leaves its `scopes`. */
 const applyChanges = (replica, changes, statements) =>
   replica.runExclusive(async () => {
     const { states, getState } = await loadRecordStates(
@@ -15,10 +15,10 @@ const applyChanges = (replica, changes, statements) =>
     for (const change of changes) {
       const state = getState(change);
       if (change.record) {
-        state.scopes.add(change.scope);
+        change.scopes.forEach(scope => state.scopes.add(scope));
         state.serverData = change.record;
       } else {
-        state.scopes.delete(change.scope);
+        change.scopes.forEach(scope => state.scopes.delete(scope));
       }
     }
     for (const state of states.filter(({ scopes }) => scopes.size === 0)) {
@@ -28,11 +28,16 @@ const applyChanges = (replica, changes, statements) =>
   });
 
 const removeScopeRecords = async (replica, scope) => {
-  const removals = await replica.database.query(
-    'SELECT scope, type, id FROM record_scopes WHERE scope = ?',
+  const references = await replica.database.query(
+    'SELECT type, id FROM record_scopes WHERE scope = ?',
     [scope],
   );
-  if (removals.length > 0) {
+  if (references.length > 0) {
+    const removals = references.map(({ type, id }) => ({
+      type,
+      id,
+      scopes: [scope],
+    }));
     await applyChanges(replica, removals, []);
   }
 };
