@@ -5,7 +5,7 @@ import { describeGpx } from './analysis/describeGpx.js';
 import { describeTrack } from './analysis/describeTrack.js';
 import { readReplay } from './analysis/readReplay.js';
 
-const analyseFile = filePath => {
+const analyzeFile = filePath => {
   if (!filePath) {
     throw new Error('Usage: npm run analyse -- FILE');
   }
@@ -20,7 +20,7 @@ const analyseFile = filePath => {
 };
 
 try {
-  console.log(JSON.stringify(analyseFile(process.argv[2])));
+  console.log(JSON.stringify(analyzeFile(process.argv[2])));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
-import { emailField, textField } from './fields.js';
+import { defineEmailField, defineTextField } from './fields.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt ignores input past 72 bytes, so longer passwords are refused. */
@@ -12,15 +12,15 @@ export const isWithinPasswordLimit = password =>
   strToU8(password).length <= MAX_PASSWORD_BYTES;
 
 /** NFKC makes "ê" match however a keyboard composes it. */
-export const passwordField = () =>
+export const definePasswordField = () =>
   z.string('required').min(1, 'required').normalize('NFKC');
 
-const newPasswordField = () =>
-  passwordField()
+const defineNewPasswordField = () =>
+  definePasswordField()
     .min(MIN_PASSWORD_LENGTH, `password_too_short:${MIN_PASSWORD_LENGTH}`)
     .refine(isWithinPasswordLimit, `password_too_long:${MAX_PASSWORD_BYTES}`);
 
-const accountCodeField = () =>
+const defineAccountCodeField = () =>
   z
     .string('required')
     .overwrite(text => text.replace(/[\s-]/g, ''))
@@ -30,38 +30,42 @@ const accountCodeField = () =>
       `invalid_code_format:${ACCOUNT_CODE_LENGTH}`,
     );
 
-export const displayNameField = () => textField(60);
+export const defineDisplayNameField = () => defineTextField(60);
 
 export const signUpSchema = z.object({
-  displayName: displayNameField(),
-  email: emailField(),
-  password: newPasswordField(),
+  displayName: defineDisplayNameField(),
+  email: defineEmailField(),
+  password: defineNewPasswordField(),
   hasConsent: z.literal(true, 'consent_required'),
 });
 
 export const signInSchema = z.object({
-  email: emailField(),
-  password: passwordField(),
+  email: defineEmailField(),
+  password: definePasswordField(),
 });
 
-export const verifyEmailSchema = z.object({ code: accountCodeField() });
+export const verifyEmailSchema = z.object({ code: defineAccountCodeField() });
 
-export const requestPasswordResetSchema = z.object({ email: emailField() });
+export const requestPasswordResetSchema = z.object({
+  email: defineEmailField(),
+});
 
 export const resetPasswordSchema = z.object({
-  email: emailField(),
-  code: accountCodeField(),
-  newPassword: newPasswordField(),
+  email: defineEmailField(),
+  code: defineAccountCodeField(),
+  newPassword: defineNewPasswordField(),
 });
 
 export const changePasswordSchema = z.object({
-  currentPassword: passwordField(),
-  newPassword: newPasswordField(),
+  currentPassword: definePasswordField(),
+  newPassword: defineNewPasswordField(),
 });
 
 export const correctEmailSchema = z.object({
-  email: emailField(),
-  password: passwordField(),
+  email: defineEmailField(),
+  password: definePasswordField(),
 });
 
-export const deleteAccountSchema = z.object({ password: passwordField() });
+export const deleteAccountSchema = z.object({
+  password: definePasswordField(),
+});

@@ -7,13 +7,13 @@ import {
   toSastTime,
 } from './dates.js';
 import {
-  dateField,
-  enumField,
-  idField,
-  instantField,
-  optionalField,
-  textField,
-  timeField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineInstantField,
+  defineOptionalField,
+  defineTextField,
+  defineTimeField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 import { getNameKey } from './stables.js';
@@ -28,11 +28,11 @@ export const arenaType = defineRecordType({
   name: 'arenas',
   schema: z
     .object({
-      stableId: idField(),
-      name: textField(40),
-      description: optionalField(textField(120)),
-      openingTime: timeField(),
-      closingTime: timeField(),
+      stableId: defineIdField(),
+      name: defineTextField(40),
+      description: defineOptionalField(defineTextField(120)),
+      openingTime: defineTimeField(),
+      closingTime: defineTimeField(),
     })
     .refine(arena => arena.closingTime > arena.openingTime, {
       path: ['closingTime'],
@@ -42,10 +42,10 @@ export const arenaType = defineRecordType({
 });
 
 const bookingDetailsSchema = z.object({
-  arenaId: idField(),
-  kind: enumField(['booking', 'block']).default('booking'),
-  horseId: optionalField(idField()),
-  note: optionalField(textField(120)),
+  arenaId: defineIdField(),
+  kind: defineEnumField(['booking', 'block']).default('booking'),
+  horseId: defineOptionalField(defineIdField()),
+  note: defineOptionalField(defineTextField(120)),
 });
 
 /**
@@ -55,7 +55,7 @@ const bookingDetailsSchema = z.object({
 export const arenaBookingType = defineRecordType({
   name: 'arena-bookings',
   schema: bookingDetailsSchema
-    .extend({ startsAt: instantField(), endsAt: instantField() })
+    .extend({ startsAt: defineInstantField(), endsAt: defineInstantField() })
     .refine(booking => booking.endsAt > booking.startsAt, {
       path: ['endsAt'],
       message: END_BEFORE_START,
@@ -69,7 +69,11 @@ export const arenaBookingType = defineRecordType({
 
 /** Outputs the values of an `arenaBookingType` record. */
 export const bookingFormSchema = bookingDetailsSchema
-  .extend({ date: dateField(), startTime: timeField(), endTime: timeField() })
+  .extend({
+    date: defineDateField(),
+    startTime: defineTimeField(),
+    endTime: defineTimeField(),
+  })
   .refine(values => values.endTime > values.startTime, {
     path: ['endTime'],
     message: END_BEFORE_START,

@@ -8,11 +8,11 @@ import {
   toSastInstant,
 } from './dates.js';
 import {
-  dateField,
-  decimalField,
-  enumField,
-  idField,
-  textField,
+  defineDateField,
+  defineDecimalField,
+  defineEnumField,
+  defineIdField,
+  defineTextField,
 } from './fields.js';
 import { MEDAL_LEVELS } from './medals.js';
 import { METRICS } from './metrics.js';
@@ -115,15 +115,15 @@ const validateThresholds = ({ metric, thresholds }, context) =>
     }
   });
 
-const thresholdField = decimalField({
+const thresholdField = defineDecimalField({
   min: 0.1,
   max: MAX_THRESHOLD,
   unitPattern: /(km|h)$/i,
 });
 
 const seriesFields = {
-  period: enumField(CHALLENGE_PERIODS),
-  metric: enumField(METRICS),
+  period: defineEnumField(CHALLENGE_PERIODS),
+  metric: defineEnumField(METRICS),
 };
 
 /** A group's own challenge. `startDate` may be any date in its week or month. */
@@ -131,10 +131,10 @@ export const challengeType = defineRecordType({
   name: 'challenges',
   schema: z
     .object({
-      groupId: idField(),
-      title: textField(MAX_TITLE_LENGTH),
+      groupId: defineIdField(),
+      title: defineTextField(MAX_TITLE_LENGTH),
       ...seriesFields,
-      startDate: dateField(),
+      startDate: defineDateField(),
       thresholds: z.object(
         Object.fromEntries(MEDAL_LEVELS.map(level => [level, thresholdField])),
         'required',
@@ -150,12 +150,12 @@ export const challengeType = defineRecordType({
 /** A group's participation in a standard series. */
 export const challengeEntryType = defineRecordType({
   name: 'challenge-entries',
-  schema: z.object({ groupId: idField(), ...seriesFields }),
+  schema: z.object({ groupId: defineIdField(), ...seriesFields }),
 });
 
 export const boardQuerySchema = z.object({
   ...seriesFields,
-  date: dateField(),
+  date: defineDateField(),
 });
 
 export const getBoardPath = (groupId, { period, metric, startDate }) =>

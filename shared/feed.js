@@ -1,22 +1,28 @@
 import { z } from 'zod';
-import { idField, idListField, optionalField, textField } from './fields.js';
+import {
+  defineIdField,
+  defineIdListField,
+  defineOptionalField,
+  defineTextField,
+} from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const FEED_PAGE_SIZE = 15;
 const MAX_MESSAGE_LENGTH = 500;
 const MAX_SHARE_TARGET_COUNT = 100;
 
-const messageField = () => optionalField(textField(MAX_MESSAGE_LENGTH));
+const defineMessageField = () =>
+  defineOptionalField(defineTextField(MAX_MESSAGE_LENGTH));
 
 /** The user's own posts. The server derives a note's posts from the note. */
 export const feedPostType = defineRecordType({
   name: 'feed-posts',
   schema: z
     .object({
-      groupId: idField(),
-      rideId: optionalField(idField()),
-      medalId: optionalField(idField()),
-      message: messageField(),
+      groupId: defineIdField(),
+      rideId: defineOptionalField(defineIdField()),
+      medalId: defineOptionalField(defineIdField()),
+      message: defineMessageField(),
     })
     .refine(post => Boolean(post.rideId) !== Boolean(post.medalId), {
       path: ['rideId'],
@@ -32,9 +38,9 @@ export const feedPostType = defineRecordType({
 export const rideShareType = defineRecordType({
   name: 'ride-shares',
   schema: z.object({
-    rideId: idField(),
-    recipientId: idField(),
-    message: messageField(),
+    rideId: defineIdField(),
+    recipientId: defineIdField(),
+    message: defineMessageField(),
   }),
   indexes: {
     byRide: share => [share.rideId],
@@ -45,7 +51,7 @@ export const rideShareType = defineRecordType({
 });
 
 export const shareFormSchema = z.object({
-  groupIds: idListField(MAX_SHARE_TARGET_COUNT),
-  recipientIds: idListField(MAX_SHARE_TARGET_COUNT),
-  message: messageField(),
+  groupIds: defineIdListField(MAX_SHARE_TARGET_COUNT),
+  recipientIds: defineIdListField(MAX_SHARE_TARGET_COUNT),
+  message: defineMessageField(),
 });

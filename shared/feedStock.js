@@ -1,15 +1,15 @@
 import { groups, sort, sum } from 'd3-array';
 import { z } from 'zod';
-import { positiveMoneyField } from './books/fields.js';
+import { definePositiveMoneyField } from './books/fields.js';
 import { countDaysBetween, listDates } from './dates.js';
 import {
-  dateField,
-  decimalField,
-  enumField,
-  idField,
-  moneyField,
-  optionalField,
-  textField,
+  defineDateField,
+  defineDecimalField,
+  defineEnumField,
+  defineIdField,
+  defineMoneyField,
+  defineOptionalField,
+  defineTextField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 import { getNameKey } from './stables.js';
@@ -28,38 +28,42 @@ const MAX_PACK_KG = 1000;
 const MAX_PACK_COUNT = 100000;
 const DAYS_PER_MONTH = 365 / 12;
 
-const packCountField = () => decimalField({ min: 0, max: MAX_PACK_COUNT });
+const definePackCountField = () =>
+  defineDecimalField({ min: 0, max: MAX_PACK_COUNT });
 
 /** The server adds `stockKg`, which includes the usage of each day before `stockDate`. */
 export const feedItemType = defineRecordType({
   name: 'feed-items',
   schema: z.object({
-    stableId: idField(),
-    name: textField(60),
-    packKind: enumField(PACK_KINDS),
-    packKg: decimalField({
+    stableId: defineIdField(),
+    name: defineTextField(60),
+    packKind: defineEnumField(PACK_KINDS),
+    packKg: defineDecimalField({
       min: 0.1,
       max: MAX_PACK_KG,
       unitPattern: KILOGRAM_PATTERN,
     }),
-    packPriceCents: optionalField(moneyField()),
-    reorderPackCount: packCountField(),
+    packPriceCents: defineOptionalField(defineMoneyField()),
+    reorderPackCount: definePackCountField(),
   }),
   indexes: { byStable: item => [item.stableId, getNameKey(item.name)] },
 });
 
 export const feedItemFormSchema = feedItemType.schema.extend({
-  openingPackCount: optionalField(packCountField()),
+  openingPackCount: defineOptionalField(definePackCountField()),
 });
 
 export const feedMovementType = defineRecordType({
   name: 'feed-movements',
   schema: z.object({
-    stableId: idField(),
-    feedItemId: idField(),
-    kind: enumField(['delivery', 'stocktake']),
-    date: dateField(),
-    quantityKg: decimalField({ min: 0, max: MAX_PACK_KG * MAX_PACK_COUNT }),
+    stableId: defineIdField(),
+    feedItemId: defineIdField(),
+    kind: defineEnumField(['delivery', 'stocktake']),
+    date: defineDateField(),
+    quantityKg: defineDecimalField({
+      min: 0,
+      max: MAX_PACK_KG * MAX_PACK_COUNT,
+    }),
   }),
   indexes: {
     byItem: movement => [
@@ -75,9 +79,9 @@ export const feedMovementType = defineRecordType({
 /** Movements are typed in packs and stored in kilograms. */
 /** A delivery's `amountCents` is saved as an expense. */
 export const movementFormSchema = z.object({
-  packCount: packCountField(),
-  amountCents: optionalField(positiveMoneyField()),
-  date: dateField(),
+  packCount: definePackCountField(),
+  amountCents: defineOptionalField(definePositiveMoneyField()),
+  date: defineDateField(),
 });
 
 /**
@@ -88,17 +92,17 @@ export const feedPlanType = defineRecordType({
   name: 'feed-plans',
   schema: z
     .object({
-      stableId: idField(),
-      feedItemId: idField(),
-      contractId: optionalField(idField()),
-      horseId: optionalField(idField()),
-      amountPerFeedKg: decimalField({
+      stableId: defineIdField(),
+      feedItemId: defineIdField(),
+      contractId: defineOptionalField(defineIdField()),
+      horseId: defineOptionalField(defineIdField()),
+      amountPerFeedKg: defineDecimalField({
         min: 0.001,
         max: 50,
         unitPattern: KILOGRAM_PATTERN,
       }),
       meals: z
-        .array(enumField(MEALS), 'meal_required')
+        .array(defineEnumField(MEALS), 'meal_required')
         .min(1, 'meal_required')
         .transform(meals => MEALS.filter(meal => meals.includes(meal))),
     })

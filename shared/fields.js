@@ -14,12 +14,12 @@ const isBlank = value =>
   value === null ||
   (typeof value === 'string' && value.trim() === '');
 
-const reportAs = errorCode => ({
+const buildErrorParams = errorCode => ({
   error: issue => (isBlank(issue.input) ? 'required' : errorCode),
 });
 
 /** Runs `parseText` (returning `{value}` or `{errorCode}`) on string input. */
-export const parsedField = (parseText, schema) =>
+export const defineParsedField = (parseText, schema) =>
   z.preprocess((input, context) => {
     if (typeof input !== 'string' || isBlank(input)) {
       return input;
@@ -33,95 +33,102 @@ export const parsedField = (parseText, schema) =>
   }, schema);
 
 /** Maps a missing or blank value to null. */
-export const optionalField = schema =>
+export const defineOptionalField = schema =>
   z
     .preprocess(value => (isBlank(value) ? null : value), schema.nullable())
     .default(null);
 
-export const textField = maxLength =>
+export const defineTextField = maxLength =>
   z
-    .string(reportAs('invalid_text'))
+    .string(buildErrorParams('invalid_text'))
     // PostgreSQL cannot store NUL in text.
     .overwrite(text => text.replaceAll('\0', '').trim())
     .min(1, 'required')
     .max(maxLength, `too_long:${maxLength}`);
 
-export const notesField = () => optionalField(textField(MAX_NOTES_LENGTH));
+export const defineNotesField = () =>
+  defineOptionalField(defineTextField(MAX_NOTES_LENGTH));
 
-export const emailField = () =>
-  textField(254).toLowerCase().pipe(z.email('invalid_email'));
+export const defineEmailField = () =>
+  defineTextField(254).toLowerCase().pipe(z.email('invalid_email'));
 
-export const idField = () => z.uuid(reportAs('invalid_choice')).toLowerCase();
+export const defineIdField = () =>
+  z.uuid(buildErrorParams('invalid_choice')).toLowerCase();
 
-export const enumField = values => z.enum(values, reportAs('invalid_choice'));
+export const defineEnumField = values =>
+  z.enum(values, buildErrorParams('invalid_choice'));
 
-export const booleanField = (defaultValue = false) =>
+export const defineBooleanField = (defaultValue = false) =>
   z.boolean('invalid_choice').default(defaultValue);
 
 const isSupportedYear = text => text >= '1900' && text < '2200';
 
-export const dateField = () =>
-  z.iso.date(reportAs('invalid_date')).refine(isSupportedYear, 'invalid_date');
+export const defineDateField = () =>
+  z.iso
+    .date(buildErrorParams('invalid_date'))
+    .refine(isSupportedYear, 'invalid_date');
 
 // One day of tolerance covers phones in time zones ahead of South Africa.
 export const isPastDate = date => date <= toSastDate(Date.now() + DAY_MS);
 
-export const pastDateField = errorCode =>
-  dateField().refine(isPastDate, errorCode);
+export const definePastDateField = errorCode =>
+  defineDateField().refine(isPastDate, errorCode);
 
-export const monthField = () =>
+export const defineMonthField = () =>
   z
-    .string(reportAs('invalid_date'))
+    .string(buildErrorParams('invalid_date'))
     .regex(/^(19|2[01])\d\d-(0[1-9]|1[0-2])$/, 'invalid_date');
 
-export const timeField = () =>
-  z.iso.time({ precision: -1, ...reportAs('invalid_time') });
+export const defineTimeField = () =>
+  z.iso.time({ precision: -1, ...buildErrorParams('invalid_time') });
 
-export const instantField = () =>
+export const defineInstantField = () =>
   z.iso
-    .datetime({ offset: true, ...reportAs('invalid_date') })
+    .datetime({ offset: true, ...buildErrorParams('invalid_date') })
     .refine(isSupportedYear, 'invalid_date')
     .transform(text => new Date(text).toISOString());
 
-const boundNumber = ({ min, max }) =>
+const defineBoundedNumber = ({ min, max }) =>
   z
-    .number(reportAs('invalid_number'))
+    .number(buildErrorParams('invalid_number'))
     .min(min, `too_small:${min}`)
     .max(max, `too_large:${max}`);
 
 /** `unitPattern` matches a suffix that users may type, such as /kg$/i. */
-export const decimalField = ({ min, max, unitPattern = '' }) =>
-  parsedField(
+export const defineDecimalField = ({ min, max, unitPattern = '' }) =>
+  defineParsedField(
     text => parseDecimal(text.trim().replace(unitPattern, '')),
-    boundNumber({ min, max }),
+    defineBoundedNumber({ min, max }),
   );
 
-export const integerField = ({ min, max }) =>
-  parsedField(
+export const defineIntegerField = ({ min, max }) =>
+  defineParsedField(
     text => parseDecimal(text, { preferGrouping: true }),
-    boundNumber({ min, max }).int('not_integer'),
+    defineBoundedNumber({ min, max }).int('not_integer'),
   );
 
 /** A string is typed rand; a number is integer cents. Outputs cents. */
-export const moneyField = ({ allowNegative = false } = {}) =>
-  parsedField(
+export const defineMoneyField = ({ allowNegative = false } = {}) =>
+  defineParsedField(
     parseRand,
     z
-      .int(reportAs('invalid_amount'))
+      .int(buildErrorParams('invalid_amount'))
       .refine(cents => allowNegative || cents >= 0, 'negative_amount')
       .refine(cents => Math.abs(cents) <= MAX_AMOUNT_CENTS, 'amount_too_large'),
   );
 
 /** Checks the length first, so that the items of an oversized list are never parsed. */
-export const listField = (itemSchema, maxLength) =>
+export const defineListField = (itemSchema, maxLength) =>
   z
     .array(z.unknown(), 'invalid_choice')
     .max(maxLength, `too_many:${maxLength}`)
     .pipe(z.array(itemSchema))
     .default([]);
 
-export const idListField = maxLength =>
-  listField(idField(), maxLength).transform(ids => [...new Set(ids)]);
+export const defineIdListField = maxLength =>
+  defineListField(defineIdField(), maxLength).transform(ids => [
+    ...new Set(ids),
+  ]);
 
-export const photoKeysField = (maxLength = MAX_PHOTOS_PER_RECORD) =>
-  idListField(maxLength);
+export const definePhotoKeysField = (maxLength = MAX_PHOTOS_PER_RECORD) =>
+  defineIdListField(maxLength);

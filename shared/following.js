@@ -16,7 +16,7 @@ const MIN_DISPLACEMENT_M = 60;
 /** Not synced: the type exists so that ending a link can use the outbox. */
 export const followLinkType = defineRecordType({ name: 'follow-links' });
 
-const durationMsField = () =>
+const defineDurationMsField = () =>
   z
     .int()
     .min(0)
@@ -33,8 +33,8 @@ export const rideProgressSchema = z.object({
     .object({
       lat: z.number().min(-90).max(90),
       lng: z.number().min(-180).max(180),
-      ageMs: durationMsField(),
-      stationaryMs: durationMsField(),
+      ageMs: defineDurationMsField(),
+      stationaryMs: defineDurationMsField(),
     })
     .nullable(),
 });

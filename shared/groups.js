@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { booleanField, enumField, idField, textField } from './fields.js';
+import {
+  defineBooleanField,
+  defineEnumField,
+  defineIdField,
+  defineTextField,
+} from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const GROUP_KINDS = ['friends', 'yard', 'coaching'];
@@ -13,7 +18,7 @@ export const INVITE_CODE_LENGTH = 8;
 export const formatInviteCode = code => `${code.slice(0, 4)} ${code.slice(4)}`;
 
 export const joinGroupSchema = z.object({
-  inviteCode: textField(40)
+  inviteCode: defineTextField(40)
     .overwrite(text => text.replace(/[\s-]/g, '').toUpperCase())
     .regex(
       new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
@@ -27,8 +32,8 @@ const toSortKey = name => name.normalize('NFD').toLowerCase();
 export const groupType = defineRecordType({
   name: 'groups',
   schema: z.object({
-    name: textField(MAX_GROUP_NAME_LENGTH),
-    kind: enumField(GROUP_KINDS),
+    name: defineTextField(MAX_GROUP_NAME_LENGTH),
+    kind: defineEnumField(GROUP_KINDS),
   }),
   indexes: { byName: group => [toSortKey(group.name)] },
 });
@@ -36,7 +41,10 @@ export const groupType = defineRecordType({
 /** Records carry `groupId`, `userId` and `displayName`. */
 export const groupMemberType = defineRecordType({
   name: 'group-members',
-  schema: z.object({ isAdmin: booleanField(), isOnBoard: booleanField() }),
+  schema: z.object({
+    isAdmin: defineBooleanField(),
+    isOnBoard: defineBooleanField(),
+  }),
   indexes: {
     byGroup: member => [member.groupId, toSortKey(member.displayName)],
     byUser: member => [member.userId, member.groupId],
@@ -46,8 +54,8 @@ export const groupMemberType = defineRecordType({
 export const announcementType = defineRecordType({
   name: 'announcements',
   schema: z.object({
-    groupId: idField(),
-    body: textField(MAX_ANNOUNCEMENT_LENGTH),
+    groupId: defineIdField(),
+    body: defineTextField(MAX_ANNOUNCEMENT_LENGTH),
   }),
   indexes: {
     byGroup: announcement => [announcement.groupId, announcement.createdAt],

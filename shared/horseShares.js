@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { emailField, enumField, idField, optionalField } from './fields.js';
+import {
+  defineEmailField,
+  defineEnumField,
+  defineIdField,
+  defineOptionalField,
+} from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const SHARE_ROLES = ['co_owner', 'rider', 'stable'];
 
 // An invitation is a share or a transfer whose status is 'pending'.
 const invitationFields = {
-  horseId: idField(),
+  horseId: defineIdField(),
   // Null in the copy that other team members receive.
-  email: optionalField(emailField()),
+  email: defineOptionalField(defineEmailField()),
 };
 
 const invitationIndexes = {
@@ -19,7 +24,7 @@ const invitationIndexes = {
 
 export const horseShareType = defineRecordType({
   name: 'horse-shares',
-  schema: z.object({ ...invitationFields, role: enumField(SHARE_ROLES) }),
+  schema: z.object({ ...invitationFields, role: defineEnumField(SHARE_ROLES) }),
   indexes: invitationIndexes,
 });
 
@@ -32,7 +37,7 @@ export const horseTransferType = defineRecordType({
 /** Extends `schema` for a new invitation: it needs an address other than that of `sender`. */
 export const buildInvitationSchema = (schema, sender) =>
   schema
-    .extend({ email: emailField() })
+    .extend({ email: defineEmailField() })
     .refine(({ email }) => email !== sender.email, {
       path: ['email'],
       message: 'own_email',

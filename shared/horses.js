@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import {
-  enumField,
-  notesField,
-  optionalField,
-  parsedField,
-  pastDateField,
-  photoKeysField,
-  textField,
+  defineEnumField,
+  defineNotesField,
+  defineOptionalField,
+  defineParsedField,
+  definePastDateField,
+  definePhotoKeysField,
+  defineTextField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 import { FREE_HORSE_LIMIT, hasFeature } from './tiers.js';
@@ -31,23 +31,23 @@ const isValidHeight = hands =>
 export const horseType = defineRecordType({
   name: 'horses',
   schema: z.object({
-    name: textField(40),
-    sex: enumField(HORSE_SEXES),
-    breed: optionalField(textField(60)),
-    colour: optionalField(textField(40)),
-    birthDate: optionalField(pastDateField('future_birth_date')),
-    heightHands: optionalField(
-      parsedField(
+    name: defineTextField(40),
+    sex: defineEnumField(HORSE_SEXES),
+    breed: defineOptionalField(defineTextField(60)),
+    colour: defineOptionalField(defineTextField(40)),
+    birthDate: defineOptionalField(definePastDateField('future_birth_date')),
+    heightHands: defineOptionalField(
+      defineParsedField(
         parseHands,
         z.number('invalid_hands').refine(isValidHeight, 'invalid_hands'),
       ),
     ),
-    sire: optionalField(textField(60)),
-    dam: optionalField(textField(60)),
-    passportNumber: optionalField(textField(40)),
-    microchipNumber: optionalField(textField(40)),
-    notes: notesField(),
-    photoKeys: photoKeysField(),
+    sire: defineOptionalField(defineTextField(60)),
+    dam: defineOptionalField(defineTextField(60)),
+    passportNumber: defineOptionalField(defineTextField(40)),
+    microchipNumber: defineOptionalField(defineTextField(40)),
+    notes: defineNotesField(),
+    photoKeys: definePhotoKeysField(),
   }),
   indexes: { byName: horse => [horse.name.normalize('NFD').toLowerCase()] },
 });

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import {
-  booleanField,
-  idField,
-  listField,
-  optionalField,
-  textField,
+  defineBooleanField,
+  defineIdField,
+  defineListField,
+  defineOptionalField,
+  defineTextField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const MAX_TASK_COUNT = 12;
 
 const taskSchema = z.object({
-  id: idField(),
-  text: textField(300),
-  exerciseId: optionalField(textField(80)),
+  id: defineIdField(),
+  text: defineTextField(300),
+  exerciseId: defineOptionalField(defineTextField(80)),
 });
 
 export const listOpenTasks = ({ homework, doneTaskIds }) =>
@@ -27,9 +27,9 @@ export const listOpenTasks = ({ homework, doneTaskIds }) =>
 export const lessonReportType = defineRecordType({
   name: 'lesson-reports',
   schema: z.object({
-    bookingId: idField(),
-    summary: textField(4000),
-    homework: listField(taskSchema, MAX_TASK_COUNT),
+    bookingId: defineIdField(),
+    summary: defineTextField(4000),
+    homework: defineListField(taskSchema, MAX_TASK_COUNT),
   }),
   indexes: {
     byBooking: report => [report.bookingId],
@@ -41,8 +41,8 @@ export const lessonReportType = defineRecordType({
 });
 
 export const taskStateSchema = z.object({
-  taskId: idField(),
-  isDone: booleanField(),
+  taskId: defineIdField(),
+  isDone: defineBooleanField(),
 });
 
 /** Returns `doneTaskIds` with the state of one task applied. */

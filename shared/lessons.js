@@ -9,27 +9,27 @@ import {
   toLocalTime,
 } from './dates.js';
 import {
-  booleanField,
-  dateField,
-  idField,
-  instantField,
-  integerField,
-  listField,
-  optionalField,
-  textField,
-  timeField,
+  defineBooleanField,
+  defineDateField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineListField,
+  defineOptionalField,
+  defineTextField,
+  defineTimeField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
-import { phoneField } from './stables.js';
+import { definePhoneField } from './stables.js';
 
 export const MAX_WEEK_COUNT = 26;
 export const REPORT_DUE_DAY_COUNT = 7;
 export const MAX_PUPIL_NAME_LENGTH = 60;
 
 const slotDetailsSchema = z.object({
-  durationMin: integerField({ min: 10, max: 240 }),
-  venue: textField(80),
-  capacity: integerField({ min: 1, max: 8 }),
+  durationMin: defineIntegerField({ min: 10, max: 240 }),
+  venue: defineTextField(80),
+  capacity: defineIntegerField({ min: 1, max: 8 }),
 });
 
 /**
@@ -39,8 +39,8 @@ const slotDetailsSchema = z.object({
 export const lessonSlotType = defineRecordType({
   name: 'lesson-slots',
   schema: slotDetailsSchema.extend({
-    startsAt: instantField(),
-    seriesId: optionalField(idField()),
+    startsAt: defineInstantField(),
+    seriesId: defineOptionalField(defineIdField()),
   }),
   indexes: {
     byStart: slot => (slot.status === 'cancelled' ? null : [slot.startsAt]),
@@ -55,8 +55,8 @@ export const lessonSlotType = defineRecordType({
 export const guestPupilType = defineRecordType({
   name: 'guest-pupils',
   schema: z.object({
-    name: textField(MAX_PUPIL_NAME_LENGTH),
-    phone: optionalField(phoneField()),
+    name: defineTextField(MAX_PUPIL_NAME_LENGTH),
+    phone: defineOptionalField(definePhoneField()),
   }),
 });
 
@@ -70,10 +70,10 @@ export const lessonBookingType = defineRecordType({
   name: 'lesson-bookings',
   schema: z
     .object({
-      slotId: idField(),
-      riderId: optionalField(idField()),
-      guestId: optionalField(idField()),
-      horseId: optionalField(idField()),
+      slotId: defineIdField(),
+      riderId: defineOptionalField(defineIdField()),
+      guestId: defineOptionalField(defineIdField()),
+      horseId: defineOptionalField(defineIdField()),
     })
     .refine(({ riderId, guestId }) => Boolean(riderId) !== Boolean(guestId), {
       path: ['riderId'],
@@ -100,13 +100,13 @@ export const lessonBookingType = defineRecordType({
 
 /** Extends a booking, edit or cancellation to the later slots of the series. */
 export const seriesOptionsSchema = z.object({
-  includesLaterSlots: booleanField(),
+  includesLaterSlots: defineBooleanField(),
 });
 
 /** New details for a slot and the later slots of its series, with the new start of each. */
 export const seriesUpdateSchema = slotDetailsSchema.extend({
-  slots: listField(
-    z.object({ id: idField(), startsAt: instantField() }),
+  slots: defineListField(
+    z.object({ id: defineIdField(), startsAt: defineInstantField() }),
     MAX_WEEK_COUNT,
   ),
 });
@@ -116,10 +116,10 @@ export const lessonHorseSchema = z.object({
 });
 
 export const slotFormSchema = slotDetailsSchema.extend({
-  date: dateField(),
-  time: timeField(),
-  weekCount: integerField({ min: 1, max: MAX_WEEK_COUNT }),
-  pupilId: optionalField(idField()),
+  date: defineDateField(),
+  time: defineTimeField(),
+  weekCount: defineIntegerField({ min: 1, max: MAX_WEEK_COUNT }),
+  pupilId: defineOptionalField(defineIdField()),
   ...seriesOptionsSchema.shape,
 });
 

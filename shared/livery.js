@@ -1,21 +1,25 @@
 import { sort } from 'd3-array';
 import { z } from 'zod';
 import {
-  booleanField,
-  dateField,
-  emailField,
-  enumField,
-  idField,
-  integerField,
-  listField,
-  moneyField,
-  monthField,
-  notesField,
-  optionalField,
-  textField,
+  defineBooleanField,
+  defineDateField,
+  defineEmailField,
+  defineEnumField,
+  defineIdField,
+  defineIntegerField,
+  defineListField,
+  defineMoneyField,
+  defineMonthField,
+  defineNotesField,
+  defineOptionalField,
+  defineTextField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
-import { getNameKey, phoneField, vatNumberField } from './stables.js';
+import {
+  getNameKey,
+  definePhoneField,
+  defineVatNumberField,
+} from './stables.js';
 
 export const LIVERY_TYPES = ['full', 'part', 'grass', 'diy'];
 export const CONTRACT_STATUSES = ['onboarding', 'active', 'ended'];
@@ -35,12 +39,12 @@ export const LIVERY_TYPE_NAMES = {
 export const liveryClientType = defineRecordType({
   name: 'livery-clients',
   schema: z.object({
-    stableId: idField(),
-    name: textField(80),
-    email: optionalField(emailField()),
-    phone: optionalField(phoneField()),
-    address: optionalField(textField(300)),
-    vatNumber: optionalField(vatNumberField()),
+    stableId: defineIdField(),
+    name: defineTextField(80),
+    email: defineOptionalField(defineEmailField()),
+    phone: defineOptionalField(definePhoneField()),
+    address: defineOptionalField(defineTextField(300)),
+    vatNumber: defineOptionalField(defineVatNumberField()),
   }),
   indexes: {
     byStable: client => [client.stableId, getNameKey(client.name)],
@@ -51,7 +55,7 @@ export const liveryClientType = defineRecordType({
 /** The server adds `stableName`, `clientName` and `isInvitee`. */
 export const liveryInvitationType = defineRecordType({
   name: 'livery-invitations',
-  schema: z.object({ clientId: idField() }),
+  schema: z.object({ clientId: defineIdField() }),
   indexes: {
     byClient: invitation => [invitation.clientId],
     received: invitation => (invitation.isInvitee ? [] : null),
@@ -59,11 +63,13 @@ export const liveryInvitationType = defineRecordType({
 });
 
 export const acceptInvitationSchema = z.object({
-  shouldJoinGroup: booleanField(),
+  shouldJoinGroup: defineBooleanField(),
 });
 
 /** A null `horseId` takes over the profile that the yard created. */
-export const linkHorseSchema = z.object({ horseId: optionalField(idField()) });
+export const linkHorseSchema = z.object({
+  horseId: defineOptionalField(defineIdField()),
+});
 
 export const isDateRangeOrdered = ({ startDate, endDate }) =>
   !endDate || endDate >= startDate;
@@ -73,12 +79,12 @@ export const END_BEFORE_START_ISSUE = {
   message: 'contract_ends_before_start',
 };
 
-const previousRatesField = () =>
-  listField(
+const definePreviousRatesField = () =>
+  defineListField(
     z.object({
-      type: enumField(LIVERY_TYPES),
-      monthlyFeeCents: moneyField(),
-      lastMonth: monthField(),
+      type: defineEnumField(LIVERY_TYPES),
+      monthlyFeeCents: defineMoneyField(),
+      lastMonth: defineMonthField(),
     }),
     MAX_PREVIOUS_RATE_COUNT,
   ).transform(rates => sort(rates, rate => rate.lastMonth));
@@ -91,23 +97,25 @@ export const liveryContractType = defineRecordType({
   name: 'livery-contracts',
   schema: z
     .object({
-      stableId: idField(),
-      clientId: idField(),
-      horseId: optionalField(idField()),
-      horseName: textField(40),
-      isYardProfile: booleanField(),
-      type: enumField(LIVERY_TYPES),
-      monthlyFeeCents: moneyField(),
-      previousRates: previousRatesField(),
-      depositCents: optionalField(moneyField()),
-      noticeDays: integerField({ min: 0, max: 365 }).default(
+      stableId: defineIdField(),
+      clientId: defineIdField(),
+      horseId: defineOptionalField(defineIdField()),
+      horseName: defineTextField(40),
+      isYardProfile: defineBooleanField(),
+      type: defineEnumField(LIVERY_TYPES),
+      monthlyFeeCents: defineMoneyField(),
+      previousRates: definePreviousRatesField(),
+      depositCents: defineOptionalField(defineMoneyField()),
+      noticeDays: defineIntegerField({ min: 0, max: 365 }).default(
         DEFAULT_NOTICE_DAYS,
       ),
-      terms: notesField(),
-      startDate: dateField(),
-      endDate: optionalField(dateField()),
-      status: enumField(CONTRACT_STATUSES),
-      vaccinationCheck: optionalField(enumField(VACCINATION_CHECKS)),
+      terms: defineNotesField(),
+      startDate: defineDateField(),
+      endDate: defineOptionalField(defineDateField()),
+      status: defineEnumField(CONTRACT_STATUSES),
+      vaccinationCheck: defineOptionalField(
+        defineEnumField(VACCINATION_CHECKS),
+      ),
     })
     .refine(isDateRangeOrdered, END_BEFORE_START_ISSUE),
   indexes: {

@@ -1,7 +1,7 @@
 // The forms of the onboarding steps and of ending a contract, derived from the record schemas.
 import { mode } from 'd3-array';
 import { z } from 'zod';
-import { dateField, enumField, idField } from './fields.js';
+import { defineDateField, defineEnumField, defineIdField } from './fields.js';
 import { horseType } from './horses.js';
 import {
   END_BEFORE_START_ISSUE,
@@ -14,7 +14,7 @@ import {
 const defineNewOrExistingSchema = recordType =>
   z.discriminatedUnion('source', [
     recordType.schema.extend({ source: z.literal('new') }),
-    z.object({ source: z.literal('existing'), existingId: idField() }),
+    z.object({ source: z.literal('existing'), existingId: defineIdField() }),
   ]);
 
 export const clientStepSchema = defineNewOrExistingSchema(liveryClientType);
@@ -22,11 +22,11 @@ export const clientStepSchema = defineNewOrExistingSchema(liveryClientType);
 export const horseStepSchema = defineNewOrExistingSchema(horseType);
 
 export const vaccinationStepSchema = z.object({
-  vaccinationCheck: enumField(VACCINATION_CHECKS),
+  vaccinationCheck: defineEnumField(VACCINATION_CHECKS),
 });
 
 export const endContractSchema = z
-  .object({ startDate: dateField(), endDate: dateField() })
+  .object({ startDate: defineDateField(), endDate: defineDateField() })
   .refine(isDateRangeOrdered, END_BEFORE_START_ISSUE);
 
 /** The most common fee among the active `contracts` of `type`, or null. */

@@ -3,7 +3,12 @@
 import { dequal } from 'dequal';
 import { z } from 'zod';
 import { getMonth, shiftMonth } from './books/months.js';
-import { moneyField, monthField, optionalField, textField } from './fields.js';
+import {
+  defineMoneyField,
+  defineMonthField,
+  defineOptionalField,
+  defineTextField,
+} from './fields.js';
 import { liveryContractType } from './livery.js';
 
 const pickRate = ({ type, monthlyFeeCents }) => ({ type, monthlyFeeCents });
@@ -47,7 +52,7 @@ export const applyRate = (contract, rate, firstMonth) => {
 /** The edit form of `contract`, in which a changed rate needs a `firstMonth`. */
 export const createContractEditSchema = contract =>
   liveryContractType.schema
-    .safeExtend({ firstMonth: optionalField(monthField()) })
+    .safeExtend({ firstMonth: defineOptionalField(defineMonthField()) })
     .refine(values => values.firstMonth || isSameRate(values, contract), {
       path: ['firstMonth'],
       message: 'required',
@@ -60,9 +65,9 @@ export const createContractEditSchema = contract =>
 
 /** The form that changes the fee of all contracts whose latest rate has `rateKey`. */
 export const feeChangeSchema = z.object({
-  rateKey: textField(40),
-  monthlyFeeCents: moneyField(),
-  firstMonth: monthField(),
+  rateKey: defineTextField(40),
+  monthlyFeeCents: defineMoneyField(),
+  firstMonth: defineMonthField(),
 });
 
 export const getRateKey = ({ type, monthlyFeeCents }) =>

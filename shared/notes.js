@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
   MAX_NOTES_LENGTH,
-  idField,
-  idListField,
-  optionalField,
-  textField,
+  defineIdField,
+  defineIdListField,
+  defineOptionalField,
+  defineTextField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 
@@ -14,10 +14,10 @@ const MAX_SHARED_GROUPS = 20;
 export const noteType = defineRecordType({
   name: 'notes',
   schema: z.object({
-    body: textField(MAX_NOTES_LENGTH),
-    horseId: optionalField(idField()),
-    sharedUserIds: idListField(MAX_SHARED_USERS),
-    sharedGroupIds: idListField(MAX_SHARED_GROUPS),
+    body: defineTextField(MAX_NOTES_LENGTH),
+    horseId: defineOptionalField(defineIdField()),
+    sharedUserIds: defineIdListField(MAX_SHARED_USERS),
+    sharedGroupIds: defineIdListField(MAX_SHARED_GROUPS),
   }),
   indexes: {
     byDate: note => [note.createdAt],

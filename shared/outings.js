@@ -1,6 +1,11 @@
 import { sum } from 'd3-array';
 import { z } from 'zod';
-import { dateField, enumField, idField, textField } from './fields.js';
+import {
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineTextField,
+} from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const OUTING_TYPES = [
@@ -39,15 +44,15 @@ export const getReadinessCategory = score =>
 export const outingType = defineRecordType({
   name: 'outings',
   schema: z.object({
-    horseId: idField(),
-    type: enumField(OUTING_TYPES),
-    date: dateField(),
-    venue: textField(80),
+    horseId: defineIdField(),
+    type: defineEnumField(OUTING_TYPES),
+    date: defineDateField(),
+    venue: defineTextField(80),
     answers: z.object(
       Object.fromEntries(
         READINESS_QUESTIONS.map(question => [
           question,
-          enumField(READINESS_ANSWERS),
+          defineEnumField(READINESS_ANSWERS),
         ]),
       ),
       'required',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
-  booleanField,
-  enumField,
-  idField,
-  optionalField,
-  textField,
+  defineBooleanField,
+  defineEnumField,
+  defineIdField,
+  defineOptionalField,
+  defineTextField,
 } from './fields.js';
 import {
   listTemplateItems,
@@ -17,11 +17,11 @@ export const packingItemType = defineRecordType({
   name: 'packing-items',
   schema: z
     .object({
-      outingId: idField(),
-      category: enumField(PACKING_CATEGORIES),
-      templateKey: optionalField(enumField(TEMPLATE_KEYS)),
-      label: optionalField(textField(80)),
-      isChecked: booleanField(),
+      outingId: defineIdField(),
+      category: defineEnumField(PACKING_CATEGORIES),
+      templateKey: defineOptionalField(defineEnumField(TEMPLATE_KEYS)),
+      label: defineOptionalField(defineTextField(80)),
+      isChecked: defineBooleanField(),
     })
     .refine(item => item.label || item.templateKey, {
       path: ['label'],

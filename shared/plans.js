@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idListField } from './fields.js';
+import { defineIdListField } from './fields.js';
 import { FREE_HORSE_LIMIT } from './tiers.js';
 
 export const BILLING_PERIODS = ['monthly', 'annual'];
@@ -9,7 +9,7 @@ export const purchaseSchema = z.object({
 });
 
 export const activeHorsesSchema = z.object({
-  horseIds: idListField(FREE_HORSE_LIMIT).refine(
+  horseIds: defineIdListField(FREE_HORSE_LIMIT).refine(
     ids => ids.length === FREE_HORSE_LIMIT,
     `active_horse_count:${FREE_HORSE_LIMIT}`,
   ),

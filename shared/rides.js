@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { DAY_MS, toLocalInstant } from './dates.js';
 import {
-  booleanField,
-  dateField,
-  decimalField,
-  enumField,
-  idField,
-  instantField,
-  integerField,
-  notesField,
-  optionalField,
-  photoKeysField,
-  timeField,
+  defineBooleanField,
+  defineDateField,
+  defineDecimalField,
+  defineEnumField,
+  defineIdField,
+  defineInstantField,
+  defineIntegerField,
+  defineNotesField,
+  defineOptionalField,
+  definePhotoKeysField,
+  defineTimeField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 import { MAX_HORSE_SPEED_KMH } from './track/gaits.js';
@@ -34,10 +34,13 @@ export const isPlausibleSpeed = ({ distanceM, durationS }) =>
 
 const manualFiguresSchema = z
   .object({
-    startedAt: instantField(),
-    durationS: integerField({ min: 60, max: MAX_MANUAL_DURATION_MIN * 60 }),
-    distanceM: optionalField(
-      decimalField({ min: 0, max: MAX_MANUAL_DISTANCE_KM * 1000 }),
+    startedAt: defineInstantField(),
+    durationS: defineIntegerField({
+      min: 60,
+      max: MAX_MANUAL_DURATION_MIN * 60,
+    }),
+    distanceM: defineOptionalField(
+      defineDecimalField({ min: 0, max: MAX_MANUAL_DISTANCE_KM * 1000 }),
     ),
   })
   .refine(isPlausibleSpeed, {
@@ -64,10 +67,10 @@ const trimSchema = z
 
 /** What the rider adds to any ride. */
 export const rideDetailsSchema = z.object({
-  horseId: idField(),
-  isLesson: booleanField(),
-  notes: notesField(),
-  photoKeys: photoKeysField(),
+  horseId: defineIdField(),
+  isLesson: defineBooleanField(),
+  notes: defineNotesField(),
+  photoKeys: definePhotoKeysField(),
 });
 
 /**
@@ -78,12 +81,12 @@ export const rideType = defineRecordType({
   name: 'rides',
   schema: rideDetailsSchema
     .extend({
-      source: enumField(RIDE_SOURCES).default('manual'),
-      trailId: optionalField(idField()),
-      trim: optionalField(trimSchema),
-      startedAt: optionalField(instantField()),
-      durationS: optionalField(z.number('invalid_number')),
-      distanceM: optionalField(z.number('invalid_number')),
+      source: defineEnumField(RIDE_SOURCES).default('manual'),
+      trailId: defineOptionalField(defineIdField()),
+      trim: defineOptionalField(trimSchema),
+      startedAt: defineOptionalField(defineInstantField()),
+      durationS: defineOptionalField(z.number('invalid_number')),
+      distanceM: defineOptionalField(z.number('invalid_number')),
     })
     .superRefine(validateManualFigures),
   indexes: {
@@ -108,15 +111,15 @@ export const computeManualFigures = ({ startedAt, durationS, distanceM }) => ({
 /** Takes a local date and time, minutes and kilometres; outputs ride fields. */
 export const manualRideFormSchema = rideDetailsSchema
   .extend({
-    date: dateField(),
-    time: timeField(),
-    durationMin: decimalField({
+    date: defineDateField(),
+    time: defineTimeField(),
+    durationMin: defineDecimalField({
       min: 1,
       max: MAX_MANUAL_DURATION_MIN,
       unitPattern: /min\w*$/i,
     }),
-    distanceKm: optionalField(
-      decimalField({
+    distanceKm: defineOptionalField(
+      defineDecimalField({
         min: 0,
         max: MAX_MANUAL_DISTANCE_KM,
         unitPattern: /km$/i,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textField } from './fields.js';
+import { defineTextField } from './fields.js';
 import { defineRecordType } from './recordType.js';
 import { isValidPosition } from './track/geometry.js';
 import { countRoutePoints, encodePreviewRoute } from './track/route.js';
@@ -45,7 +45,7 @@ const polylineField = z.string('required').superRefine((polyline, context) => {
 });
 
 export const trailNameSchema = z.object({
-  name: textField(MAX_TRAIL_NAME_LENGTH),
+  name: defineTextField(MAX_TRAIL_NAME_LENGTH),
 });
 
 export const trailType = defineRecordType({

@@ -1,24 +1,24 @@
 import { z } from 'zod';
 import {
-  booleanField,
-  dateField,
-  idField,
-  notesField,
-  optionalField,
-  textField,
-  timeField,
+  defineBooleanField,
+  defineDateField,
+  defineIdField,
+  defineNotesField,
+  defineOptionalField,
+  defineTextField,
+  defineTimeField,
 } from './fields.js';
 import { defineRecordType } from './recordType.js';
 
 export const yardEventType = defineRecordType({
   name: 'yard-events',
   schema: z.object({
-    stableId: idField(),
-    title: textField(80),
-    date: dateField(),
-    time: optionalField(timeField()),
-    notes: notesField(),
-    isVisibleToYard: booleanField(),
+    stableId: defineIdField(),
+    title: defineTextField(80),
+    date: defineDateField(),
+    time: defineOptionalField(defineTimeField()),
+    notes: defineNotesField(),
+    isVisibleToYard: defineBooleanField(),
   }),
   indexes: { byStable: event => [event.stableId, event.date, event.time] },
 });

@@ -49,7 +49,7 @@ export const ensureDatabase = async databaseUrl => {
   }
 };
 
-export const createThrowawayDatabase = async () => {
+export const createTemporaryDatabase = async () => {
   const name = `hoofspoor_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
   await createDatabase(url);

@@ -69,13 +69,13 @@ const getTerrainAltitudeM = ({ x, y }) =>
 /**
  * Simulates a phone's GPS and accelerometer on horseback. It follows `route`
  * (`[{lat, lng}]`) if given, and otherwise a winding loop from `origin`.
- * `wanderM` is the standard deviation of the position error on each axis.
+ * `positionErrorM` is the standard deviation of the position error on each axis.
  */
 export const createRideSimulator = ({
   seed = 1,
   origin = KYALAMI,
   route,
-  wanderM = 1.5,
+  positionErrorM = 1.5,
 } = {}) => {
   // Separate generators keep the output independent of advanceTo's step size.
   const fixRandom = createRandom(seed);
@@ -86,8 +86,8 @@ export const createRideSimulator = ({
     : createWindingPath(fixRandom);
   const createNoise = (deviation, timeConstantS) =>
     createCorrelatedNoise(fixRandom, { deviation, timeConstantS });
-  const sampleEastErrorM = createNoise(wanderM, 60);
-  const sampleNorthErrorM = createNoise(wanderM, 60);
+  const sampleEastErrorM = createNoise(positionErrorM, 60);
+  const sampleNorthErrorM = createNoise(positionErrorM, 60);
   const sampleAltitudeErrorM = createNoise(1.5, 40);
   const samplePaceVariation = createNoise(0.035, 20);
 

@@ -3,7 +3,7 @@ import {
   toSastDate,
   toSastInstant,
 } from '@hoofspoor/shared/dates.js';
-import { dateField, emailField } from '@hoofspoor/shared/fields.js';
+import { defineDateField, defineEmailField } from '@hoofspoor/shared/fields.js';
 import { TIERS } from '@hoofspoor/shared/tiers.js';
 import { z } from 'zod';
 import { loadConfig } from '../config.js';
@@ -15,9 +15,9 @@ import { grantTier } from '../services/entitlements.js';
 const USAGE = `Usage: npm run grant-tier -- EMAIL ${TIERS.join('|')} [LAST_DATE as YYYY-MM-DD]`;
 
 const argumentsSchema = z.tuple([
-  emailField(),
+  defineEmailField(),
   z.string().toLowerCase().pipe(z.enum(TIERS)),
-  dateField().optional(),
+  defineDateField().optional(),
 ]);
 
 const parseArguments = commandArguments => {

@@ -1,5 +1,5 @@
 import { feedPostType } from '@hoofspoor/shared/feed.js';
-import { idField } from '@hoofspoor/shared/fields.js';
+import { defineIdField } from '@hoofspoor/shared/fields.js';
 import { z } from 'zod';
 import { requireShareableRecord } from '../access/feed.js';
 import { requireGroupAdmin, requireGroupMember } from '../access/groups.js';
@@ -20,7 +20,10 @@ import { rideShareResource } from './rideShares.js';
 const pageSchema = z.object({
   cursor: z.coerce.number().int().min(1).default(Number.MAX_SAFE_INTEGER),
 });
-const postParamsSchema = z.object({ id: idField(), postId: idField() });
+const postParamsSchema = z.object({
+  id: defineIdField(),
+  postId: defineIdField(),
+});
 
 const requireAuthor = ({ user, record }) =>
   requireSameUser(user, record.authorId);

@@ -1,4 +1,4 @@
-import { idField } from '@hoofspoor/shared/fields.js';
+import { defineIdField } from '@hoofspoor/shared/fields.js';
 import { WRITE_HEADERS } from '@hoofspoor/shared/recordType.js';
 import { z } from 'zod';
 import { parseInput } from '../errors.js';
@@ -9,17 +9,17 @@ import {
   updateRecord,
 } from './resourceWrites.js';
 
-const idSchema = z.object({ id: idField() });
+const idSchema = z.object({ id: defineIdField() });
 const headerInteger = z.coerce.number().int();
 
 const listSchema = z.object({
-  afterId: idField().optional(),
+  afterId: defineIdField().optional(),
   limit: z.coerce.number().int().min(1).max(500).default(100),
 });
 
 // Without these headers a write counts as made now, on the latest revision.
 const writeHeadersSchema = z.object({
-  [WRITE_HEADERS.deviceId]: idField().nullable().default(null),
+  [WRITE_HEADERS.deviceId]: defineIdField().nullable().default(null),
   [WRITE_HEADERS.sequence]: headerInteger.default(0),
   [WRITE_HEADERS.ageMs]: headerInteger.default(0),
   [WRITE_HEADERS.baseRevision]: headerInteger.default(Number.MAX_SAFE_INTEGER),

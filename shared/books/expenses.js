@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import {
-  dateField,
-  enumField,
-  idField,
-  optionalField,
-  photoKeysField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineOptionalField,
+  definePhotoKeysField,
+  defineTextField,
 } from '../fields.js';
 import { defineRecordType } from '../recordType.js';
-import { positiveMoneyField } from './fields.js';
+import { definePositiveMoneyField } from './fields.js';
 
 export const MAX_RECEIPT_PHOTOS = 4;
 
@@ -35,14 +35,14 @@ export const EXPENSE_CATEGORIES = Object.keys(EXPENSE_CATEGORY_NAMES);
 export const expenseType = defineRecordType({
   name: 'expenses',
   schema: z.object({
-    stableId: idField(),
-    category: enumField(EXPENSE_CATEGORIES),
-    amountCents: positiveMoneyField(),
-    date: dateField(),
-    description: optionalField(textField(200)),
-    contractId: optionalField(idField()),
-    horseId: optionalField(idField()),
-    photoKeys: photoKeysField(MAX_RECEIPT_PHOTOS),
+    stableId: defineIdField(),
+    category: defineEnumField(EXPENSE_CATEGORIES),
+    amountCents: definePositiveMoneyField(),
+    date: defineDateField(),
+    description: defineOptionalField(defineTextField(200)),
+    contractId: defineOptionalField(defineIdField()),
+    horseId: defineOptionalField(defineIdField()),
+    photoKeys: definePhotoKeysField(MAX_RECEIPT_PHOTOS),
   }),
   indexes: { byDate: expense => [expense.stableId, expense.date] },
 });
@@ -54,4 +54,4 @@ export const getSubjectId = expense =>
 /** The form offers contracts and the yard's own horses in one list. */
 export const expenseFormSchema = expenseType.schema
   .omit({ contractId: true, horseId: true })
-  .extend({ subjectId: optionalField(idField()) });
+  .extend({ subjectId: defineOptionalField(defineIdField()) });

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { dateField, enumField } from '../fields.js';
+import { defineDateField, defineEnumField } from '../fields.js';
 
 export const EXPORT_KINDS = ['invoices', 'payments', 'expenses'];
 
 export const exportSchema = z
   .object({
-    kind: enumField(EXPORT_KINDS),
-    firstDate: dateField(),
-    lastDate: dateField(),
+    kind: defineEnumField(EXPORT_KINDS),
+    firstDate: defineDateField(),
+    lastDate: defineDateField(),
   })
   .refine(({ firstDate, lastDate }) => firstDate <= lastDate, {
     path: ['lastDate'],

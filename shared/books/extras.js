@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import {
-  dateField,
-  enumField,
-  idField,
-  idListField,
-  optionalField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineIdListField,
+  defineOptionalField,
+  defineTextField,
 } from '../fields.js';
 import { defineRecordType } from '../recordType.js';
-import { positiveMoneyField, quantityField } from './fields.js';
+import { definePositiveMoneyField, defineQuantityField } from './fields.js';
 
 /** The names are for documents, which the server writes in English. */
 export const EXTRA_KIND_NAMES = {
@@ -26,13 +26,13 @@ export const EXTRA_KINDS = Object.keys(EXTRA_KIND_NAMES);
 export const extraType = defineRecordType({
   name: 'livery-extras',
   schema: z.object({
-    stableId: idField(),
-    contractId: idField(),
-    kind: enumField(EXTRA_KINDS),
-    description: optionalField(textField(100)),
-    quantity: quantityField().default(1),
-    unitCents: positiveMoneyField(),
-    date: dateField(),
+    stableId: defineIdField(),
+    contractId: defineIdField(),
+    kind: defineEnumField(EXTRA_KINDS),
+    description: defineOptionalField(defineTextField(100)),
+    quantity: defineQuantityField().default(1),
+    unitCents: definePositiveMoneyField(),
+    date: defineDateField(),
   }),
   indexes: {
     unbilled: extra => (extra.invoiceId ? null : [extra.stableId, extra.date]),
@@ -43,5 +43,8 @@ export const extraType = defineRecordType({
 export const extraBatchSchema = extraType.schema
   .omit({ contractId: true })
   .extend({
-    contractIds: idListField(500).refine(ids => ids.length > 0, 'required'),
+    contractIds: defineIdListField(500).refine(
+      ids => ids.length > 0,
+      'required',
+    ),
   });

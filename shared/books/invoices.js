@@ -2,36 +2,39 @@ import { groups, sort, sum } from 'd3-array';
 import { z } from 'zod';
 import { addDaysToDate } from '../dates.js';
 import {
-  dateField,
-  idField,
-  moneyField,
-  optionalField,
-  textField,
+  defineDateField,
+  defineIdField,
+  defineMoneyField,
+  defineOptionalField,
+  defineTextField,
 } from '../fields.js';
 import { defineRecordType } from '../recordType.js';
 import { getNameKey } from '../stables.js';
 import { getVatCents, getVatPercent, sumLines } from './amounts.js';
-import { quantityField } from './fields.js';
+import { defineQuantityField } from './fields.js';
 import { getMonth } from './months.js';
 
 export const MAX_INVOICE_LINES = 400;
 const MAX_TOTAL_CENTS = 10_000_000_00;
 
 export const lineAmountSchema = z.object({
-  quantity: quantityField(),
-  unitCents: moneyField({ allowNegative: true }),
+  quantity: defineQuantityField(),
+  unitCents: defineMoneyField({ allowNegative: true }),
 });
 
 const lineSchema = lineAmountSchema.extend({
-  description: textField(200),
+  description: defineTextField(200),
   // Set by the month-end run: the extra or the days of livery that the line bills.
-  source: optionalField(
+  source: defineOptionalField(
     z.union([
-      z.object({ contractId: idField(), extraId: idField() }),
+      z.object({ contractId: defineIdField(), extraId: defineIdField() }),
       z.object({
-        contractId: idField(),
-        monthlyFeeCents: moneyField(),
-        period: z.object({ firstDate: dateField(), lastDate: dateField() }),
+        contractId: defineIdField(),
+        monthlyFeeCents: defineMoneyField(),
+        period: z.object({
+          firstDate: defineDateField(),
+          lastDate: defineDateField(),
+        }),
       }),
     ]),
   ),
@@ -56,16 +59,16 @@ export const getIncomeMonth = ({ billingMonth, issueDate }) =>
 export const invoiceType = defineRecordType({
   name: 'invoices',
   schema: z.object({
-    stableId: idField(),
-    clientId: idField(),
+    stableId: defineIdField(),
+    clientId: defineIdField(),
     lines: z
       .array(lineSchema, 'required')
       .min(1, 'required')
       .max(MAX_INVOICE_LINES, `too_many:${MAX_INVOICE_LINES}`)
       .refine(lines => sumLines(lines) >= 0, 'negative_total')
       .refine(lines => sumLines(lines) <= MAX_TOTAL_CENTS, 'amount_too_large'),
-    dueDate: optionalField(dateField()),
-    note: optionalField(textField(1000)),
+    dueDate: defineOptionalField(defineDateField()),
+    note: defineOptionalField(defineTextField(1000)),
   }),
   indexes: {
     drafts: invoice =>
@@ -93,7 +96,9 @@ export const invoiceType = defineRecordType({
 export const sendInvoiceSchema = z.object({ totalCents: z.int() });
 
 export const sendInvoicesSchema = z.object({
-  invoices: z.array(sendInvoiceSchema.extend({ id: idField() })).max(2000),
+  invoices: z
+    .array(sendInvoiceSchema.extend({ id: defineIdField() }))
+    .max(2000),
 });
 
 export const formatInvoiceNumber = number =>

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { dequal } from 'dequal';
 import { z } from 'zod';
 import { addDaysToDate } from '../dates.js';
-import { monthField } from '../fields.js';
+import { defineMonthField } from '../fields.js';
 import { LIVERY_TYPE_NAMES } from '../livery.js';
 import { getRate } from '../liveryRates.js';
 import { getNameKey } from '../stables.js';
@@ -22,7 +22,7 @@ import {
 
 const MONTH_END_DAY = 25;
 
-export const monthEndSchema = z.object({ month: monthField() });
+export const monthEndSchema = z.object({ month: defineMonthField() });
 
 /** The month whose run is due: this one from MONTH_END_DAY, the previous one before. */
 export const getDueMonth = today =>

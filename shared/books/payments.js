@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import {
-  dateField,
-  enumField,
-  idField,
-  optionalField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineOptionalField,
+  defineTextField,
 } from '../fields.js';
-import { positiveMoneyField } from './fields.js';
+import { definePositiveMoneyField } from './fields.js';
 import { getBalanceCents } from './invoices.js';
 
 /** The names are for documents, which the server writes in English. */
@@ -20,16 +20,16 @@ export const PAYMENT_METHODS = Object.keys(PAYMENT_METHOD_NAMES);
 
 /** The phone makes `id`, so that a replayed request counts once. */
 export const paymentSchema = z.object({
-  id: idField(),
-  amountCents: positiveMoneyField(),
-  date: dateField(),
-  method: enumField(PAYMENT_METHODS),
-  reference: optionalField(textField(80)),
+  id: defineIdField(),
+  amountCents: definePositiveMoneyField(),
+  date: defineDateField(),
+  method: defineEnumField(PAYMENT_METHODS),
+  reference: defineOptionalField(defineTextField(80)),
 });
 
 export const reversalSchema = z.object({
-  id: idField(),
-  paymentId: idField(),
+  id: defineIdField(),
+  paymentId: defineIdField(),
 });
 
 /** Returns `{field, code}` if `payment` cannot be added to `invoice`, or null. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import {
-  dateField,
-  enumField,
-  idField,
-  notesField,
-  optionalField,
-  pastDateField,
-  photoKeysField,
-  textField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineNotesField,
+  defineOptionalField,
+  definePastDateField,
+  definePhotoKeysField,
+  defineTextField,
 } from '../fields.js';
 import { hasHorsePermission, hasRolePermission } from '../horses.js';
 import { defineRecordType } from '../recordType.js';
@@ -52,22 +52,22 @@ const buildEntrySchema = horseFields =>
   z
     .object({
       ...horseFields,
-      kind: enumField(HEALTH_KINDS),
-      disease: optionalField(enumField(DISEASES)),
-      dose: optionalField(enumField(DOSES)),
-      date: pastDateField('future_care_date'),
-      product: optionalField(textField(80)),
-      practitioner: optionalField(textField(80)),
-      notes: notesField(),
-      photoKeys: photoKeysField(),
-      nextDue: optionalField(dateField()),
+      kind: defineEnumField(HEALTH_KINDS),
+      disease: defineOptionalField(defineEnumField(DISEASES)),
+      dose: defineOptionalField(defineEnumField(DOSES)),
+      date: definePastDateField('future_care_date'),
+      product: defineOptionalField(defineTextField(80)),
+      practitioner: defineOptionalField(defineTextField(80)),
+      notes: defineNotesField(),
+      photoKeys: definePhotoKeysField(),
+      nextDue: defineOptionalField(defineDateField()),
     })
     .overwrite(clearUnusedVaccineFields)
     .superRefine(validateEntry);
 
 /** The form's schema: one entry, stored as one record for each horse. */
 export const healthFormSchema = buildEntrySchema({
-  horseIds: z.array(idField(), 'required').min(1, 'required'),
+  horseIds: z.array(defineIdField(), 'required').min(1, 'required'),
 });
 
 /**
@@ -86,7 +86,7 @@ const getSortParts = record => [record.date, record.createdAt];
 
 export const healthRecordType = defineRecordType({
   name: 'health-records',
-  schema: buildEntrySchema({ horseId: idField() }),
+  schema: buildEntrySchema({ horseId: defineIdField() }),
   indexes: {
     byDate: getSortParts,
     byKind: record => [record.kind, ...getSortParts(record)],

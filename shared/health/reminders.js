@@ -1,7 +1,7 @@
 import { groups, sort } from 'd3-array';
 import { z } from 'zod';
 import { addDaysToDate, toLocalInstant } from '../dates.js';
-import { dateField, enumField } from '../fields.js';
+import { defineDateField, defineEnumField } from '../fields.js';
 
 export const DUE_SOON_DAYS = 7;
 const ALERT_TIME = '08:00';
@@ -12,8 +12,8 @@ const MAX_SCHEDULED_ALERTS = 45;
 
 /** `dueDate` identifies the reminder that the user saw when choosing `state`. */
 export const reminderChangeSchema = z.object({
-  state: enumField(['scheduled', 'done', 'dismissed']),
-  dueDate: dateField(),
+  state: defineEnumField(['scheduled', 'done', 'dismissed']),
+  dueDate: defineDateField(),
 });
 
 /** `record` must be the latest of its series. */

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import {
-  idField,
-  integerField,
-  notesField,
-  optionalField,
-  pastDateField,
+  defineIdField,
+  defineIntegerField,
+  defineNotesField,
+  defineOptionalField,
+  definePastDateField,
 } from '../fields.js';
 import { defineRecordType } from '../recordType.js';
 
@@ -12,20 +12,20 @@ export const MIN_INTERVAL_S = 10;
 export const MAX_INTERVAL_S = 600;
 export const MAX_DURATION_MIN = 60;
 
-export const intervalField = () =>
-  integerField({ min: MIN_INTERVAL_S, max: MAX_INTERVAL_S });
+export const defineIntervalField = () =>
+  defineIntegerField({ min: MIN_INTERVAL_S, max: MAX_INTERVAL_S });
 
 const logDetailsSchema = z.object({
-  horseId: idField(),
-  date: pastDateField('future_lunge_log'),
-  intervalS: optionalField(intervalField()),
-  notes: notesField(),
+  horseId: defineIdField(),
+  date: definePastDateField('future_lunge_log'),
+  intervalS: defineOptionalField(defineIntervalField()),
+  notes: defineNotesField(),
 });
 
 export const lungeLogType = defineRecordType({
   name: 'lunge-logs',
   schema: logDetailsSchema.extend({
-    durationS: integerField({ min: 1, max: MAX_DURATION_MIN * 60 }),
+    durationS: defineIntegerField({ min: 1, max: MAX_DURATION_MIN * 60 }),
   }),
   indexes: {
     byDate: log => [log.date, log.createdAt],
@@ -36,8 +36,10 @@ export const lungeLogType = defineRecordType({
 /** Takes `minutes` and `seconds`; outputs log fields. */
 export const lungeLogFormSchema = logDetailsSchema
   .extend({
-    minutes: optionalField(integerField({ min: 0, max: MAX_DURATION_MIN })),
-    seconds: optionalField(integerField({ min: 0, max: 59 })),
+    minutes: defineOptionalField(
+      defineIntegerField({ min: 0, max: MAX_DURATION_MIN }),
+    ),
+    seconds: defineOptionalField(defineIntegerField({ min: 0, max: 59 })),
   })
   .transform(({ minutes, seconds, ...details }) => ({
     ...details,

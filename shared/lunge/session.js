@@ -1,19 +1,23 @@
 // A session is `{intervalS, totalS, firstRein, completedMs, resumedT}`.
 // `resumedT` is null while paused; `completedMs` is the time run before it.
 import { z } from 'zod';
-import { decimalField, enumField, idField } from '../fields.js';
-import { intervalField, MAX_DURATION_MIN } from './logs.js';
+import {
+  defineDecimalField,
+  defineEnumField,
+  defineIdField,
+} from '../fields.js';
+import { defineIntervalField, MAX_DURATION_MIN } from './logs.js';
 
 export const REINS = ['left', 'right'];
 
 const planFieldsSchema = z.object({
-  intervalS: intervalField(),
-  totalMin: decimalField({
+  intervalS: defineIntervalField(),
+  totalMin: defineDecimalField({
     min: 0,
     max: MAX_DURATION_MIN,
     unitPattern: /min\w*$/i,
   }),
-  firstRein: enumField(REINS),
+  firstRein: defineEnumField(REINS),
 });
 
 const convertTotalToSeconds = schema =>
@@ -32,7 +36,7 @@ export const lungePlanSchema = convertTotalToSeconds(planFieldsSchema);
 
 /** A plan with its `horseId`. */
 export const lungeSettingsSchema = convertTotalToSeconds(
-  planFieldsSchema.extend({ horseId: idField() }),
+  planFieldsSchema.extend({ horseId: defineIdField() }),
 );
 
 export const countIntervals = ({ intervalS, totalS }) =>

@@ -1,20 +1,20 @@
 import { z } from 'zod';
 import {
-  dateField,
-  enumField,
-  idField,
-  integerField,
+  defineDateField,
+  defineEnumField,
+  defineIdField,
+  defineIntegerField,
   isPastDate,
-  notesField,
-  optionalField,
-  textField,
+  defineNotesField,
+  defineOptionalField,
+  defineTextField,
 } from '../fields.js';
 import { defineRecordType } from '../recordType.js';
 import {
   getScoreRankKey,
   hasScores,
   isPossibleScore,
-  scoreField,
+  defineScoreField,
 } from './scores.js';
 
 export const DISCIPLINES = [
@@ -58,8 +58,8 @@ const validateResult = (entry, context) => {
   }
 };
 
-const countField = () =>
-  optionalField(integerField({ min: 1, max: MAX_STARTER_COUNT }));
+const defineCountField = () =>
+  defineOptionalField(defineIntegerField({ min: 1, max: MAX_STARTER_COUNT }));
 
 const getRankParts = (entry, prefix) =>
   entry.score === null ? null : [...prefix, getScoreRankKey(entry), entry.date];
@@ -68,16 +68,16 @@ export const showEntryType = defineRecordType({
   name: 'show-entries',
   schema: z
     .object({
-      horseId: idField(),
-      discipline: enumField(DISCIPLINES),
-      showName: textField(80),
-      date: dateField(),
-      className: textField(60),
-      result: enumField(SHOW_RESULTS).default('entered'),
-      score: optionalField(scoreField()),
-      placing: countField(),
-      starterCount: countField(),
-      notes: notesField(),
+      horseId: defineIdField(),
+      discipline: defineEnumField(DISCIPLINES),
+      showName: defineTextField(80),
+      date: defineDateField(),
+      className: defineTextField(60),
+      result: defineEnumField(SHOW_RESULTS).default('entered'),
+      score: defineOptionalField(defineScoreField()),
+      placing: defineCountField(),
+      starterCount: defineCountField(),
+      notes: defineNotesField(),
     })
     .overwrite(clearInapplicableFields)
     .superRefine(validateResult),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parsedField } from '../fields.js';
+import { defineParsedField } from '../fields.js';
 import { parseDecimal } from '../numbers.js';
 
 export const SCORE_DECIMAL_COUNT = 3;
@@ -20,8 +20,8 @@ const RANK_KEY_LENGTH = 8;
 const parseScore = text =>
   parseDecimal(text.trim().replace(UNIT_PATTERN, '').replace(',', '.'));
 
-export const scoreField = () =>
-  parsedField(parseScore, z.number('invalid_number'));
+export const defineScoreField = () =>
+  defineParsedField(parseScore, z.number('invalid_number'));
 
 export const hasScores = discipline =>
   Object.keys(SCORE_RULES).includes(discipline);

@@ -27,19 +27,21 @@ test('a rider creates a group offline, and a friend joins, is promoted and remov
     .poll(founder.listShares)
     .toMatchObject([{ message: expect.stringContaining(inviteCode) }]);
 
-  const friend = await openPhone({
+  const otherUser = await openPhone({
     user: await server.createUser({ displayName: 'Lerato Mokoena' }),
   });
-  await friend.openTab('Groups');
-  await clickButton(friend.page, 'Join with a code');
-  await friend.page.getByLabel('Invite code').fill('0000 0000');
-  await clickButton(friend.page, 'Join group');
-  await expect(friend.page.getByText('No group has this code')).toBeVisible();
-  await friend.checkScreen('group-join-error');
-  await friend.page.getByLabel('Invite code').fill(inviteCode.toLowerCase());
-  await clickButton(friend.page, 'Join group');
-  await expect(friend.page.getByText('Nothing shared yet')).toBeVisible();
-  await friend.checkScreen('group-feed-empty');
+  await otherUser.openTab('Groups');
+  await clickButton(otherUser.page, 'Join with a code');
+  await otherUser.page.getByLabel('Invite code').fill('0000 0000');
+  await clickButton(otherUser.page, 'Join group');
+  await expect(
+    otherUser.page.getByText('No group has this code'),
+  ).toBeVisible();
+  await otherUser.checkScreen('group-join-error');
+  await otherUser.page.getByLabel('Invite code').fill(inviteCode.toLowerCase());
+  await clickButton(otherUser.page, 'Join group');
+  await expect(otherUser.page.getByText('Nothing shared yet')).toBeVisible();
+  await otherUser.checkScreen('group-feed-empty');
 
   await clickButton(founder.page, 'Leave group');
   await expect(founder.page.getByText('A group needs an admin')).toBeVisible();
@@ -48,20 +50,23 @@ test('a rider creates a group offline, and a friend joins, is promoted and remov
   await founder.checkScreen('group-member-options');
   await clickButton(founder.page, 'Make admin');
 
-  await clickButton(friend.page, 'Members and invite code');
-  await clickButton(friend.page, 'Renew code');
-  await clickButton(friend.page.getByRole('alertdialog'), 'Renew code');
+  await clickButton(otherUser.page, 'Members and invite code');
+  await clickButton(otherUser.page, 'Renew code');
+  await clickButton(otherUser.page.getByRole('alertdialog'), 'Renew code');
   await expect(founder.page.getByTestId('invite-code')).not.toHaveText(
     inviteCode,
   );
-  await clickButton(friend.page, 'Annelie van der Merwe');
-  await clickButton(friend.page, 'Remove from group');
-  await clickButton(friend.page.getByRole('alertdialog'), 'Remove from group');
+  await clickButton(otherUser.page, 'Annelie van der Merwe');
+  await clickButton(otherUser.page, 'Remove from group');
+  await clickButton(
+    otherUser.page.getByRole('alertdialog'),
+    'Remove from group',
+  );
   await expect(founder.page.getByText('Sunday Outriders')).toBeHidden();
 
-  await clickButton(friend.page, 'Delete group');
-  await clickButton(friend.page.getByRole('alertdialog'), 'Delete');
-  await expect(friend.page.getByText('Ride in good company')).toBeVisible();
+  await clickButton(otherUser.page, 'Delete group');
+  await clickButton(otherUser.page.getByRole('alertdialog'), 'Delete');
+  await expect(otherUser.page.getByText('Ride in good company')).toBeVisible();
 });
 
 test('a member leaves offline, in Afrikaans with large text', async ({

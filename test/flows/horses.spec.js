@@ -8,7 +8,7 @@ const fillHorseForm = async (page, name) => {
 
 const saveForm = page => page.getByRole('button', { name: 'Save' }).click();
 
-test('acceptance 1: a fresh account sees an empty week and a prompt for its first horse', async ({
+test('acceptance 1: a new account sees an empty week and a prompt for its first horse', async ({
   server,
   openPhone,
 }) => {
@@ -128,7 +128,7 @@ test('a refused write is listed with its reason and can be retried', async ({
   await page.getByLabel('Notes').fill('Loads best from the left.');
   await saveForm(page);
   await postHorse(user, { name: 'Bles' });
-  const surplusHorse = await postHorse(user);
+  const overLimitHorse = await postHorse(user);
 
   await phone.setAirplaneMode(false);
   await page.getByText('1 change needs your attention').click();
@@ -137,7 +137,7 @@ test('a refused write is listed with its reason and can be retried', async ({
   ).toBeVisible();
   await expect(page.getByText('Loads best from the left.')).toBeVisible();
   await phone.checkScreen('sync-refused');
-  await user.api.delete(`/api/horses/${surplusHorse.id}`);
+  await user.api.delete(`/api/horses/${overLimitHorse.id}`);
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect.poll(() => listHorseNames(user)).toEqual(['Bles', 'Laatlam']);

@@ -73,7 +73,7 @@ test('acceptance plans: a payment made as signal drops is confirmed after a rest
   await phone.checkScreen('plan-paid');
 });
 
-test('acceptance plans: a purchase restores only once its first account is gone', async ({
+test('acceptance plans: a purchase restores only once its first account is deleted', async ({
   server,
   openPhone,
 }) => {

@@ -46,16 +46,16 @@ const createRiderWithLongNames = async server => {
     tier: 'basic',
     displayName: 'Marelize Janse van Rensburg-Oosthuizen',
   });
-  const friend = await server.createUser({
+  const otherUser = await server.createUser({
     displayName: 'Nomthandazo van der Westhuizen',
   });
   const horse = await postHorse(user, {
     name: HORSE_NAME,
     microchipNumber: '710098100204417',
   });
-  await shareHorse(user, horse, friend, 'co_owner');
-  await shareHorse(friend, await postHorse(friend), user, 'co_owner');
-  await inviteToHorse(friend, await postHorse(friend), user.email);
+  await shareHorse(user, horse, otherUser, 'co_owner');
+  await shareHorse(otherUser, await postHorse(otherUser), user, 'co_owner');
+  await inviteToHorse(otherUser, await postHorse(otherUser), user.email);
   await postHealthRecord(user, horse, { nextDue: getRelativeDate(-2) });
   await postOuting(user, horse, { type: 'endurance' });
   await postTrail(user, { name: TRAIL_NAME });

@@ -108,7 +108,7 @@ test('a buyer at the Free limit accepts a transfer after deleting a horse', asyn
 }) => {
   const { owner: seller, member: buyer } = await createOwnerAndMember(server);
   await postHorse(buyer, { name: 'Bles' });
-  const surplusHorse = await postHorse(buyer, { name: 'Pepper' });
+  const overLimitHorse = await postHorse(buyer, { name: 'Pepper' });
   const sellerPhone = await openPhone({ user: seller });
   await openHorseProfile(sellerPhone, 'Storm');
   await clickButton(sellerPhone.page, 'Share horse');
@@ -124,7 +124,7 @@ test('a buyer at the Free limit accepts a transfer after deleting a horse', asyn
   await openInbox(buyerPhone);
   await expect(buyerPhone.page.getByText('room for two horses')).toBeVisible();
   await buyerPhone.checkScreen('inbox-transfer-locked');
-  await buyer.api.delete(`/api/horses/${surplusHorse.id}`);
+  await buyer.api.delete(`/api/horses/${overLimitHorse.id}`);
   await buyerPhone.restartApp();
   await openInbox(buyerPhone);
   await clickButton(buyerPhone.page, 'Accept');

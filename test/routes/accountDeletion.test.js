@@ -114,8 +114,8 @@ describe('after deleting an account that used every feature', () => {
   let photoKeys;
   let initialTraces;
 
-  const getFriendRecord = async (typeName, { id }) =>
-    (await fixture.friend.api.get(`/api/${typeName}/${id}`)).body.record;
+  const getOtherUserRecord = async (typeName, { id }) =>
+    (await fixture.otherUser.api.get(`/api/${typeName}/${id}`)).body.record;
 
   before(async () => {
     fixture = await createUserOfEveryFeature(server);
@@ -157,18 +157,22 @@ describe('after deleting an account that used every feature', () => {
   });
 
   test("another owner's horse keeps that owner's photo only", async () => {
-    const { friend, friendHorse, friendPhotoKey } = fixture;
-    assert.deepEqual((await getFriendRecord('horses', friendHorse)).photoKeys, [
-      friendPhotoKey,
-    ]);
+    const { otherUser, otherUserHorse, otherUserPhotoKey } = fixture;
+    assert.deepEqual(
+      (await getOtherUserRecord('horses', otherUserHorse)).photoKeys,
+      [otherUserPhotoKey],
+    );
     assert.equal(
-      (await friend.api.get(`/api/photos/${friendPhotoKey}/full`)).status,
+      (await otherUser.api.get(`/api/photos/${otherUserPhotoKey}/full`)).status,
       200,
     );
   });
 
   test("its care entry on another owner's horse keeps the text only", async () => {
-    const record = await getFriendRecord('health-records', fixture.careEntry);
+    const record = await getOtherUserRecord(
+      'health-records',
+      fixture.careEntry,
+    );
     assert.deepEqual(
       [record.notes, record.authorId, record.photoKeys],
       ['Front shoes', null, []],
@@ -176,10 +180,10 @@ describe('after deleting an account that used every feature', () => {
   });
 
   test("another rider's ride on its horse stays", async () => {
-    const ride = await getFriendRecord('rides', fixture.friendRide);
+    const ride = await getOtherUserRecord('rides', fixture.otherUserRide);
     assert.deepEqual(
       [ride.distanceM, ride.horseId],
-      [fixture.friendRide.distanceM, null],
+      [fixture.otherUserRide.distanceM, null],
     );
   });
 
@@ -193,14 +197,14 @@ describe('after deleting an account that used every feature', () => {
 
   test('its group passes to the remaining member', async () => {
     assert.equal(
-      (await getFriendRecord('groups', fixture.group)).isAdmin,
+      (await getOtherUserRecord('groups', fixture.group)).isAdmin,
       true,
     );
   });
 
   test('a note that was shared with it stays with its author', async () => {
     assert.equal(
-      (await getFriendRecord('notes', fixture.friendNote)).body,
+      (await getOtherUserRecord('notes', fixture.otherUserNote)).body,
       'Long rein',
     );
   });

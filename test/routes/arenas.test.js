@@ -130,10 +130,10 @@ test('a member cannot block time', async () => {
 });
 
 test('a user outside the yard cannot book', async () => {
-  const outsider = await suite.server.createUser({ tier: 'premium' });
+  const nonMember = await suite.server.createUser({ tier: 'premium' });
   assertRefused(
     await attemptBooking(
-      outsider,
+      nonMember,
       await suite.yard.addArena(),
       '12:00',
       '13:00',

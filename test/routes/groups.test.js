@@ -118,7 +118,7 @@ test('only the member decides whether to appear on the board', async () => {
   assert.equal((await member.api.patch(path, { isOnBoard: true })).status, 200);
 });
 
-test('the last admin cannot leave other members behind', async () => {
+test('the last admin cannot leave a group that has other members', async () => {
   const { admin, group } = await createTestGroup(server);
   assert.equal((await leaveGroup(admin, group)).body.error.code, 'last_admin');
 });

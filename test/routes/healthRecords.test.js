@@ -64,7 +64,7 @@ for (const [ownerTier, riderTier, expectedStatus] of [
   });
 }
 
-test("a stranger cannot add a record to another user's horse", async () => {
+test("an unrelated user cannot add a record to another user's horse", async () => {
   const { member, horse } = await createOwnerAndMember(server);
 
   assert.equal((await sendRecord(member, horse)).status, 404);

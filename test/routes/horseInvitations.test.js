@@ -119,9 +119,9 @@ for (const typeName of ['horse-shares', 'horse-transfers']) {
 
   test(`${typeName}: another account cannot accept`, async () => {
     const { invitation } = await createInvitation(createEmail());
-    const stranger = await server.createUser();
+    const unrelatedUser = await server.createUser();
 
-    assert.equal((await sendAcceptance(stranger, invitation)).status, 404);
+    assert.equal((await sendAcceptance(unrelatedUser, invitation)).status, 404);
   });
 
   test(`${typeName}: a withdrawn invitation cannot be accepted`, async () => {

@@ -67,13 +67,13 @@ test('a repeated creation of a deleted horse is accepted and changes nothing', a
 
 test("another user's horse id gives 404 on every route", async () => {
   const { id } = await postHorse(await server.createUser());
-  const stranger = await server.createUser();
+  const unrelatedUser = await server.createUser();
 
   const responses = [
-    await stranger.api.get(`/api/horses/${id}`),
-    await stranger.api.patch(`/api/horses/${id}`, { name: 'Mine' }),
-    await stranger.api.delete(`/api/horses/${id}`),
-    await sendHorse(stranger, { id }),
+    await unrelatedUser.api.get(`/api/horses/${id}`),
+    await unrelatedUser.api.patch(`/api/horses/${id}`, { name: 'Mine' }),
+    await unrelatedUser.api.delete(`/api/horses/${id}`),
+    await sendHorse(unrelatedUser, { id }),
   ];
 
   assert.deepEqual(
@@ -84,11 +84,12 @@ test("another user's horse id gives 404 on every route", async () => {
 
 test("a pull that names another user's scope returns nothing", async () => {
   const { id } = await postHorse(await server.createUser());
-  const stranger = await server.createUser();
-  const { scopeDigest } = (await stranger.api.post('/api/sync', { since: 0 }))
-    .body;
+  const unrelatedUser = await server.createUser();
+  const { scopeDigest } = (
+    await unrelatedUser.api.post('/api/sync', { since: 0 })
+  ).body;
 
-  const { body } = await stranger.api.post('/api/sync', {
+  const { body } = await unrelatedUser.api.post('/api/sync', {
     since: 0,
     scopeDigest,
     scopes: [`horse:${id}`],

@@ -179,14 +179,14 @@ describe('access', () => {
   });
 
   test("another user's medal is not found", async () => {
-    const [user, stranger] = [
+    const [user, unrelatedUser] = [
       await server.createUser(),
       await server.createUser(),
     ];
     await postManualRide(user, 21);
     const [medal] = await listMedals(user);
     assert.equal(
-      (await stranger.api.get(`/api/medals/${medal.id}`)).status,
+      (await unrelatedUser.api.get(`/api/medals/${medal.id}`)).status,
       404,
     );
   });

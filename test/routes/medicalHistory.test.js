@@ -62,7 +62,7 @@ test('a Free owner without records is refused', async () => {
   assert.equal((await downloadOwnHistory([], 'free')).status, 403);
 });
 
-test("a stranger cannot download a horse's history", async () => {
+test("an unrelated user cannot download a horse's history", async () => {
   const { member, horse } = await createOwnerAndMember(server);
 
   assert.equal((await downloadHistory(member, horse)).status, 404);

@@ -151,11 +151,11 @@ test('a note is unshared from a group that its author leaves', async () => {
   assert.deepEqual(await listNoteBodies(reader), []);
 });
 
-test('a note cannot be shared with a stranger', async () => {
-  const stranger = await server.createUser();
+test('a note cannot be shared with an unrelated user', async () => {
+  const unrelatedUser = await server.createUser();
 
   const { body } = await sendNote(await server.createUser(), {
-    sharedUserIds: [stranger.id],
+    sharedUserIds: [unrelatedUser.id],
   });
 
   assert.equal(body.error.code, 'contact_not_found');

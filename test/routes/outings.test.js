@@ -58,20 +58,20 @@ test('an outing needs the Basic tier', async () => {
   assert.equal(body.error.requiredTier, 'basic');
 });
 
-test("an outing cannot be created for a stranger's horse", async () => {
+test("an outing cannot be created for an unrelated user's horse", async () => {
   const { user } = await createOwner();
-  const stranger = await createOwner();
+  const unrelatedUser = await createOwner();
 
-  assert.equal((await sendOuting(user, stranger.horse)).status, 404);
+  assert.equal((await sendOuting(user, unrelatedUser.horse)).status, 404);
 });
 
-test("an outing cannot be moved to a stranger's horse", async () => {
+test("an outing cannot be moved to an unrelated user's horse", async () => {
   const { user, horse } = await createOwner();
-  const stranger = await createOwner();
+  const unrelatedUser = await createOwner();
   const outing = await postOuting(user, horse);
 
   const { status } = await user.api.patch(`/api/outings/${outing.id}`, {
-    horseId: stranger.horse.id,
+    horseId: unrelatedUser.horse.id,
   });
 
   assert.equal(status, 404);
@@ -84,10 +84,10 @@ test("an outing is not visible to the horse's team", async () => {
   assert.deepEqual(await listRecords(member, 'outings'), []);
 });
 
-test("an item cannot be added to a stranger's outing", async () => {
+test("an item cannot be added to an unrelated user's outing", async () => {
   const { user } = await createOwner();
-  const stranger = await createOwner();
-  const outing = await postOuting(stranger.user, stranger.horse);
+  const unrelatedUser = await createOwner();
+  const outing = await postOuting(unrelatedUser.user, unrelatedUser.horse);
 
   assert.equal((await sendItem(user, outing)).status, 404);
 });

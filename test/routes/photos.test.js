@@ -81,12 +81,12 @@ for (const [description, content, expectedCode] of [
 
 test("listing another user's photo key does not grant access to it", async () => {
   const { photoKey } = await addHorsePhoto();
-  const stranger = await server.createUser();
+  const unrelatedUser = await server.createUser();
 
-  await postHorse(stranger, { photoKeys: [photoKey] });
+  await postHorse(unrelatedUser, { photoKeys: [photoKey] });
 
   assert.equal(
-    (await stranger.api.get(`/api/photos/${photoKey}/full`)).status,
+    (await unrelatedUser.api.get(`/api/photos/${photoKey}/full`)).status,
     404,
   );
 });

@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { after, before, test } from 'node:test';
 import pg from 'pg';
 import { createApiClient } from '../../dev/server/apiClient.js';
-import { createThrowawayDatabase } from '../../dev/server/databases.js';
+import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { loadConfig } from '../../server/config.js';
 import { ACCOUNT_RATE_LIMITS } from '../../server/services/accountRateLimits.js';
 import { startServer } from '../../server/startServer.js';
@@ -31,7 +31,7 @@ const runEntryToExit = env =>
     timeout: 60_000,
   });
 
-/** Affects only this file's throwaway database. */
+/** Affects only this file's temporary database. */
 const terminateConnections = async () => {
   const client = new pg.Client(server.env.DATABASE_URL);
   await client.connect();
@@ -90,7 +90,7 @@ test('the entry exits when its port is taken', () => {
 });
 
 test('instances that start together on an empty database all come up', async () => {
-  const { url, drop } = await createThrowawayDatabase();
+  const { url, drop } = await createTemporaryDatabase();
   const config = loadConfig({ ...server.env, DATABASE_URL: url });
   const results = await Promise.allSettled(
     [1, 2, 3].map(() => startServer({ config })),
@@ -104,7 +104,7 @@ test('instances that start together on an empty database all come up', async () 
 });
 
 test('the health check fails without the database', async t => {
-  const { url, drop } = await createThrowawayDatabase();
+  const { url, drop } = await createTemporaryDatabase();
   const instance = await startServerProcess(t, {
     ...server.env,
     DATABASE_URL: url,

@@ -172,7 +172,7 @@ test('a lapsed grant falls back to a purchased tier', async () => {
   assert.equal(await getTier(user), 'basic');
 });
 
-test('a lapse sends the surplus horse to phones again, as read-only', async () => {
+test('a lapse sends the over-limit horse to phones again, as read-only', async () => {
   await purchaseTier('basic');
   const { bles } = await postThreeHorses(user);
   const getSyncVersion = async () =>

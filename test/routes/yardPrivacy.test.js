@@ -126,7 +126,7 @@ test('a client cannot edit or delete the yard records that they see, even with P
 
 test("another yard's manager cannot create records in this yard", async () => {
   await createTwoClients();
-  const { manager: outsider } = await createYard(suite.server);
+  const { manager: nonMember } = await createYard(suite.server);
   for (const typeName of [
     'livery-clients',
     'livery-contracts',
@@ -139,7 +139,7 @@ test("another yard's manager cannot create records in this yard", async () => {
       typeName,
     );
     assertRefused(
-      await attemptCreate(outsider, typeName, values),
+      await attemptCreate(nonMember, typeName, values),
       'stable_not_found',
     );
   }

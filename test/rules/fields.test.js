@@ -1,33 +1,33 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  dateField,
-  decimalField,
-  emailField,
-  enumField,
-  idListField,
-  instantField,
-  integerField,
-  moneyField,
-  optionalField,
-  textField,
-  timeField,
+  defineDateField,
+  defineDecimalField,
+  defineEmailField,
+  defineEnumField,
+  defineIdListField,
+  defineInstantField,
+  defineIntegerField,
+  defineMoneyField,
+  defineOptionalField,
+  defineTextField,
+  defineTimeField,
 } from '@hoofspoor/shared/fields.js';
 
 const ID = '3f2b8c1e-5a4d-4e6f-9b7a-0c1d2e3f4a5b';
 
 const SCHEMAS = {
-  text: textField(5),
-  email: emailField(),
-  enum: enumField(['mare', 'gelding']),
-  date: dateField(),
-  time: timeField(),
-  instant: instantField(),
-  decimal: decimalField({ min: 0, max: 100, unitPattern: /kg$/i }),
-  integer: integerField({ min: 1, max: 5000 }),
-  money: moneyField(),
-  optionalMoney: optionalField(moneyField()),
-  idList: idListField(2),
+  text: defineTextField(5),
+  email: defineEmailField(),
+  enum: defineEnumField(['mare', 'gelding']),
+  date: defineDateField(),
+  time: defineTimeField(),
+  instant: defineInstantField(),
+  decimal: defineDecimalField({ min: 0, max: 100, unitPattern: /kg$/i }),
+  integer: defineIntegerField({ min: 1, max: 5000 }),
+  money: defineMoneyField(),
+  optionalMoney: defineOptionalField(defineMoneyField()),
+  idList: defineIdListField(2),
 };
 
 const ACCEPTED_CASES = [
@@ -90,7 +90,7 @@ for (const [name, input, expectedCode] of REJECTED_CASES) {
 }
 
 test('an oversized list is refused without parsing its items', () => {
-  const { error } = idListField(2).safeParse(['a', 'b', 'c']);
+  const { error } = defineIdListField(2).safeParse(['a', 'b', 'c']);
   assert.deepEqual(
     error.issues.map(issue => issue.message),
     ['too_many:2'],

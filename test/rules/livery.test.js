@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getContractStatus } from '@hoofspoor/shared/livery.js';
 import { findUsualFeeCents } from '@hoofspoor/shared/liveryOnboarding.js';
-import { vatNumberField } from '@hoofspoor/shared/stables.js';
+import { defineVatNumberField } from '@hoofspoor/shared/stables.js';
 
 test('a contract is active on its last day and ended on the next', () => {
   const contract = { status: 'active', endDate: '2027-03-31' };
@@ -26,10 +26,10 @@ test('the suggested fee is the most common one of that livery type', () => {
 });
 
 test('a VAT number may be typed with spaces and hyphens', () => {
-  assert.equal(vatNumberField().parse(' 412 345-6789 '), '4123456789');
+  assert.equal(defineVatNumberField().parse(' 412 345-6789 '), '4123456789');
 });
 
 test('a VAT number with a digit missing is refused', () => {
-  const { error } = vatNumberField().safeParse('412345678');
+  const { error } = defineVatNumberField().safeParse('412345678');
   assert.equal(error.issues[0].message, 'invalid_vat_number');
 });

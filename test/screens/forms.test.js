@@ -1,8 +1,8 @@
 import {
-  dateField,
-  moneyField,
-  optionalField,
-  textField,
+  defineDateField,
+  defineMoneyField,
+  defineOptionalField,
+  defineTextField,
 } from '@hoofspoor/shared/fields.js';
 import {
   fireEventAsync,
@@ -15,7 +15,7 @@ import { z } from 'zod';
 import {
   DateField,
   FormScreen,
-  FormSheet,
+  EditorSheet,
   MoneyField,
   SelectField,
   TextField,
@@ -38,9 +38,9 @@ const HORSE_OPTIONS = [
 ].map(name => ({ value: name, label: name }));
 
 const schema = z.object({
-  name: textField(10),
-  feeCents: optionalField(moneyField()),
-  dueDate: optionalField(dateField()),
+  name: defineTextField(10),
+  feeCents: defineOptionalField(defineMoneyField()),
+  dueDate: defineOptionalField(defineDateField()),
   horses: z.array(z.string()).default([]),
 });
 
@@ -182,9 +182,9 @@ describe('leaving', () => {
     const ExampleSheet = () => {
       const form = useSchemaForm({ schema, onSubmit: jest.fn() });
       return (
-        <FormSheet title="Example" form={form} onClose={jest.fn()}>
+        <EditorSheet title="Example" form={form} onClose={jest.fn()}>
           <TextField name="name" label="Name" />
-        </FormSheet>
+        </EditorSheet>
       );
     };
     await renderPushedScreen(ExampleSheet);

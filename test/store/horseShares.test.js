@@ -125,15 +125,18 @@ test('an invitation over the rate limit does not block later writes', async () =
 test('a transfer makes the read-only horse of a Free seller writable', async () => {
   const { owner, member, horse } = await createOwnerAndMember(suite.server);
   await postHorse(owner);
-  const { id: surplusHorseId } = await postHorse(owner);
+  const { id: overLimitHorseId } = await postHorse(owner);
   await updateTier(suite.server.database, owner.id, { tier: 'free' });
   const phone = await openSyncedPhone(owner);
 
   await transferHorse(owner, horse, member);
   await phone.sync();
 
-  const surplusHorse = await phone.store.getRecord(horseType, surplusHorseId);
-  assert.equal(surplusHorse.isReadOnly, false);
+  const overLimitHorse = await phone.store.getRecord(
+    horseType,
+    overLimitHorseId,
+  );
+  assert.equal(overLimitHorse.isReadOnly, false);
 });
 
 test('marking a notice read after its deletion leaves nothing in the outbox', async () => {

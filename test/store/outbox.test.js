@@ -124,18 +124,18 @@ test('signing out erases an account that is fully synced', async () => {
   assert.equal(await phone.store.countRecords(horseType), 0);
 });
 
-const queueSurplusHorse = async () => {
+const queueOverLimitHorse = async () => {
   const { user, phone } = await suite.createUserWithPhone({ tier: 'free' });
   const storm = await postHorse(user, { name: 'Storm' });
   await phone.sync();
   phone.network.mode = 'offline';
-  const surplusHorse = await createHorse(phone, 'Surplus');
+  const overLimitHorse = await createHorse(phone, 'Surplus');
   await postHorse(user, { name: 'Bles' });
-  return { user, phone, storm, surplusHorse };
+  return { user, phone, storm, overLimitHorse };
 };
 
 test('a refused write keeps its reason and its values', async () => {
-  const { phone } = await queueSurplusHorse();
+  const { phone } = await queueOverLimitHorse();
 
   phone.network.mode = 'online';
   await phone.sync();
@@ -148,7 +148,7 @@ test('a refused write keeps its reason and its values', async () => {
 });
 
 test('a refused write does not block an unrelated one', async () => {
-  const { user, phone, storm } = await queueSurplusHorse();
+  const { user, phone, storm } = await queueOverLimitHorse();
   await phone.store.updateRecord(horseType, storm, { name: 'Stormy' });
 
   phone.network.mode = 'online';
@@ -158,8 +158,10 @@ test('a refused write does not block an unrelated one', async () => {
 });
 
 test('edits behind a refused creation are sent when it is retried', async () => {
-  const { user, phone, storm, surplusHorse } = await queueSurplusHorse();
-  await phone.store.updateRecord(horseType, surplusHorse, { name: 'Renamed' });
+  const { user, phone, storm, overLimitHorse } = await queueOverLimitHorse();
+  await phone.store.updateRecord(horseType, overLimitHorse, {
+    name: 'Renamed',
+  });
   phone.network.mode = 'online';
   await phone.sync();
 

@@ -16,7 +16,7 @@ import { postLungeLog, postShowEntry } from './training.js';
 import { postTrail } from './trailFixtures.js';
 import { buildBookingValues, createYard, STABLE_VALUES } from './yard.js';
 
-// Each function makes `user` use one feature, with `friend` where it involves
+// Each function makes `user` use one feature, with `otherUser` where it involves
 // another person. The properties that it returns are passed to later functions.
 
 const addAccountData = async ({ user }) => {
@@ -27,48 +27,54 @@ const addAccountData = async ({ user }) => {
   await user.api.get('/api/account/export');
 };
 
-const addHorses = async ({ user, friend }) => {
+const addHorses = async ({ user, otherUser }) => {
   const horse = await postHorse(user);
-  const friendHorse = await postHorse(friend, { name: 'Pepper' });
+  const otherUserHorse = await postHorse(otherUser, { name: 'Pepper' });
   const deletedHorse = await postHorse(user, { name: 'Bles' });
   await attachPhoto(user, 'horses', horse);
   await attachPhoto(user, 'horses', deletedHorse);
   await user.api.delete(`/api/horses/${deletedHorse.id}`);
-  const friendPhotoKey = await attachPhoto(friend, 'horses', friendHorse);
-  return { horse, friendHorse, deletedHorse, friendPhotoKey };
+  const otherUserPhotoKey = await attachPhoto(
+    otherUser,
+    'horses',
+    otherUserHorse,
+  );
+  return { horse, otherUserHorse, deletedHorse, otherUserPhotoKey };
 };
 
-const addShares = async ({ user, friend, horse, friendHorse }) => {
-  await shareHorse(user, horse, friend);
-  await shareHorse(friend, friendHorse, user, 'co_owner');
-  await attachPhoto(user, 'horses', friendHorse);
-  const offeredHorse = await postHorse(friend, { name: 'Jakkals' });
-  await inviteToHorse(friend, offeredHorse, user.email);
-  await offerHorse(friend, offeredHorse, user.email);
+const addShares = async ({ user, otherUser, horse, otherUserHorse }) => {
+  await shareHorse(user, horse, otherUser);
+  await shareHorse(otherUser, otherUserHorse, user, 'co_owner');
+  await attachPhoto(user, 'horses', otherUserHorse);
+  const offeredHorse = await postHorse(otherUser, { name: 'Jakkals' });
+  await inviteToHorse(otherUser, offeredHorse, user.email);
+  await offerHorse(otherUser, offeredHorse, user.email);
 };
 
-const addRides = async ({ user, friend, horse, friendHorse }) => {
-  const ride = await postTrackedRide(user, friendHorse);
+const addRides = async ({ user, otherUser, horse, otherUserHorse }) => {
+  const ride = await postTrackedRide(user, otherUserHorse);
   await attachPhoto(user, 'rides', ride);
-  return { ride, friendRide: await postTrackedRide(friend, horse) };
+  return { ride, otherUserRide: await postTrackedRide(otherUser, horse) };
 };
 
-const addHealthRecords = async ({ user, horse, friendHorse }) => {
+const addHealthRecords = async ({ user, horse, otherUserHorse }) => {
   await postHealthRecord(user, horse);
-  const careEntry = await postHealthRecord(user, friendHorse, {
+  const careEntry = await postHealthRecord(user, otherUserHorse, {
     notes: 'Front shoes',
   });
   await attachPhoto(user, 'health-records', careEntry);
   return { careEntry };
 };
 
-const addGroups = async ({ user, friend }) => {
+const addGroups = async ({ user, otherUser }) => {
   await postRecord(user, 'groups', { name: 'Solo', kind: 'friends' });
   const group = await postRecord(user, 'groups', {
     name: 'Outriders',
     kind: 'yard',
   });
-  await friend.api.post('/api/groups/join', { inviteCode: group.inviteCode });
+  await otherUser.api.post('/api/groups/join', {
+    inviteCode: group.inviteCode,
+  });
   await postRecord(user, 'announcements', {
     groupId: group.id,
     body: 'Gate code changed',
@@ -76,23 +82,23 @@ const addGroups = async ({ user, friend }) => {
   return { group };
 };
 
-const addNotes = async ({ user, friend, group }) => {
+const addNotes = async ({ user, otherUser, group }) => {
   await postRecord(user, 'notes', {
     body: 'Spooks at bins',
-    sharedUserIds: [friend.id],
+    sharedUserIds: [otherUser.id],
     sharedGroupIds: [group.id],
   });
   return {
-    friendNote: await postRecord(friend, 'notes', {
+    otherUserNote: await postRecord(otherUser, 'notes', {
       body: 'Long rein',
       sharedUserIds: [user.id],
     }),
   };
 };
 
-const addTrailsAndOutings = async ({ user, friendHorse }) => {
+const addTrailsAndOutings = async ({ user, otherUserHorse }) => {
   await postTrail(user);
-  const outing = await postOuting(user, friendHorse);
+  const outing = await postOuting(user, otherUserHorse);
   await postRecord(user, 'packing-items', {
     outingId: outing.id,
     category: 'rider',
@@ -100,25 +106,34 @@ const addTrailsAndOutings = async ({ user, friendHorse }) => {
   });
 };
 
-const addLessons = async ({ user, friend }) => {
+const addLessons = async ({ user, otherUser }) => {
   await postRecord(
     user,
     'lesson-bookings',
     await createGuestBookingValues(user),
   );
   const ownSlot = await postSlot(user, { dayOffset: 2 });
-  await postReport(user, await postBooking(friend, ownSlot));
-  await postReport(friend, await postBooking(user, await postSlot(friend)));
+  await postReport(user, await postBooking(otherUser, ownSlot));
+  await postReport(
+    otherUser,
+    await postBooking(user, await postSlot(otherUser)),
+  );
 };
 
-const addRideSharing = async ({ user, friend, group, ride, friendRide }) => {
+const addRideSharing = async ({
+  user,
+  otherUser,
+  group,
+  ride,
+  otherUserRide,
+}) => {
   await postRecord(user, 'feed-posts', { groupId: group.id, rideId: ride.id });
   await postRecord(user, 'ride-shares', {
     rideId: ride.id,
-    recipientId: friend.id,
+    recipientId: otherUser.id,
   });
-  await postRecord(friend, 'ride-shares', {
-    rideId: friendRide.id,
+  await postRecord(otherUser, 'ride-shares', {
+    rideId: otherUserRide.id,
     recipientId: user.id,
   });
   await postRecord(user, 'follow-links');
@@ -178,11 +193,16 @@ const addBooks = async ({ yard, contract }) => {
   await books.runMonthEnd('2020-02');
 };
 
-const addLungeLogsAndShows = async ({ user, friend, horse, friendHorse }) => {
-  await postLungeLog(user, friendHorse);
-  await postShowEntry(user, friendHorse);
-  await postLungeLog(friend, horse);
-  await postShowEntry(friend, horse);
+const addLungeLogsAndShows = async ({
+  user,
+  otherUser,
+  horse,
+  otherUserHorse,
+}) => {
+  await postLungeLog(user, otherUserHorse);
+  await postShowEntry(user, otherUserHorse);
+  await postLungeLog(otherUser, horse);
+  await postShowEntry(otherUser, horse);
 };
 
 const FEATURE_USAGES = [
@@ -202,12 +222,12 @@ const FEATURE_USAGES = [
   addBooks,
 ];
 
-/** Creates a `user` who has used every feature, and a `friend` involved in most. */
+/** Creates a `user` who has used every feature, and an `otherUser` involved in most. */
 export const createUserOfEveryFeature = async server => {
   const fixture = {
     server,
     user: await server.createUser({ displayName: 'Nomvula Zwane' }),
-    friend: await server.createUser({
+    otherUser: await server.createUser({
       tier: 'professional',
       displayName: 'Pieter Smit',
     }),

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createAccount } from '../../dev/server/accounts.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
-import { createThrowawayDatabase } from '../../dev/server/databases.js';
+import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { startMailCatcher } from '../../dev/server/mailCatcher.js';
 import { loadConfig } from '../../server/config.js';
 import { features } from '../../server/features.js';
@@ -27,7 +27,7 @@ const createTestUser = async (server, options = {}) => {
 };
 
 /**
- * Starts the real server on a throwaway database. `env` overrides settings,
+ * Starts the real server on a temporary database. `env` overrides settings,
  * `extraFeatures` are appended, and other options go to `startServer`.
  */
 export const startTestServer = async ({
@@ -35,18 +35,18 @@ export const startTestServer = async ({
   extraFeatures = [],
   ...serverOptions
 } = {}) => {
-  const throwawayDatabase = await createThrowawayDatabase();
+  const temporaryDatabase = await createTemporaryDatabase();
   const mailbox = await startMailCatcher();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoofspoor-media-'));
   const releaseResources = () =>
     Promise.all([
       mailbox.stop(),
-      throwawayDatabase.drop(),
+      temporaryDatabase.drop(),
       rm(mediaDirectory, { recursive: true, force: true }),
     ]);
 
   const env = {
-    DATABASE_URL: throwawayDatabase.url,
+    DATABASE_URL: temporaryDatabase.url,
     DATABASE_POOL_SIZE: '5',
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     SMTP_URL: mailbox.url,

@@ -4,15 +4,15 @@ import { useSession } from './useSession.js';
 /** The requests of the signed-out screens. All of them need signal. */
 export const useAuthenticationActions = () => {
   const { anonymousApi, startSession } = useSession();
-  const authenticate = async (path, body) =>
+  const requestSession = async (path, body) =>
     startSession(await anonymousApi.post(path, body));
 
   return {
-    signIn: credentials => authenticate('/api/sessions', credentials),
-    signUp: account => authenticate('/api/accounts', account),
+    signIn: credentials => requestSession('/api/sessions', credentials),
+    signUp: account => requestSession('/api/accounts', account),
     requestResetCode: email =>
       anonymousApi.post('/api/password-reset-codes', { email }),
-    resetPassword: reset => authenticate('/api/password-resets', reset),
+    resetPassword: reset => requestSession('/api/password-resets', reset),
   };
 };
 

@@ -5,13 +5,13 @@ import { ExtensionSlot } from '../components/extensions/ExtensionSlot.js';
 import { AppText, Surface, Touchable } from '../components/index.js';
 import { PhotoImage } from '../components/photos/PhotoImage.js';
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
-import { useProfile } from '../hooks/useProfile.js';
+import { useOwnProfile } from '../hooks/useOwnProfile.js';
 import { TABS } from './tabs.js';
 
 const TAB_ICON_SIZE = 22;
 
 const TabIcon = ({ tab: { icon: Icon, isProfile }, color }) => {
-  const [photoKey] = useProfile().photoKeys;
+  const [photoKey] = useOwnProfile().photoKeys;
   return isProfile && photoKey ? (
     <PhotoImage photoKey={photoKey} style={styles.photo} />
   ) : (

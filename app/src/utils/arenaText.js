@@ -2,7 +2,7 @@ import { i18n } from '../i18n/i18n.js';
 import { joinDetails } from './format.js';
 
 /** Names who holds the time, as far as the viewer may know. */
-export const describeHolder = (booking, viewerId) => {
+export const describeBookingOwner = (booking, viewerId) => {
   if (booking.kind === 'block') {
     return i18n.t('arenas:slots.blocked');
   }
@@ -14,7 +14,7 @@ export const describeHolder = (booking, viewerId) => {
 
 export const describeBooking = (booking, viewerId) =>
   joinDetails([
-    describeHolder(booking, viewerId),
+    describeBookingOwner(booking, viewerId),
     booking.horseName,
     booking.note,
   ]);

@@ -16,13 +16,13 @@ import {
 // The smallest amount that each metric displays: 100 m, one ride, one minute.
 const DISPLAY_STEPS = { distance: 0.1, rides: 1, duration: 1 / 60 };
 
-const translate = (key, options) => i18n.t(`challenges:${key}`, options);
+const translateKey = (key, options) => i18n.t(`challenges:${key}`, options);
 
 /** "21.5 km", "4 rides" or "3 h 20 min" */
 export const formatAmount = (metric, amount) =>
   metric === 'duration'
     ? formatDuration(amount * 3600)
-    : translate(`amounts.${metric}`, {
+    : translateKey(`amounts.${metric}`, {
         count: amount,
         value: formatDecimal(amount),
       });
@@ -33,14 +33,14 @@ export const formatRemainder = (metric, total, target) =>
 
 /** Accepts a challenge, an entry or a medal. */
 export const formatChallengeTitle = ({ title, period, metric }) =>
-  title ?? translate(`series.${period}.${metric}`);
+  title ?? translateKey(`series.${period}.${metric}`);
 
 export const formatChallengeDates = challenge =>
   challenge.period === 'monthly'
     ? formatMonth(challenge.startDate)
     : formatDateRange(challenge.startDate, getLastDate(challenge));
 
-export const formatMedalName = level => translate(`medalNames.${level}`);
+export const formatMedalName = level => translateKey(`medalNames.${level}`);
 
 /** "Weekly distance · 21 km" */
 export const formatMedalResult = medal =>
@@ -48,7 +48,7 @@ export const formatMedalResult = medal =>
 
 /** "Starts Mon 11 Jan", "3 days left" or "Ended" */
 export const formatTimeLeft = (challenge, today) =>
-  translate(`status.${getChallengeStatus(challenge, today)}`, {
+  translateKey(`status.${getChallengeStatus(challenge, today)}`, {
     date: formatShortDate(challenge.startDate),
     count: countDaysBetween(today, getLastDate(challenge)) + 1,
   });
@@ -57,9 +57,9 @@ export const formatTimeLeft = (challenge, today) =>
 export const formatNextGoal = (challenge, { total, level }, today) => {
   const nextLevel = getNextLevel(level);
   if (!nextLevel || getChallengeStatus(challenge, today) === 'ended') {
-    return level ? formatMedalName(level) : translate('noMedal');
+    return level ? formatMedalName(level) : translateKey('noMedal');
   }
-  return translate(`toLevel.${nextLevel}`, {
+  return translateKey(`toLevel.${nextLevel}`, {
     amount: formatRemainder(
       challenge.metric,
       total,

@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
-import { AppText, Card, IconTile, Row, Stack } from '../index.js';
+import { AppText, Card, TintedIcon, Row, Stack } from '../index.js';
 
 export const CodeSentCard = ({ message, email }) => (
   <Card>
     <Row gap="md">
-      <IconTile icon={Mail} />
+      <TintedIcon icon={Mail} />
       <Stack gap="xxs" isFlexible>
         <AppText variant="bodyStrong">{email}</AppText>
         <AppText variant="detail" tone="secondary">

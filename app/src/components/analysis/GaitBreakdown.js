@@ -12,13 +12,13 @@ import {
   AppText,
   Card,
   DetailRow,
-  IconTile,
+  TintedIcon,
   Row,
   Stack,
-  ZoneBars,
+  ProportionBars,
 } from '../index.js';
 
-const buildZone = ({ gait, durationS, distanceM }, rideDurationS) => {
+const buildGaitBar = ({ gait, durationS, distanceM }, rideDurationS) => {
   const share = `${Math.round((100 * durationS) / rideDurationS)}%`;
   return {
     label: formatGait(gait),
@@ -34,7 +34,7 @@ const TransitionRow = ({ transition: { from, to, count, isUpward } }) => {
   const { t } = useTranslation('analysis');
   return (
     <Row gap="md" accessible testID="transition-row">
-      <IconTile
+      <TintedIcon
         icon={isUpward ? ArrowUpRight : ArrowDownRight}
         tone={isUpward ? 'success' : 'neutral'}
         size={32}
@@ -63,9 +63,11 @@ export const GaitBreakdown = ({
   return (
     <>
       <Card title={t('zones.title')} gap="lg">
-        <ZoneBars
+        <ProportionBars
           testID="gait-zones"
-          zones={gaitTotals.map(total => buildZone(total, summary.durationS))}
+          items={gaitTotals.map(total =>
+            buildGaitBar(total, summary.durationS),
+          )}
         />
         <AppText variant="caption" tone="secondary">
           {t('zones.hint')}

@@ -5,7 +5,7 @@ import { colors, gaitColors, spacing } from '../../constants/theme.js';
 import { formatGait } from '../../utils/analysisText.js';
 import { Card, Legend } from '../index.js';
 import { ROUTE_LINE_WIDTH, buildMarker } from '../rides/routeLayers.js';
-import { RouteMap } from '../rides/RouteMap.js';
+import { RouteView } from '../rides/RouteView.js';
 
 const MAP_HEIGHT_RATIO = 0.23;
 
@@ -30,7 +30,7 @@ export const GaitMapCard = ({ gaitLines, cursorPoint }) => {
 
   return (
     <Card isPadded={false} gap="none">
-      <RouteMap
+      <RouteView
         lines={lines}
         markers={[buildMarker('cursor', cursorPoint, colors.ink)]}
         style={{ height }}

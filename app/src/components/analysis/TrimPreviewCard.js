@@ -9,7 +9,7 @@ import { colors, spacing } from '../../constants/theme.js';
 import { Card } from '../index.js';
 import { RideFigures } from '../rides/RideFigures.js';
 import { buildEndpointMarkers, buildRouteLines } from '../rides/routeLayers.js';
-import { RouteMap } from '../rides/RouteMap.js';
+import { RouteView } from '../rides/RouteView.js';
 
 const MAP_HEIGHT_RATIO = 0.24;
 
@@ -44,7 +44,7 @@ export const TrimPreviewCard = ({
 
   return (
     <Card isPadded={false} gap="none">
-      <RouteMap
+      <RouteView
         lines={lines}
         markers={buildEndpointMarkers([[firstSample, lastSample]])}
         style={{ height }}

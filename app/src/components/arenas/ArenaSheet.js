@@ -2,7 +2,7 @@ import { arenaType } from '@hoofspoor/shared/arenas.js';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { FieldRow, FormSheet, TextField, TimeField } from '../index.js';
+import { FieldRow, EditorSheet, TextField, TimeField } from '../index.js';
 
 const DEFAULT_HOURS = { openingTime: '06:00', closingTime: '19:00' };
 
@@ -28,7 +28,7 @@ export const ArenaSheet = ({ stableId, arena, onClose }) => {
   };
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t(arena ? 'arena.edit' : 'arena.add')}
       form={form}
       onClose={onClose}
@@ -49,6 +49,6 @@ export const ArenaSheet = ({ stableId, arena, onClose }) => {
         <TimeField name="openingTime" label={t('arena.opens')} />
         <TimeField name="closingTime" label={t('arena.closes')} />
       </FieldRow>
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -25,7 +25,7 @@ import {
 } from '../index.js';
 import { MedalIcon } from '../medals/MedalIcon.js';
 import { LockedState } from '../plans/LockedState.js';
-import { RideRow } from '../rides/RideRow.js';
+import { RideSummaryRow } from '../rides/RideSummaryRow.js';
 import { BoardSection } from './BoardSection.js';
 import { ThresholdBar } from './ThresholdBar.js';
 
@@ -121,7 +121,7 @@ export const ChallengeDetail = ({ challenge, initialGroupId }) => {
       {!isLocked && (
         <Section title={t('detail.rides')}>
           {reverse(progress.rides).map(ride => (
-            <RideRow key={ride.id} ride={ride} />
+            <RideSummaryRow key={ride.id} ride={ride} />
           ))}
           {progress.rides.length === 0 && (
             <AppText tone="secondary">{t('detail.noRides')}</AppText>

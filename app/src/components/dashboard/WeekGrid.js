@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { kindColors, spacing } from '../../constants/theme.js';
-import { Card, TextButton, WeekStrip } from '../index.js';
+import { Card, TextButton, WeekdaySelector } from '../index.js';
 import { WeekGridRow } from './WeekGridRow.js';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -49,7 +49,7 @@ export const WeekGrid = ({
 
   return (
     <Card isPadded={false} gap="none" style={styles.card}>
-      <WeekStrip
+      <WeekdaySelector
         weekStart={weekStart}
         selectedDate={filter.date}
         dotsByDate={dotsByDate}

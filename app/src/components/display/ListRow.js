@@ -6,7 +6,7 @@ import { radii, toneColors } from '../../constants/theme.js';
 import { useAsyncAction } from '../controls/useAsyncAction.js';
 import { useSurface } from '../layout/Surface.js';
 import { Badge } from './Badge.js';
-import { IconTile } from './IconTile.js';
+import { TintedIcon } from './TintedIcon.js';
 import { RowFrame } from './RowFrame.js';
 import { RowText } from './RowText.js';
 import { getBadgeProps, RowValue } from './RowValue.js';
@@ -65,7 +65,7 @@ export const ListRow = ({
       {...frameProps}
     >
       {icon ? (
-        <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />
+        <TintedIcon icon={icon} tone={isDestructive ? 'danger' : tone} />
       ) : (
         leading
       )}

@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme.js';
 import { formatDecimal } from '../../utils/format.js';
-import { Card, ZoneBars } from '../index.js';
+import { Card, ProportionBars } from '../index.js';
 
 export const CategoryCostsCard = ({ categoryTotals }) => {
   const { t } = useTranslation('expenses');
@@ -13,8 +13,8 @@ export const CategoryCostsCard = ({ categoryTotals }) => {
   }
   return (
     <Card title={t('analysis.byCategory')}>
-      <ZoneBars
-        zones={categoryTotals.map(({ category, costCents }) => ({
+      <ProportionBars
+        items={categoryTotals.map(({ category, costCents }) => ({
           label: t(`categories.${category}`),
           amount: costCents,
           value: formatRand(costCents),

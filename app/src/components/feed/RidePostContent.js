@@ -5,7 +5,7 @@ import { spacing } from '../../constants/theme.js';
 import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
 import { formatHorseAndStart, formatRideTotals } from '../../utils/rideText.js';
 import { AppText, Card, Stack } from '../index.js';
-import { PlainRouteMap } from '../rides/PlainRouteMap.js';
+import { PlainRouteView } from '../rides/PlainRouteView.js';
 import { buildRouteLines } from '../rides/routeLayers.js';
 
 const NO_MARKERS = [];
@@ -26,7 +26,7 @@ export const RidePostContent = ({ post: { ride }, group }) => {
     >
       {lines.length > 0 && (
         <View aria-hidden style={styles.map}>
-          <PlainRouteMap lines={lines} markers={NO_MARKERS} />
+          <PlainRouteView lines={lines} markers={NO_MARKERS} />
         </View>
       )}
       <Stack gap="xxs" style={styles.panel}>

@@ -9,7 +9,7 @@ import { useAddMovement } from '../../hooks/useFeedStock.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
-  FormSheet,
+  EditorSheet,
   MoneyField,
   NumberField,
   SegmentedField,
@@ -49,7 +49,7 @@ export const FeedItemSheet = ({ stableId, item, onClose }) => {
   const packUnit = t(`packUnits.${form.watch('packKind')}`);
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t(item ? 'item.edit' : 'item.add')}
       form={form}
       onClose={onClose}
@@ -91,6 +91,6 @@ export const FeedItemSheet = ({ stableId, item, onClose }) => {
           isOptional
         />
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -1,7 +1,7 @@
 import { estimateMonthlyCostCents } from '@hoofspoor/shared/feedStock.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
-import { formatKilograms, formatPacks } from '../../utils/feedText.js';
+import { formatKilograms, formatPacks } from '../../utils/feedStockText.js';
 import { formatDecimal } from '../../utils/format.js';
 import { Banner, Card, DetailRow, FigureRow } from '../index.js';
 

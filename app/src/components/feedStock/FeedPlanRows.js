@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRecipientPlans } from '../../hooks/useFeedStock.js';
-import { describeMeals, formatKilograms } from '../../utils/feedText.js';
+import { describeMeals, formatKilograms } from '../../utils/feedStockText.js';
 import { AppText, ListGroup, ListRow } from '../index.js';
 
 /** One horse's plan. The rows are read-only without `onSelect(plan)`. */

@@ -2,7 +2,7 @@ import { feedPlanType, MEALS } from '@hoofspoor/shared/feedStock.js';
 import { useTranslation } from 'react-i18next';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { ChipsField, FormSheet, NumberField } from '../index.js';
+import { ChipsField, EditorSheet, NumberField } from '../index.js';
 
 const DEFAULT_MEALS = ['morning', 'evening'];
 
@@ -32,7 +32,7 @@ export const FeedPlanSheet = ({ recipient, items, plan, onClose }) => {
   };
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t(plan ? 'plan.edit' : 'plan.add')}
       subtitle={recipient.horseName}
       form={form}
@@ -58,6 +58,6 @@ export const FeedPlanSheet = ({ recipient, items, plan, onClose }) => {
           label: t(`meals.${meal}`),
         }))}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -6,7 +6,7 @@ import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   DateField,
-  FormSheet,
+  EditorSheet,
   MoneyField,
   NumberField,
   useSchemaForm,
@@ -43,7 +43,7 @@ export const MovementSheet = ({ item, kind, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t(`${kind}.title`)}
       subtitle={item.name}
       form={form}
@@ -64,6 +64,6 @@ export const MovementSheet = ({ item, kind, onClose }) => {
           isOptional
         />
       ) : null}
-    </FormSheet>
+    </EditorSheet>
   );
 };

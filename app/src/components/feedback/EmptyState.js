@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { PillButton } from '../controls/PillButton.js';
 import { HoofprintMark } from '../display/HoofprintMark.js';
-import { IconTile } from '../display/IconTile.js';
+import { TintedIcon } from '../display/TintedIcon.js';
 import { AppText } from '../layout/AppText.js';
 import { Stack } from '../layout/Stack.js';
 
@@ -24,7 +24,7 @@ export const EmptyState = ({
     style={[styles.container, !isCompact && styles.fullHeight, style]}
     testID={testID}
   >
-    <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 72} />
+    <TintedIcon icon={icon} tone={tone} size={isCompact ? 48 : 72} />
     <Stack gap={isCompact ? 'xs' : 'sm'} style={styles.text}>
       <AppText
         variant={isCompact ? 'cardTitle' : 'heading'}

@@ -2,7 +2,7 @@ import { announcementType } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { FormSheet, TextField } from '../index.js';
+import { EditorSheet, TextField } from '../index.js';
 
 export const AnnouncementSheet = ({ group, announcement, onClose }) => {
   const { t } = useTranslation('groups');
@@ -16,7 +16,7 @@ export const AnnouncementSheet = ({ group, announcement, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t(announcement ? 'announcements.edit' : 'announcements.new')}
       subtitle={t('announcements.audience', { name: group.name })}
@@ -24,6 +24,6 @@ export const AnnouncementSheet = ({ group, announcement, onClose }) => {
       onClose={onClose}
     >
       <TextField name="body" label={t('announcements.message')} isMultiline />
-    </FormSheet>
+    </EditorSheet>
   );
 };

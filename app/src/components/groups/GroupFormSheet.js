@@ -1,7 +1,7 @@
 import { GROUP_KINDS, groupType } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { FormSheet, SegmentedField, TextField } from '../index.js';
+import { EditorSheet, SegmentedField, TextField } from '../index.js';
 
 const getCreatorFields = () => ({
   isAdmin: true,
@@ -20,7 +20,7 @@ export const GroupFormSheet = ({ group, onSaved, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t(group ? 'form.editTitle' : 'form.newTitle')}
       submitLabel={t(group ? 'actions.save' : 'form.create')}
@@ -36,6 +36,6 @@ export const GroupFormSheet = ({ group, onSaved, onClose }) => {
           label: t(`kinds.${kind}`),
         }))}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -1,7 +1,7 @@
 import { joinGroupSchema } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
 import { useJoinGroup } from '../../hooks/useGroupActions.js';
-import { FormSheet, TextField, useSchemaForm } from '../index.js';
+import { EditorSheet, TextField, useSchemaForm } from '../index.js';
 
 export const JoinGroupSheet = ({ onJoined, onClose }) => {
   const { t } = useTranslation('groups');
@@ -13,7 +13,7 @@ export const JoinGroupSheet = ({ onJoined, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('join.title')}
       submitLabel={t('join.submit')}
@@ -29,6 +29,6 @@ export const JoinGroupSheet = ({ onJoined, onClose }) => {
         returnKeyType="go"
         onSubmitEditing={() => form.submit()}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -12,7 +12,7 @@ import { useShareDownload } from '../../hooks/useShareDownload.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 import {
   DateField,
-  FormSheet,
+  EditorSheet,
   SegmentedField,
   TextButton,
   useSchemaForm,
@@ -44,7 +44,7 @@ const CsvExportSheet = ({ stableId, defaultKind, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('csv.title')}
       form={form}
       submitLabel={t('csv.submit')}
@@ -60,7 +60,7 @@ const CsvExportSheet = ({ stableId, defaultKind, onClose }) => {
       />
       <DateField name="firstDate" label={t('csv.firstDate')} />
       <DateField name="lastDate" label={t('csv.lastDate')} />
-    </FormSheet>
+    </EditorSheet>
   );
 };
 

@@ -13,7 +13,7 @@ import { getInvoiceTitle } from '../../utils/booksText.js';
 import { joinDetails } from '../../utils/format.js';
 import {
   DateField,
-  FormSheet,
+  EditorSheet,
   MoneyField,
   SegmentedField,
   TextField,
@@ -49,7 +49,7 @@ export const PaymentSheet = ({ invoice, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('payment.record')}
       subtitle={joinDetails([invoice.clientName, getInvoiceTitle(invoice)])}
       form={form}
@@ -70,6 +70,6 @@ export const PaymentSheet = ({ invoice, onClose }) => {
       />
       <DateField name="date" label={t('payment.date')} maximumDate={today} />
       <TextField name="reference" label={t('payment.reference')} isOptional />
-    </FormSheet>
+    </EditorSheet>
   );
 };

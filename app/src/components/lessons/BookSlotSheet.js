@@ -5,7 +5,7 @@ import { useLessonActions } from '../../hooks/useLessonActions.js';
 import { formatShortDate, joinDetails } from '../../utils/format.js';
 import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';
 import { HorseField } from '../horses/HorseField.js';
-import { AppText, FormSheet, useSchemaForm } from '../index.js';
+import { AppText, EditorSheet, useSchemaForm } from '../index.js';
 
 export const BookSlotSheet = ({ slot, coach, horses, onBooked, onClose }) => {
   const { t } = useTranslation('lessons');
@@ -20,7 +20,7 @@ export const BookSlotSheet = ({ slot, coach, horses, onBooked, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       kind={formatVacancies(slot.capacity, slot.bookedCount)}
       kindColor={kindColors.lesson}
       title={`${formatShortDate(slot.startsAt)}, ${formatLessonTimes(slot)}`}
@@ -35,6 +35,6 @@ export const BookSlotSheet = ({ slot, coach, horses, onBooked, onClose }) => {
       <AppText variant="detail" tone="secondary">
         {t('booking.cancellationHint')}
       </AppText>
-    </FormSheet>
+    </EditorSheet>
   );
 };

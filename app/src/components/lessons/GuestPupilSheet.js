@@ -1,7 +1,7 @@
 import { guestPupilType } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { FormSheet, TextField } from '../index.js';
+import { EditorSheet, TextField } from '../index.js';
 
 /** Adds a pupil without an account, or edits `guest`. */
 export const GuestPupilSheet = ({ guest, onClose, onDelete }) => {
@@ -13,7 +13,7 @@ export const GuestPupilSheet = ({ guest, onClose, onDelete }) => {
     onSaved: onClose,
   });
   return (
-    <FormSheet
+    <EditorSheet
       title={t(guest ? 'pupils.edit' : 'pupils.add')}
       subtitle={t('pupils.guestHint')}
       form={form}
@@ -27,6 +27,6 @@ export const GuestPupilSheet = ({ guest, onClose, onDelete }) => {
         label={t('fields.phone')}
         isOptional
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { HorseField } from '../horses/HorseField.js';
-import { FormSheet } from '../index.js';
+import { EditorSheet } from '../index.js';
 
 export const LessonHorseSheet = ({ booking, onClose }) => {
   const { t } = useTranslation('lessons');
@@ -17,8 +17,8 @@ export const LessonHorseSheet = ({ booking, onClose }) => {
     onSaved: onClose,
   });
   return (
-    <FormSheet title={t('lesson.chooseHorse')} form={form} onClose={onClose}>
+    <EditorSheet title={t('lesson.chooseHorse')} form={form} onClose={onClose}>
       <HorseField horses={horses} isOptional />
-    </FormSheet>
+    </EditorSheet>
   );
 };

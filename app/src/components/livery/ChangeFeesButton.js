@@ -11,7 +11,7 @@ import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { formatRate } from '../../utils/liveryText.js';
 import {
-  FormSheet,
+  EditorSheet,
   MoneyField,
   PillButton,
   SelectField,
@@ -50,7 +50,7 @@ const ChangeFeesSheet = ({ contracts, onClose }) => {
   const selectedContracts = contractsByRateKey.get(form.watch('rateKey'));
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('rate.changeFees')}
       form={form}
       submitLabel={t('rate.submit', { count: selectedContracts.length })}
@@ -65,7 +65,7 @@ const ChangeFeesSheet = ({ contracts, onClose }) => {
       <RateMonthField
         startDate={min(contracts, ({ startDate }) => startDate)}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };
 

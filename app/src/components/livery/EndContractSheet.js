@@ -4,7 +4,7 @@ import { endContractSchema } from '@hoofspoor/shared/liveryOnboarding.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { DateField, FormSheet, useSchemaForm } from '../index.js';
+import { DateField, EditorSheet, useSchemaForm } from '../index.js';
 
 export const EndContractSheet = ({ contract, onClose }) => {
   const { t } = useTranslation('livery');
@@ -24,7 +24,7 @@ export const EndContractSheet = ({ contract, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t('end.title')}
       subtitle={contract.horseName}
       form={form}
@@ -37,6 +37,6 @@ export const EndContractSheet = ({ contract, onClose }) => {
         hint={t('end.hint')}
         minimumDate={startDate}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

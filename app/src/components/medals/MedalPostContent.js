@@ -7,12 +7,12 @@ import {
   formatMedalName,
 } from '../../utils/challengeText.js';
 import { AppText, Card, Row, Stack } from '../index.js';
-import { MedalSpotlight } from './MedalSpotlight.js';
+import { MedalArtwork } from './MedalArtwork.js';
 
 export const MedalPostContent = ({ post: { medal } }) => (
   <Card isDark style={styles.card}>
     <Row>
-      <MedalSpotlight level={medal.level} size={116} />
+      <MedalArtwork level={medal.level} size={116} />
       <Stack gap="xxs" isFlexible>
         <AppText variant="label" tone="secondary">
           {formatMedalName(medal.level)}

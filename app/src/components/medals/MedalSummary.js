@@ -4,11 +4,11 @@ import {
   formatMedalResult,
 } from '../../utils/challengeText.js';
 import { AppText, Stack } from '../index.js';
-import { MedalSpotlight } from './MedalSpotlight.js';
+import { MedalArtwork } from './MedalArtwork.js';
 
 export const MedalSummary = ({ medal, size }) => (
   <Stack gap="xs">
-    <MedalSpotlight level={medal.level} size={size} />
+    <MedalArtwork level={medal.level} size={size} />
     <AppText variant="heading" isHeading isCentered>
       {formatMedalName(medal.level)}
     </AppText>

@@ -3,7 +3,7 @@ import { PACKING_CATEGORIES } from '@hoofspoor/shared/packingTemplates.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { ChipsField, FormSheet, showToast, TextField } from '../index.js';
+import { ChipsField, EditorSheet, showToast, TextField } from '../index.js';
 
 /** Adds a custom item to the outing, or edits `item` if one is given. */
 export const PackingItemSheet = ({ outingId, item, onClose }) => {
@@ -25,7 +25,7 @@ export const PackingItemSheet = ({ outingId, item, onClose }) => {
   };
 
   return (
-    <FormSheet
+    <EditorSheet
       title={t(item ? 'packing.edit' : 'packing.add')}
       form={form}
       onClose={onClose}
@@ -46,6 +46,6 @@ export const PackingItemSheet = ({ outingId, item, onClose }) => {
           label: t(`categories.${value}`),
         }))}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

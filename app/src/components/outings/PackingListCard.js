@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { sizes, toneColors } from '../../constants/theme.js';
-import { AppText, Card, IconTile, Row, Stack } from '../index.js';
+import { AppText, Card, TintedIcon, Row, Stack } from '../index.js';
 import { PackingProgress } from './PackingProgress.js';
 
 export const PackingListCard = ({ outing }) => {
@@ -16,7 +16,7 @@ export const PackingListCard = ({ outing }) => {
       }
     >
       <Row gap="md">
-        <IconTile icon={ListChecks} />
+        <TintedIcon icon={ListChecks} />
         <Stack gap="xxs" isFlexible>
           <AppText variant="bodyStrong">{t('packing.title')}</AppText>
           <PackingProgress outing={outing} />

@@ -17,7 +17,7 @@ import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, HorseIcon, IconTile, Row, Stack } from '../index.js';
+import { AppText, Card, HorseIcon, TintedIcon, Row, Stack } from '../index.js';
 
 const BENEFIT_ICONS_BY_TIER = {
   free: {
@@ -74,7 +74,7 @@ export const BenefitsCard = ({ tier, feature }) => {
     >
       {benefits.map(benefit => (
         <Row key={benefit} gap="md">
-          <IconTile icon={icons[benefit]} tone="accent" size={36} />
+          <TintedIcon icon={icons[benefit]} tone="accent" size={36} />
           <Stack gap="none" isFlexible>
             <AppText variant="row">{t(`benefits.${benefit}`)}</AppText>
             {benefit === feature ? (

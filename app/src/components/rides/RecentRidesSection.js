@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { buildHorseQuery } from '../../utils/horseQuery.js';
 import { AppText, PillButton, Section, Stack } from '../index.js';
-import { RideRow } from './RideRow.js';
+import { RideSummaryRow } from './RideSummaryRow.js';
 
 const RECENT_RIDE_COUNT = 3;
 
@@ -31,7 +31,7 @@ export const RecentRidesSection = ({ horse }) => {
     >
       <Stack gap="sm">
         {rides.map(ride => (
-          <RideRow key={ride.id} ride={ride} hasHorseName={!horse} />
+          <RideSummaryRow key={ride.id} ride={ride} hasHorseName={!horse} />
         ))}
         {rides.length === 0 && (
           <AppText tone="secondary">{t('list.emptyMessage')}</AppText>

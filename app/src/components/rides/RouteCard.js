@@ -4,7 +4,7 @@ import { spacing } from '../../constants/theme.js';
 import { AppText, Card, Stack } from '../index.js';
 import { RideFigures } from './RideFigures.js';
 import { buildEndpointMarkers, buildRouteLines } from './routeLayers.js';
-import { RouteMap } from './RouteMap.js';
+import { RouteView } from './RouteView.js';
 
 /** A map over a title and main figures. `route` is simplified and memoised. */
 export const RouteCard = ({
@@ -21,7 +21,7 @@ export const RouteCard = ({
   return (
     <Card isDark isHero isPadded={false} gap="none">
       {route.length > 0 && (
-        <RouteMap
+        <RouteView
           lines={lines}
           markers={buildEndpointMarkers(route)}
           style={mapStyle}

@@ -2,7 +2,7 @@ import { colors } from '../../constants/theme.js';
 
 export const ROUTE_LINE_WIDTH = 4;
 
-/** Returns RouteMap's `lines` for a route; `style` is `{color, width, isDashed}`. */
+/** Returns RouteView's `lines` for a route; `style` is `{color, width, isDashed}`. */
 export const buildRouteLines = (route, style) =>
   route.map(points => ({
     points,
@@ -18,7 +18,7 @@ export const buildMarker = (id, { lat, lng }, color) => ({
   color,
 });
 
-/** Returns RouteMap's start and end `markers` for a route. */
+/** Returns RouteView's start and end `markers` for a route. */
 export const buildEndpointMarkers = route => {
   if (route.length === 0) {
     return [];

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useOwnProfile } from '../../hooks/useOwnProfile.js';
 import { ListGroup, ListRow } from '../index.js';
 import { PhotoAvatar } from '../photos/PhotoAvatar.js';
 
@@ -11,7 +11,7 @@ export const AccountRows = () => {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { email, isEmailVerified } = useCurrentUser();
-  const { displayName, photoKeys } = useProfile();
+  const { displayName, photoKeys } = useOwnProfile();
 
   return (
     <ListGroup>

@@ -5,7 +5,7 @@ import {
   formatChallengeTitle,
   formatMedalName,
 } from '../../utils/challengeText.js';
-import { MedalSpotlight } from '../medals/MedalSpotlight.js';
+import { MedalArtwork } from '../medals/MedalArtwork.js';
 import { ARTWORK_PIXELS, PictureLayout } from './PictureLayout.js';
 import { toPoints } from './pictureSize.js';
 
@@ -26,7 +26,7 @@ export const MedalPicture = ({ medal }) => {
         },
       ]}
     >
-      <MedalSpotlight level={medal.level} size={toPoints(ARTWORK_PIXELS)} />
+      <MedalArtwork level={medal.level} size={toPoints(ARTWORK_PIXELS)} />
     </PictureLayout>
   );
 };

@@ -3,7 +3,7 @@ import { horseShareType } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { confirmAction, FormSheet, PillButton, Sheet } from '../index.js';
+import { confirmAction, EditorSheet, PillButton, Sheet } from '../index.js';
 import { RoleField } from './RoleField.js';
 
 const RevokeButton = ({ share, onRevoked }) => {
@@ -53,9 +53,9 @@ export const ShareSheet = ({ horse, share, onClose }) => {
     return <Sheet {...sheetProps}>{revokeButton}</Sheet>;
   }
   return (
-    <FormSheet form={form} {...sheetProps}>
+    <EditorSheet form={form} {...sheetProps}>
       <RoleField />
       {revokeButton}
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -8,7 +8,7 @@ import { kindColors } from '../../constants/theme.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatEntryTitle } from '../../utils/showText.js';
-import { FormSheet, useSchemaForm } from '../index.js';
+import { EditorSheet, useSchemaForm } from '../index.js';
 import { ResultFields } from './ResultFields.js';
 
 export const ResultSheet = ({ entry, onClose }) => {
@@ -30,7 +30,7 @@ export const ResultSheet = ({ entry, onClose }) => {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('addResult')}
       kind={formatEntryTitle(entry)}
@@ -38,6 +38,6 @@ export const ResultSheet = ({ entry, onClose }) => {
       onClose={onClose}
     >
       <ResultFields />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -2,7 +2,7 @@ import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
 import { useTranslation } from 'react-i18next';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatDateRange } from '../../utils/format.js';
-import { PeriodPager, Stack, WeekStrip } from '../index.js';
+import { PeriodPager, Stack, WeekdaySelector } from '../index.js';
 
 /** A week strip with a pager; paging keeps the weekday of `date`. */
 export const DayPicker = ({ date, onChange, dotsByDate }) => {
@@ -21,7 +21,7 @@ export const DayPicker = ({ date, onChange, dotsByDate }) => {
           weekStart === getWeekStart(today) ? undefined : () => onChange(today)
         }
       />
-      <WeekStrip
+      <WeekdaySelector
         weekStart={weekStart}
         selectedDate={date}
         onSelect={onChange}

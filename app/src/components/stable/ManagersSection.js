@@ -11,7 +11,7 @@ import { useRecords } from '../../hooks/useRecords.js';
 import {
   Avatar,
   confirmAction,
-  FormSheet,
+  EditorSheet,
   IconButton,
   ListGroup,
   ListRow,
@@ -32,7 +32,7 @@ const AddManagerSheet = ({ stable, managerIds, onClose }) => {
   });
 
   return (
-    <FormSheet title={t('managers.add')} form={form} onClose={onClose}>
+    <EditorSheet title={t('managers.add')} form={form} onClose={onClose}>
       <SelectField
         name="userId"
         label={t('managers.member')}
@@ -42,7 +42,7 @@ const AddManagerSheet = ({ stable, managerIds, onClose }) => {
           .filter(member => !managerIds.includes(member.userId))
           .map(member => ({ value: member.userId, label: member.displayName }))}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };
 

@@ -1,6 +1,6 @@
 import { trailNameSchema } from '@hoofspoor/shared/trails.js';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, TextField, useSchemaForm } from '../index.js';
+import { EditorSheet, TextField, useSchemaForm } from '../index.js';
 
 export const TrailNameSheet = ({
   title,
@@ -16,7 +16,7 @@ export const TrailNameSheet = ({
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       title={title}
       form={form}
       submitLabel={t('form.save')}
@@ -27,6 +27,6 @@ export const TrailNameSheet = ({
         label={t('form.name')}
         placeholder={t('form.placeholder')}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 };

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useTrailGuide } from '../../hooks/useTrailGuide.js';
 import { formatShortDistance } from '../../utils/format.js';
-import { AppText, IconTile, Row, Stack } from '../index.js';
+import { AppText, TintedIcon, Row, Stack } from '../index.js';
 
 const STATUS_STYLES = {
   approaching: { icon: Signpost, tone: 'neutral' },
@@ -28,7 +28,7 @@ export const TrailProgressPanel = () => {
 
   return (
     <Row gap="md" accessible testID="trail-progress">
-      <IconTile {...STATUS_STYLES[status]} />
+      <TintedIcon {...STATUS_STYLES[status]} />
       <Stack gap="none" isFlexible>
         <AppText variant="cardTitle" tone={isOffRoute ? 'danger' : 'primary'}>
           {offsetM === null ? remainingText : t(`guide.${status}`, distances)}

@@ -2,7 +2,7 @@ import { rideType } from '@hoofspoor/shared/rides.js';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '../../hooks/useRecords.js';
 import { Section, Stack } from '../index.js';
-import { RideRow } from '../rides/RideRow.js';
+import { RideSummaryRow } from '../rides/RideSummaryRow.js';
 
 const RECENT_RIDE_COUNT = 5;
 
@@ -21,7 +21,7 @@ export const TrailRidesSection = ({ trailId }) => {
     <Section title={t('detail.recentRides')}>
       <Stack gap="sm">
         {rides.map(ride => (
-          <RideRow key={ride.id} ride={ride} />
+          <RideSummaryRow key={ride.id} ride={ride} />
         ))}
       </Stack>
     </Section>

@@ -1,6 +1,9 @@
 import { arenaBookingType, toBookingTimes } from '@hoofspoor/shared/arenas.js';
 import { i18n } from '../../i18n/i18n.js';
-import { describeHolder, getBookingBadge } from '../../utils/arenaText.js';
+import {
+  describeBookingOwner,
+  getBookingBadge,
+} from '../../utils/arenaText.js';
 import { defineStableSource } from '../../hooks/useStableAgenda.js';
 
 const toAgendaItem = (booking, subtitle) => {
@@ -44,7 +47,7 @@ export const stableBookingsSource = defineStableSource({
       before,
     });
     return bookings.map(booking =>
-      toAgendaItem(booking, describeHolder(booking, user.id)),
+      toAgendaItem(booking, describeBookingOwner(booking, user.id)),
     );
   },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActiveChallengesTab } from '../../components/challenges/ActiveChallengesTab.js';
 import { Screen, TextTabs } from '../../components/index.js';
 import { AchievementsTab } from '../../components/medals/AchievementsTab.js';
-import { MedalCabinet } from '../../components/medals/MedalCabinet.js';
+import { MedalsTab } from '../../components/medals/MedalsTab.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 
 const TABS = ['active', 'medals', 'achievements'];
@@ -27,7 +27,7 @@ export const ChallengesScreen = ({ navigation, route }) => {
 
   if (selectedTab === 'medals') {
     return (
-      <MedalCabinet
+      <MedalsTab
         screenProps={screenProps}
         onOpenChallenges={() => selectTab('active')}
       />

@@ -22,7 +22,7 @@ import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useFeedStock } from '../../hooks/useFeedStock.js';
 import { usePagedRecords } from '../../hooks/useRecords.js';
-import { formatPacks } from '../../utils/feedText.js';
+import { formatPacks } from '../../utils/feedStockText.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const MovementRow = ({ item, movement }) => {

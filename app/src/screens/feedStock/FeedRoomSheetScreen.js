@@ -18,7 +18,7 @@ import {
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useCurrentPlans } from '../../hooks/useFeedStock.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { formatKilograms } from '../../utils/feedText.js';
+import { formatKilograms } from '../../utils/feedStockText.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const describeRecipient = ({ horseName, plans }) => {

@@ -4,7 +4,7 @@ import {
   feedPlanType,
 } from '@hoofspoor/shared/feedStock.js';
 import Wheat from 'lucide-react-native/icons/wheat';
-import { FeedTab } from '../../components/feedStock/FeedTab.js';
+import { FeedStockTab } from '../../components/feedStock/FeedStockTab.js';
 import { LowStockAlerts } from '../../components/feedStock/LowStockAlerts.js';
 import { LowStockTile } from '../../components/feedStock/LowStockTile.js';
 import af from '../../i18n/af/feedStock.json';
@@ -27,7 +27,12 @@ export const feedStockFeature = {
   },
   extensions: {
     'stable.tabs': [
-      { order: 10, key: 'feed', titleKey: 'feedStock:tab', Component: FeedTab },
+      {
+        order: 10,
+        key: 'feed',
+        titleKey: 'feedStock:tab',
+        Component: FeedStockTab,
+      },
     ],
     'stable.overview': [{ order: 10, Component: LowStockTile }],
     'dashboard.alerts': [{ order: 60, Component: LowStockAlerts }],

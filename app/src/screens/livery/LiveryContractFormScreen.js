@@ -1,4 +1,4 @@
-import { moneyField } from '@hoofspoor/shared/fields.js';
+import { defineMoneyField } from '@hoofspoor/shared/fields.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import {
   createContractEditSchema,
@@ -24,7 +24,8 @@ const LiveryContractForm = ({ contract, navigation }) => {
   });
   const isRateChanged = !isSameRate(openedContract, {
     type: form.watch('type'),
-    monthlyFeeCents: moneyField().safeParse(form.watch('monthlyFeeCents')).data,
+    monthlyFeeCents: defineMoneyField().safeParse(form.watch('monthlyFeeCents'))
+      .data,
   });
 
   return (

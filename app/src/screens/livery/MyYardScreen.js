@@ -8,7 +8,7 @@ import {
   Screen,
   TextButton,
 } from '../../components/index.js';
-import { InvitationCard } from '../../components/livery/InvitationCard.js';
+import { LiveryInvitationCard } from '../../components/livery/LiveryInvitationCard.js';
 import { OwnLiverySections } from '../../components/livery/OwnLiverySections.js';
 import { ContactCard } from '../../components/stable/ContactCard.js';
 import { UpcomingEventsSection } from '../../components/stable/UpcomingEventsSection.js';
@@ -79,7 +79,7 @@ export const MyYardScreen = ({ navigation, route }) => {
       }
     >
       {invitations.map(invitation => (
-        <InvitationCard key={invitation.id} invitation={invitation} />
+        <LiveryInvitationCard key={invitation.id} invitation={invitation} />
       ))}
       {yard ? <YardSections yard={yard} /> : null}
       {!yard && invitations.length === 0 && !isLoading ? (

@@ -4,7 +4,7 @@ import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
 import { Card, Screen, Stack } from '../../components/index.js';
 import { GpsBadge } from '../../components/rides/GpsBadge.js';
 import { LiveFigures } from '../../components/rides/LiveFigures.js';
-import { LiveRouteMap } from '../../components/rides/LiveRouteMap.js';
+import { LiveRouteView } from '../../components/rides/LiveRouteView.js';
 import { RecordControls } from '../../components/rides/RecordControls.js';
 import { RecordingNotice } from '../../components/rides/RecordingNotice.js';
 import { spacing } from '../../constants/theme.js';
@@ -32,7 +32,7 @@ export const RecordScreen = () => {
     >
       <RecordingNotice />
       <Card isHero isPadded={false} gap="none" style={styles.card}>
-        <LiveRouteMap style={styles.map} />
+        <LiveRouteView style={styles.map} />
         <Stack style={styles.panel}>
           <ExtensionSlot slot="record.panels" trailId={trailId} />
           <LiveFigures />

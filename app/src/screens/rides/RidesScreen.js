@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, ListScreen } from '../../components/index.js';
 import { RideFilters } from '../../components/rides/RideFilters.js';
-import { RideRow } from '../../components/rides/RideRow.js';
+import { RideSummaryRow } from '../../components/rides/RideSummaryRow.js';
 import { useRecordingCommands } from '../../hooks/useRecorder.js';
 import { useFilteredRides } from '../../hooks/useRides.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
@@ -17,7 +17,7 @@ const NO_FILTER = {
   lastDate: null,
 };
 
-const renderRide = ({ item }) => <RideRow ride={item} />;
+const renderRide = ({ item }) => <RideSummaryRow ride={item} />;
 
 export const RidesScreen = ({ navigation, route }) => {
   const { t } = useTranslation('rides');

@@ -8,7 +8,7 @@ import { ChangePasswordScreen } from './ChangePasswordScreen.js';
 import { CorrectEmailScreen } from './CorrectEmailScreen.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 import { PrivacyScreen } from './PrivacyScreen.js';
-import { ProfileScreen } from './ProfileScreen.js';
+import { ProfileFormScreen } from './ProfileFormScreen.js';
 import { SettingsScreen } from './SettingsScreen.js';
 
 export const settingsFeature = {
@@ -16,7 +16,7 @@ export const settingsFeature = {
   translations: { en, af },
   screens: { Settings: SettingsScreen, Privacy: PrivacyScreen },
   fullScreens: {
-    Profile: ProfileScreen,
+    Profile: ProfileFormScreen,
     ChangePassword: ChangePasswordScreen,
     CorrectEmail: CorrectEmailScreen,
     DeleteAccount: DeleteAccountScreen,

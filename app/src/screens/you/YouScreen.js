@@ -11,13 +11,13 @@ import {
 } from '../../components/index.js';
 import { PhotoAvatar } from '../../components/photos/PhotoAvatar.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useProfile } from '../../hooks/useProfile.js';
+import { useOwnProfile } from '../../hooks/useOwnProfile.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
 
 export const YouScreen = () => {
   const { t } = useTranslation('you');
   const { email, tier } = useCurrentUser();
-  const { displayName, photoKeys } = useProfile();
+  const { displayName, photoKeys } = useOwnProfile();
   const refresh = useRefresh();
 
   return (

@@ -3,7 +3,7 @@ import { Form } from './Form.js';
 import { SubmitButton } from './SubmitButton.js';
 import { confirmDiscard, useHasUnsavedChanges } from './unsavedChanges.js';
 
-export const FormSheet = ({
+export const EditorSheet = ({
   form,
   submitLabel,
   submitVariant = 'dark',

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSurface } from '../layout/Surface.js';
 
-export const IconTile = ({ icon: Icon, tone = 'accent', size = 40, style }) => {
+export const TintedIcon = ({
+  icon: Icon,
+  tone = 'accent',
+  size = 40,
+  style,
+}) => {
   const surface = useSurface();
   return (
     <View

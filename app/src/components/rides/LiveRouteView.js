@@ -5,7 +5,7 @@ import { useRecording } from '../../hooks/useRecorder.js';
 import { useStoreQuery } from '../../hooks/useStoreQuery.js';
 import { buildMarker, buildRouteLines } from './routeLayers.js';
 import { useTrailMapRadiusM } from '../../hooks/useTrailGuide.js';
-import { RouteMap } from './RouteMap.js';
+import { RouteView } from './RouteView.js';
 
 const NO_LINES = [];
 
@@ -25,7 +25,7 @@ const useOverlayLines = trailId => {
   return data;
 };
 
-export const LiveRouteMap = ({ style }) => {
+export const LiveRouteView = ({ style }) => {
   const { route, position, trailId } = useRecording();
   const overlayLines = useOverlayLines(trailId);
   const followRadiusM = useTrailMapRadiusM();
@@ -39,7 +39,7 @@ export const LiveRouteMap = ({ style }) => {
   ].filter(Boolean);
 
   return (
-    <RouteMap
+    <RouteView
       lines={lines}
       markers={markers}
       followPoint={position}

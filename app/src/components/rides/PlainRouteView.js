@@ -87,7 +87,7 @@ const ScaleBar = ({ pointsPerMetre }) => {
  * Draws a route without map tiles. It fits the lines and `followPoint`, or only
  * `followRadiusM` around that point.
  */
-export const PlainRouteMap = ({
+export const PlainRouteView = ({
   lines,
   markers,
   followPoint,

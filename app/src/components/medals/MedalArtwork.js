@@ -15,7 +15,7 @@ import { MedalIcon } from './MedalIcon.js';
 const MEDAL_WIDTH_RATIO = 0.58;
 
 /** A medal centred on rays of its metal, in a square of `size`. */
-export const MedalSpotlight = ({ level, size }) => {
+export const MedalArtwork = ({ level, size }) => {
   const gradientId = useId();
   const medalSize = size * MEDAL_WIDTH_RATIO;
   const color = medalColors[level].base;

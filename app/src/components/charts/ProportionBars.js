@@ -5,28 +5,28 @@ import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 import { ProgressBar } from './ProgressBar.js';
 
-/** One bar per zone, showing its share of the total `amount`. */
-export const ZoneBars = ({ zones, style, testID }) => {
-  const totalAmount = sum(zones, zone => zone.amount);
+/** One bar per item, showing its share of the total `amount`. */
+export const ProportionBars = ({ items, style, testID }) => {
+  const totalAmount = sum(items, item => item.amount);
   return (
     <Stack gap="lg" style={style} testID={testID}>
-      {zones.map(zone => (
-        <Stack key={zone.label} gap="sm">
+      {items.map(item => (
+        <Stack key={item.label} gap="sm">
           <Row align="baseline" isWrapping>
             <AppText variant="row" style={styles.label}>
-              {zone.label}
+              {item.label}
             </AppText>
-            {zone.detail ? (
+            {item.detail ? (
               <AppText variant="detail" tone="secondary">
-                {zone.detail}
+                {item.detail}
               </AppText>
             ) : null}
-            <AppText variant="row">{zone.value}</AppText>
+            <AppText variant="row">{item.value}</AppText>
           </Row>
           <ProgressBar
-            progress={zone.amount / totalAmount}
-            label={zone.label}
-            color={zone.color}
+            progress={item.amount / totalAmount}
+            label={item.label}
+            color={item.color}
           />
         </Stack>
       ))}

@@ -13,7 +13,7 @@ import {
   SwitchRow,
 } from '../index.js';
 
-export const InvitationCard = ({ invitation }) => {
+export const LiveryInvitationCard = ({ invitation }) => {
   const { t } = useTranslation('livery');
   const api = useApi();
   const refresh = useRefresh();

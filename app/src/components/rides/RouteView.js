@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { Surface } from '../index.js';
-import { PlainRouteMap } from './PlainRouteMap.js';
+import { PlainRouteView } from './PlainRouteView.js';
 
 const NO_MARKERS = [];
 
@@ -28,7 +28,7 @@ const TileMap = ({ fallback, ...mapProps }) => {
  * `lines` is a memoised `[{points, color, width, isDashed}]` and `markers` is
  * `[{id, lat, lng, color}]`; routeLayers.js builds both.
  */
-export const RouteMap = ({
+export const RouteView = ({
   lines,
   markers = NO_MARKERS,
   followPoint,
@@ -43,7 +43,7 @@ export const RouteMap = ({
   const content = { lines, markers, followPoint };
   const plainMap = (
     <Surface name="dark">
-      <PlainRouteMap {...content} followRadiusM={followRadiusM} />
+      <PlainRouteView {...content} followRadiusM={followRadiusM} />
     </Surface>
   );
 

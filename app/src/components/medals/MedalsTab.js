@@ -63,7 +63,7 @@ const MedalCard = ({ medal }) => {
 
 const renderMedal = ({ item }) => <MedalCard medal={item} />;
 
-export const MedalCabinet = ({ screenProps, onOpenChallenges }) => {
+export const MedalsTab = ({ screenProps, onOpenChallenges }) => {
   const { t } = useTranslation('challenges');
   const { records, isLoading, loadMore } = usePagedRecords(medalType, {
     index: 'byEarnedAt',

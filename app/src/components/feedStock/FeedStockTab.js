@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useFeedStock } from '../../hooks/useFeedStock.js';
-import { describeDaysLeft, formatPacks } from '../../utils/feedText.js';
+import { describeDaysLeft, formatPacks } from '../../utils/feedStockText.js';
 import {
   EmptyState,
   ListGroup,
@@ -40,7 +40,7 @@ const FeedStockTile = ({ stock }) => {
   );
 };
 
-export const FeedTab = ({ stable }) => {
+export const FeedStockTab = ({ stable }) => {
   const { t } = useTranslation('feedStock');
   const navigation = useNavigation();
   const { guardAction } = useFeatureGate('stable');

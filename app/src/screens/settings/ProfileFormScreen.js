@@ -27,7 +27,7 @@ const ProfileForm = ({ profile, navigation }) => {
   );
 };
 
-export const ProfileScreen = ({ navigation }) => {
+export const ProfileFormScreen = ({ navigation }) => {
   const user = useCurrentUser();
   return (
     <RecordLoader recordType={profileType} id={user.id}>

@@ -67,7 +67,7 @@ const DayCell = ({ date, dotColors = [], isSelected, isToday, onSelect }) => {
   );
 };
 
-export const WeekStrip = ({
+export const WeekdaySelector = ({
   weekStart,
   selectedDate,
   onSelect,

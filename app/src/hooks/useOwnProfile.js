@@ -3,7 +3,7 @@ import { useCurrentUser } from './useAccount.js';
 import { useRecord } from './useRecords.js';
 
 /** The user's `displayName` and `photoKeys`, with edits that are still queued. */
-export const useProfile = () => {
+export const useOwnProfile = () => {
   const user = useCurrentUser();
   return useRecord(profileType, user.id).record ?? user;
 };

@@ -12,7 +12,7 @@ import {
 import { AppText, Badge, Card, Row, Stack } from '../index.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 
-export const RideRow = ({ ride, hasHorseName = true }) => {
+export const RideSummaryRow = ({ ride, hasHorseName = true }) => {
   const { t } = useTranslation('rides');
   const navigation = useNavigation();
   const horseName = useRideHorseName(ride);
