@@ -9,6 +9,7 @@ import { expect, test } from '../support/flows.js';
 import { getRelativeDate, postHealthRecord } from '../support/health.js';
 import { postHorse } from '../support/records.js';
 import { clickButton } from '../support/rideFlows.js';
+import { createYard } from '../support/yard.js';
 
 const openSettings = async phone => {
   await phone.openTab('You');
@@ -187,4 +188,18 @@ test('acceptance deletion: a user exports their data, then deletes the account w
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect(await listUserTraces(server.database, user)).toEqual([]);
   await expect.poll(() => readLocalStorage(page)).not.toContain(user.id);
+});
+
+test("a stable's owner is told that its books are deleted too", async ({
+  server,
+  openPhone,
+}) => {
+  const { manager } = await createYard(server);
+  const phone = await openPhone({ user: manager });
+  await openSettings(phone);
+  await clickButton(phone.page, 'Delete account');
+  await expect(
+    phone.page.getByText('Kiepersol Stables is deleted too'),
+  ).toBeVisible();
+  await phone.checkScreen('delete-account-stable');
 });

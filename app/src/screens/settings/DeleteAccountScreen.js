@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Banner,
   Card,
   ListGroup,
   ListRow,
@@ -12,11 +13,17 @@ import {
 } from '../../components/index.js';
 import { DeleteAccountSheet } from '../../components/settings/DeleteAccountSheet.js';
 import { ExportRow } from '../../components/settings/ExportRow.js';
+import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useHorses } from '../../hooks/useHorses.js';
+import { useStables } from '../../hooks/useStables.js';
 
 export const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');
   const { horses } = useHorses('transfer');
+  const user = useCurrentUser();
+  const ownStable = useStables().stables.find(
+    stable => stable.ownerId === user.id,
+  );
   const [isChoosingHorse, setIsChoosingHorse] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -34,6 +41,12 @@ export const DeleteAccountScreen = ({ navigation }) => {
       <Card title={t('deletion.removedTitle')} gap="sm">
         <AppText>{t('deletion.removed')}</AppText>
       </Card>
+      {ownStable ? (
+        <Banner
+          tone="warning"
+          message={t('deletion.stable', { name: ownStable.name })}
+        />
+      ) : null}
       <Card title={t('deletion.keptTitle')} gap="sm">
         <AppText>{t('deletion.kept')}</AppText>
       </Card>
