@@ -1,11 +1,13 @@
 import { liveryClientType } from '@hoofspoor/shared/livery.js';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../components/index.js';
+import { useCurrentUser } from './useAccount.js';
 import { useRecordActions } from './useRecordActions.js';
 
 /** Returns a function that asks with `message`, then unlinks the client's account. */
 export const useUnlinkClient = () => {
   const { t } = useTranslation('livery');
+  const user = useCurrentUser();
   const { runAction } = useRecordActions(liveryClientType);
 
   return async (client, message) => {
@@ -16,7 +18,11 @@ export const useUnlinkClient = () => {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await runAction(client, 'unlink', { localFields: { userId: null } });
+      await runAction(client, 'unlink', {
+        localFields: { userId: null },
+        // The linked user loses the record, so a replay answers 404.
+        isRemoval: client.userId === user.id,
+      });
     }
   };
 };
