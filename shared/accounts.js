@@ -4,7 +4,7 @@ import { defineEmailField, defineTextField } from './fields.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** bcrypt ignores input past 72 bytes, so longer passwords are refused. */
-export const MAX_PASSWORD_BYTES = 72;
+const MAX_PASSWORD_BYTES = 72;
 export const ACCOUNT_CODE_LENGTH = 6;
 export const ACCOUNT_CODE_LIFETIME_MINUTES = 30;
 
@@ -12,7 +12,7 @@ export const isWithinPasswordLimit = password =>
   strToU8(password).length <= MAX_PASSWORD_BYTES;
 
 /** NFKC makes "ê" match however a keyboard composes it. */
-export const definePasswordField = () =>
+const definePasswordField = () =>
   z.string('required').min(1, 'required').normalize('NFKC');
 
 const defineNewPasswordField = () =>

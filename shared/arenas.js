@@ -15,8 +15,7 @@ import {
   defineTextField,
   defineTimeField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
-import { getNameKey } from './stables.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 
 // Dates and HH:MM times in this module are South African, whatever the phone's time zone.
 
@@ -93,7 +92,7 @@ export const toBookingTimes = ({ startsAt, endsAt }) => ({
 export const formatTimeRange = ({ startsAt, endsAt }) =>
   `${toSastTime(startsAt)}–${toSastTime(endsAt)}`;
 
-export const getOpeningHours = (arena, date) => ({
+const getOpeningHours = (arena, date) => ({
   startsAt: toSastInstant(date, arena.openingTime),
   endsAt: toSastInstant(date, arena.closingTime),
 });

@@ -11,8 +11,7 @@ import {
   defineOptionalField,
   defineTextField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
-import { getNameKey } from './stables.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 
 export const PACK_KINDS = ['bag', 'bale', 'tub'];
 export const MEALS = ['morning', 'midday', 'evening', 'night'];
@@ -162,7 +161,7 @@ const toGrams = kilograms => Math.round(kilograms * 1000);
 
 export const roundToGram = kilograms => toGrams(kilograms) / 1000;
 
-export const isPlanActiveOn = ({ contractStatus, startDate, endDate }, date) =>
+const isPlanActiveOn = ({ contractStatus, startDate, endDate }, date) =>
   contractStatus !== 'onboarding' &&
   (!startDate || startDate <= date) &&
   (!endDate || date <= endDate);

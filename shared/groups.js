@@ -5,10 +5,10 @@ import {
   defineIdField,
   defineTextField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 
 export const GROUP_KINDS = ['friends', 'yard', 'coaching'];
-export const MAX_GROUP_NAME_LENGTH = 80;
+const MAX_GROUP_NAME_LENGTH = 80;
 const MAX_ANNOUNCEMENT_LENGTH = 4000;
 
 // Excludes both characters of each look-alike set: 0 O, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V.
@@ -26,8 +26,6 @@ export const joinGroupSchema = z.object({
     ),
 });
 
-const toSortKey = name => name.normalize('NFD').toLowerCase();
-
 /** Records carry the viewer's `isAdmin` and `joinedAt`; `inviteCode` may be null. */
 export const groupType = defineRecordType({
   name: 'groups',
@@ -35,7 +33,7 @@ export const groupType = defineRecordType({
     name: defineTextField(MAX_GROUP_NAME_LENGTH),
     kind: defineEnumField(GROUP_KINDS),
   }),
-  indexes: { byName: group => [toSortKey(group.name)] },
+  indexes: { byName: group => [getNameKey(group.name)] },
 });
 
 /** Records carry `groupId`, `userId` and `displayName`. */
@@ -46,7 +44,7 @@ export const groupMemberType = defineRecordType({
     isOnBoard: defineBooleanField(),
   }),
   indexes: {
-    byGroup: member => [member.groupId, toSortKey(member.displayName)],
+    byGroup: member => [member.groupId, getNameKey(member.displayName)],
     byUser: member => [member.userId, member.groupId],
   },
 });

@@ -8,7 +8,7 @@ import {
   definePhotoKeysField,
   defineTextField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 import { FREE_HORSE_LIMIT, hasFeature } from './tiers.js';
 
 export const HORSE_SEXES = ['mare', 'gelding', 'stallion'];
@@ -49,7 +49,7 @@ export const horseType = defineRecordType({
     notes: defineNotesField(),
     photoKeys: definePhotoKeysField(),
   }),
-  indexes: { byName: horse => [horse.name.normalize('NFD').toLowerCase()] },
+  indexes: { byName: horse => [getNameKey(horse.name)] },
 });
 
 const ROLES_BY_PERMISSION = {

@@ -14,17 +14,13 @@ import {
   defineOptionalField,
   defineTextField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
-import {
-  getNameKey,
-  definePhoneField,
-  defineVatNumberField,
-} from './stables.js';
+import { defineRecordType, getNameKey } from './recordType.js';
+import { definePhoneField, defineVatNumberField } from './stables.js';
 
 export const LIVERY_TYPES = ['full', 'part', 'grass', 'diy'];
-export const CONTRACT_STATUSES = ['onboarding', 'active', 'ended'];
+const CONTRACT_STATUSES = ['onboarding', 'active', 'ended'];
 export const VACCINATION_CHECKS = ['up_to_date', 'outstanding'];
-export const DEFAULT_NOTICE_DAYS = 30;
+const DEFAULT_NOTICE_DAYS = 30;
 const MAX_PREVIOUS_RATE_COUNT = 200;
 
 /** For documents and mail, which the server writes in English. */

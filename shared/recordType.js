@@ -21,6 +21,9 @@ export const defineRecordType = ({
   indexVersion,
 });
 
+/** The index key that sorts names regardless of case and accents. */
+export const getNameKey = name => name.normalize('NFD').toLowerCase();
+
 /** Request headers that order a queued write against other edits. */
 export const WRITE_HEADERS = {
   deviceId: 'x-device-id',

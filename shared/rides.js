@@ -17,7 +17,7 @@ import { defineRecordType } from './recordType.js';
 import { MAX_HORSE_SPEED_KMH } from './track/gaits.js';
 import { calculateAverageSpeedKmh } from './track/summary.js';
 
-export const RIDE_SOURCES = ['recorded', 'imported', 'manual'];
+const RIDE_SOURCES = ['recorded', 'imported', 'manual'];
 export const MAX_DRAFT_COUNT = 10;
 export const DRAFT_LIMIT_ERROR_CODE = `draft_limit:${MAX_DRAFT_COUNT}`;
 export const INITIAL_TRACK_VERSION = 1;

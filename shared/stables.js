@@ -6,7 +6,7 @@ import {
   defineOptionalField,
   defineTextField,
 } from './fields.js';
-import { defineRecordType } from './recordType.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 7;
 
@@ -22,9 +22,6 @@ export const defineVatNumberField = () =>
 
 export const definePhoneField = () =>
   defineTextField(30).regex(/^\+?[\d\s().-]{7,}$/, 'invalid_phone');
-
-/** The index key that sorts names regardless of case and accents. */
-export const getNameKey = name => name.normalize('NFD').toLowerCase();
 
 /** Every yard member receives it; the VAT and bank fields are null unless `isManager`. */
 export const stableType = defineRecordType({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineTextField } from './fields.js';
-import { defineRecordType } from './recordType.js';
+import { defineRecordType, getNameKey } from './recordType.js';
 import { isValidPosition } from './track/geometry.js';
 import { countRoutePoints, encodePreviewRoute } from './track/route.js';
 import {
@@ -51,7 +51,7 @@ export const trailNameSchema = z.object({
 export const trailType = defineRecordType({
   name: 'trails',
   schema: trailNameSchema.extend({ polyline: polylineField }),
-  indexes: { byName: trail => [trail.name.toLowerCase()] },
+  indexes: { byName: trail => [getNameKey(trail.name)] },
 });
 
 /** Returns the fields of a trail that derive from its `polyline`. */

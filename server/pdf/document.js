@@ -8,6 +8,9 @@ const FOOTER_OFFSET = 40;
 const PAGE_NUMBER_WIDTH = 80;
 const LINE_GAP = 2;
 
+/** Shared by every route that renders a PDF, which blocks the event loop. */
+export const PDF_RATE_LIMIT = { name: 'pdf', limit: 200, windowS: 60 * 60 };
+
 export const MARGIN = 48;
 export const CONTENT_WIDTH = A4_WIDTH - 2 * MARGIN;
 

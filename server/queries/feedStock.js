@@ -18,8 +18,8 @@ export const feedPlanTable = defineTable({
   select: PLAN_SELECT,
 });
 
-export const listItemPlans = (database, feedItemId) =>
-  database.query(`${PLAN_SELECT} WHERE feed_item_id = $1`, [feedItemId]);
+export const listItemPlans = (database, feedItemIds) =>
+  database.query(`${PLAN_SELECT} WHERE feed_item_id = ANY ($1)`, [feedItemIds]);
 
 export const listContractPlans = (database, contractId) =>
   database.query(`${PLAN_SELECT} WHERE contract_id = $1 ORDER BY item.name`, [
@@ -45,12 +45,12 @@ export const listOutdatedStableIds = (database, today) =>
     [today],
   );
 
-export const insertUsageEntries = (transaction, feedItemId, entries) =>
+export const insertUsageEntries = (transaction, entries) =>
   transaction.query(
     `INSERT INTO feed_usage (feed_item_id, date, quantity_kg)
-     SELECT $1, * FROM unnest($2::date[], $3::numeric[])`,
+     SELECT * FROM unnest($1::uuid[], $2::date[], $3::numeric[])`,
     [
-      feedItemId,
+      entries.map(entry => entry.feedItemId),
       entries.map(entry => entry.date),
       entries.map(entry => entry.quantityKg),
     ],

@@ -34,6 +34,13 @@ export const lockMonthInvoices = (transaction, stableId, month) =>
     [stableId, month],
   );
 
+export const deleteEmptyDrafts = (transaction, stableId, month) =>
+  transaction.query(
+    `DELETE FROM invoices
+     WHERE stable_id = $1 AND billing_month = $2 AND status = 'draft' AND lines = '[]'`,
+    [stableId, month],
+  );
+
 export const findLastInvoiceNumber = async (transaction, stableId) => {
   const { lastNumber } = await transaction.queryOne(
     'SELECT coalesce(max(number), 0) AS last_number FROM invoices WHERE stable_id = $1',

@@ -1,3 +1,4 @@
+import { GROUP_PEER_IDS_QUERY } from './groups.js';
 import { defineTable } from './syncedTable.js';
 import { buildEffectiveTierSql } from './users.js';
 
@@ -36,34 +37,30 @@ export const lessonReportTable = defineTable({
     JOIN lesson_bookings bookings ON bookings.id = lesson_reports.booking_id`,
 });
 
-const GROUP_PEER_IDS = `
-  SELECT DISTINCT peer.user_id AS id
-  FROM group_members own JOIN group_members peer USING (group_id)
-  WHERE own.user_id = $1 AND peer.user_id <> $1`;
-
-const queryIds = async (database, sql, values) =>
-  (await database.query(sql, values)).map(row => row.id);
-
 /** Lists the other members of the groups of `userId`. */
 export const listGroupPeerIds = (database, userId) =>
-  queryIds(database, GROUP_PEER_IDS, [userId]);
+  database.queryColumn(GROUP_PEER_IDS_QUERY, [userId]);
 
 /** Lists the group peers of `userId` who have ever opened a slot, on any tier. */
 export const listGroupCoaches = (database, userId, now) =>
   database.query(
     `SELECT id, display_name, ${buildEffectiveTierSql('users', '$2')} AS tier FROM users
-     WHERE id = ANY (ARRAY(${GROUP_PEER_IDS}))
+     WHERE id = ANY (ARRAY(${GROUP_PEER_IDS_QUERY}))
        AND (SELECT max(starts_at) FROM lesson_slots WHERE coach_id = users.id) IS NOT NULL
      ORDER BY lower(display_name), id`,
     [userId, now],
   );
 
-export const listOpenSlots = (database, coachId, now) =>
+export const listOpenSlots = (database, coachIds, now) =>
   database.query(
-    `SELECT id, starts_at, duration_min, venue, capacity, booked_count FROM lesson_slots
-     WHERE coach_id = $1 AND starts_at > $2 AND status = 'scheduled' AND booked_count < capacity
-     ORDER BY starts_at LIMIT ${MAX_OPEN_SLOTS_PER_COACH}`,
-    [coachId, now],
+    `SELECT slots.* FROM unnest($1::uuid[]) coaches (id), LATERAL (
+       SELECT id, coach_id, starts_at, duration_min, venue, capacity, booked_count FROM lesson_slots
+       WHERE coach_id = coaches.id AND starts_at > $2
+         AND status = 'scheduled' AND booked_count < capacity
+       ORDER BY starts_at LIMIT ${MAX_OPEN_SLOTS_PER_COACH}
+     ) slots
+     ORDER BY starts_at`,
+    [coachIds, now],
   );
 
 /** Returns the slot whoever its coach is, or null. */
@@ -75,8 +72,7 @@ export const lockSlot = (transaction, slotId) =>
 
 /** Returns the ids of the scheduled slots that follow `slotId` in its series. */
 export const lockLaterSlots = (transaction, slotId) =>
-  queryIds(
-    transaction,
+  transaction.queryColumn(
     `SELECT later.id FROM lesson_slots origin JOIN lesson_slots later USING (coach_id, series_id)
      WHERE origin.id = $1 AND later.starts_at > origin.starts_at AND later.status = 'scheduled'
      ORDER BY later.starts_at FOR NO KEY UPDATE OF later`,
@@ -85,8 +81,7 @@ export const lockLaterSlots = (transaction, slotId) =>
 
 /** Skips slots that are full or already have the pupil. Returns the new booking ids. */
 export const copyBookingToSlots = (transaction, bookingId, slotIds) =>
-  queryIds(
-    transaction,
+  transaction.queryColumn(
     `INSERT INTO lesson_bookings (id, slot_id, coach_id, rider_id, guest_id, horse_id)
      SELECT gen_random_uuid(), slots.id, slots.coach_id, rider_id, guest_id, horse_id
      FROM lesson_bookings source, lesson_slots slots
@@ -96,8 +91,7 @@ export const copyBookingToSlots = (transaction, bookingId, slotIds) =>
   );
 
 export const listActiveBookingIds = (database, slotIds) =>
-  queryIds(
-    database,
+  database.queryColumn(
     'SELECT id FROM lesson_bookings WHERE slot_id = ANY ($1) AND NOT is_cancelled',
     [slotIds],
   );
@@ -117,8 +111,7 @@ export const cancelSlots = async (transaction, slotIds) => {
     "UPDATE lesson_slots SET status = 'cancelled' WHERE id = ANY ($1)",
     [slotIds],
   );
-  return queryIds(
-    transaction,
+  return transaction.queryColumn(
     `UPDATE lesson_bookings SET is_cancelled = true
      WHERE slot_id = ANY ($1) AND NOT is_cancelled RETURNING id`,
     [slotIds],

@@ -37,6 +37,11 @@ export const liveryContractTable = defineTable({
 export const findLiveryClient = (database, clientId) =>
   database.queryOne('SELECT * FROM livery_clients WHERE id = $1', [clientId]);
 
+export const listStableClients = (database, stableId) =>
+  database.query('SELECT * FROM livery_clients WHERE stable_id = $1', [
+    stableId,
+  ]);
+
 /** Does not check access. */
 export const findLiveryContract = (database, contractId) =>
   database.queryOne('SELECT * FROM livery_contracts WHERE id = $1', [

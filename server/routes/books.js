@@ -7,27 +7,23 @@ import { extraType } from '@hoofspoor/shared/books/extras.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { requireHorsePermission } from '../access/horses.js';
 import { managerHooks } from '../access/managerHooks.js';
-import { requireManagerRole, requireStableManager } from '../access/stables.js';
+import {
+  requireManagerRole,
+  requireStableContract,
+  requireStableManager,
+} from '../access/stables.js';
 import { ApiError, parseInput } from '../errors.js';
 import { buildBooksCsv } from '../export/booksCsv.js';
 import { expenseTable } from '../queries/expenses.js';
 import { extraTable } from '../queries/extras.js';
-import { findLiveryContract } from '../queries/livery.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 
 /** Checks the role, the tier, and each id that the write sets. */
 const prepareWrite = async request => {
-  const { transaction, values, changes = values } = request;
+  const { values, changes = values } = request;
   await requireStableManager(request, values.stableId);
   if (changes.contractId) {
-    const contract = await findLiveryContract(transaction, changes.contractId);
-    if (contract?.stableId !== values.stableId) {
-      throw new ApiError(
-        409,
-        'contract_not_found',
-        'contractId is not a contract of this stable.',
-      );
-    }
+    await requireStableContract(request, values.stableId, changes.contractId);
   }
   if (changes.horseId) {
     await requireHorsePermission(request, changes.horseId, 'view');

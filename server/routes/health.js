@@ -6,20 +6,11 @@ import {
   requireHealthRecordEditor,
 } from '../access/health.js';
 import { requireHorsePermission } from '../access/horses.js';
-import { sendPdf } from '../pdf/document.js';
+import { PDF_RATE_LIMIT, sendPdf } from '../pdf/document.js';
 import { renderMedicalHistory } from '../pdf/medicalHistory.js';
 import { healthRecordTable, listHealthRecords } from '../queries/health.js';
-import { emitHorseUpdate } from '../services/horseEvents.js';
+import { emitTeamUpdate } from '../services/horseEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
-
-const MEDICAL_HISTORY_RATE_LIMIT = {
-  name: 'medical-history',
-  limit: 60,
-  windowS: 60 * 60,
-};
-
-const emitTeamUpdate = ({ transaction, context, record }) =>
-  emitHorseUpdate(transaction, context, record.horseId);
 
 const setReminderStateAction = {
   schema: reminderChangeSchema,
@@ -76,7 +67,7 @@ export const healthFeature = {
         const request = { context, user };
         const horseId = parseRecordId(params);
         const horse = await requireHorsePermission(request, horseId, 'view');
-        await context.rateLimits.consume(MEDICAL_HISTORY_RATE_LIMIT, user.id);
+        await context.rateLimits.consume(PDF_RATE_LIMIT, user.id);
         const records = await listHealthRecords(context.database, horseId);
         // Records entered before a downgrade stay exportable on any tier.
         if (records.length === 0) {

@@ -18,7 +18,7 @@ import {
 } from '../access/stables.js';
 import { ApiError } from '../errors.js';
 import { mailInvoiceJob } from '../jobs/mailInvoice.js';
-import { sendPdf } from '../pdf/document.js';
+import { PDF_RATE_LIMIT, sendPdf } from '../pdf/document.js';
 import { renderInvoicePdf } from '../pdf/invoice.js';
 import { invoiceTable } from '../queries/invoices.js';
 import { findLiveryClient } from '../queries/livery.js';
@@ -28,8 +28,8 @@ import {
   sendInvoices,
 } from '../services/invoiceIssuing.js';
 import {
-  announceInvoice,
-  queueInvoiceMail,
+  announceInvoices,
+  queueInvoiceMails,
 } from '../services/invoiceNotices.js';
 import {
   recordPayment,
@@ -83,7 +83,7 @@ const voidInvoice = async request => {
     voidDate: toSastDate(context.now()),
   });
   const client = await findLiveryClient(transaction, invoice.clientId);
-  await announceInvoice(request, { kind: 'invoice_voided', invoice, client });
+  await announceInvoices(request, 'invoice_voided', [{ invoice, client }]);
   await emitToManagers(transaction, context, invoice.stableId);
 };
 
@@ -96,7 +96,7 @@ const resendInvoice = async request => {
     throw new ApiError(409, 'client_has_no_email', 'The client has no email.');
   }
   await context.rateLimits.consume(RESEND_RATE_LIMIT, invoice.id);
-  await queueInvoiceMail(request, invoice.id);
+  await queueInvoiceMails(request, [invoice.id]);
 };
 
 const invoiceResource = {
@@ -166,6 +166,7 @@ export const invoicesFeature = {
         invoiceTable,
         parseRecordId(params),
       );
+      await context.rateLimits.consume(PDF_RATE_LIMIT, user.id);
       const content = await renderInvoicePdf(
         invoice.status === 'draft'
           ? await previewDraft(context, invoice)

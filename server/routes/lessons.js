@@ -40,13 +40,16 @@ export const lessonsFeature = {
   registerRoutes(router, context) {
     router.get('/api/coaches', async ({ user }, response) => {
       const visibleCoaches = await listVisibleCoaches({ context, user });
-      const coaches = await Promise.all(
-        visibleCoaches.map(async ({ id, displayName }) => ({
-          id,
-          displayName,
-          slots: await listOpenSlots(context.database, id, context.now()),
-        })),
+      const openSlots = await listOpenSlots(
+        context.database,
+        visibleCoaches.map(coach => coach.id),
+        context.now(),
       );
+      const coaches = visibleCoaches.map(({ id, displayName }) => ({
+        id,
+        displayName,
+        slots: openSlots.filter(slot => slot.coachId === id),
+      }));
       response.json({ coaches });
     });
   },

@@ -95,13 +95,15 @@ const acceptInvitation = async ({
   if (values.shouldJoinGroup && groupId) {
     await addGroupMember(transaction, context, { groupId, userId: user.id });
   }
-  await notifyManagers(transaction, context, record.stableId, {
-    kind: 'livery_linked',
-    actorId: user.id,
-    params: { actorName: user.displayName },
-    screen: 'LiveryClient',
-    screenParams: { clientId: record.clientId },
-  });
+  await notifyManagers(transaction, context, record.stableId, [
+    {
+      kind: 'livery_linked',
+      actorId: user.id,
+      params: { actorName: user.displayName },
+      screen: 'LiveryClient',
+      screenParams: { clientId: record.clientId },
+    },
+  ]);
 };
 
 const invitationResource = {

@@ -12,7 +12,7 @@ import {
   requireStableManager,
 } from '../access/stables.js';
 import { endExpiredContractsJob } from '../jobs/endExpiredContracts.js';
-import { sendPdf } from '../pdf/document.js';
+import { PDF_RATE_LIMIT, sendPdf } from '../pdf/document.js';
 import { renderContractPdf } from '../pdf/liveryContract.js';
 import { listContractPlans } from '../queries/feedStock.js';
 import { findLiveryClient, liveryContractTable } from '../queries/livery.js';
@@ -90,7 +90,7 @@ export const liveryContractsFeature = {
   jobs: [endExpiredContractsJob],
   constraintErrors: { livery_contracts_no_overlap: 'contract_overlap' },
 
-  registerRoutes(router, { database, records, now }) {
+  registerRoutes(router, { database, now, rateLimits, records }) {
     router.get('/api/livery-contracts/:id/pdf', async (request, response) => {
       const contract = await records.requireRecord(
         database,
@@ -98,6 +98,7 @@ export const liveryContractsFeature = {
         liveryContractTable,
         parseRecordId(request.params),
       );
+      await rateLimits.consume(PDF_RATE_LIMIT, request.user.id);
       const content = await renderContractPdf({
         contract,
         stable: await findStable(database, contract.stableId),

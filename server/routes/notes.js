@@ -12,8 +12,9 @@ const NO_REFERENCES = { horseId: null, sharedUserIds: [], sharedGroupIds: [] };
 const listAddedIds = (field, note, previous) =>
   note[field].filter(id => !previous[field].includes(id));
 
-const collectIds = (field, note, previous) =>
-  new Set([...note[field], ...previous[field]]);
+const collectIds = (field, note, previous) => [
+  ...new Set([...note[field], ...previous[field]]),
+];
 
 /** Checks added references only, so that a note stays editable after a share ends. */
 const requireReferences = async (request, previous) => {

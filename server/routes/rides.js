@@ -23,7 +23,7 @@ import {
 } from '../queries/rides.js';
 import { trailTable } from '../queries/trails.js';
 import { updateChallengeProgress } from '../services/challengeProgress.js';
-import { emitHorseUpdate } from '../services/horseEvents.js';
+import { emitTeamUpdate } from '../services/horseEvents.js';
 import { emitSharedRideUpdate } from '../services/sharedRideEvents.js';
 import { parseRecordId } from '../sync/resourceRoutes.js';
 
@@ -119,7 +119,8 @@ const rideResource = {
     };
   },
 
-  async afterCreate({ transaction, context, record, body }) {
+  async afterCreate(request) {
+    const { transaction, context, record, body } = request;
     if (record.source !== 'manual') {
       await upsertRideTrack(transaction, record.id, body.track);
     }
@@ -132,7 +133,7 @@ const rideResource = {
       ...record,
       ...trimmedFields,
     });
-    await emitHorseUpdate(transaction, context, record.horseId);
+    await emitTeamUpdate(request);
   },
 
   async prepareUpdate(request) {
@@ -155,11 +156,10 @@ const rideResource = {
     };
   },
 
-  async afterUpdate({ transaction, context, record, previous }) {
+  async afterUpdate(request) {
+    const { transaction, context, record, previous } = request;
     await updateChallengeProgress(transaction, context, record, previous);
-    for (const horseId of new Set([previous.horseId, record.horseId])) {
-      await emitHorseUpdate(transaction, context, horseId);
-    }
+    await emitTeamUpdate(request);
     await emitSharedRideUpdate(transaction, context, record.id);
   },
 
@@ -169,9 +169,10 @@ const rideResource = {
     await emitSharedRideUpdate(transaction, context, record.id);
   },
 
-  async afterDelete({ transaction, context, record }) {
+  async afterDelete(request) {
+    const { transaction, context, record } = request;
     await updateChallengeProgress(transaction, context, record);
-    await emitHorseUpdate(transaction, context, record.horseId);
+    await emitTeamUpdate(request);
   },
 };
 

@@ -10,7 +10,7 @@ import { lockUser, updateTier } from '../queries/users.js';
 import { updateRiderMedals } from './medals.js';
 
 /** How long a tier outlives its entitlements while the renewal job cannot check them. */
-export const LAPSE_GRACE_MS = DAY_MS;
+const LAPSE_GRACE_MS = DAY_MS;
 
 // The stores retry a failed renewal payment for up to 60 days.
 const LATE_RENEWAL_WINDOW_MS = 60 * DAY_MS;

@@ -14,11 +14,21 @@ import {
 } from '../queries/feedStock.js';
 import { notifyLowStock } from './stableNotices.js';
 
-const saveStock = async (transaction, context, item, changes) => {
-  const isLow = isBelowReorderLevel(item, changes.stockKg);
-  await feedItemTable.updateRow(transaction, item.id, { ...changes, isLow });
-  if (isLow && !item.isLow) {
-    await notifyLowStock(transaction, context, item);
+/** Stores the new `stockKg` and `stockDate` of `items`, whose `isLow` is still the stored one. */
+const saveStock = async (transaction, context, items) => {
+  const isLowNow = item => isBelowReorderLevel(item, item.stockKg);
+  await feedItemTable.updateRows(
+    transaction,
+    items.map(item => ({
+      id: item.id,
+      stockKg: item.stockKg,
+      stockDate: item.stockDate,
+      isLow: isLowNow(item),
+    })),
+  );
+  const newlyLowItems = items.filter(item => isLowNow(item) && !item.isLow);
+  if (newlyLowItems.length > 0) {
+    await notifyLowStock(transaction, context, newlyLowItems);
   }
 };
 
@@ -28,15 +38,29 @@ const saveStock = async (transaction, context, item, changes) => {
  */
 export const postFeedUsage = async (transaction, context, stableId) => {
   const today = toSastDate(context.now());
-  for (const item of await lockOutdatedItems(transaction, stableId, today)) {
-    const plans = await listItemPlans(transaction, item.id);
-    const entries = listUsageEntries(plans, item.stockDate, today);
-    await insertUsageEntries(transaction, item.id, entries);
-    await saveStock(transaction, context, item, {
+  const items = await lockOutdatedItems(transaction, stableId, today);
+  if (items.length === 0) {
+    return;
+  }
+  const plans = await listItemPlans(
+    transaction,
+    items.map(item => item.id),
+  );
+  const postedItems = items.map(item => {
+    const itemPlans = plans.filter(plan => plan.feedItemId === item.id);
+    const entries = listUsageEntries(itemPlans, item.stockDate, today);
+    return {
+      ...item,
+      entries: entries.map(entry => ({ ...entry, feedItemId: item.id })),
       stockKg: computeStockKg(item.stockKg, entries),
       stockDate: today,
-    });
-  }
+    };
+  });
+  await insertUsageEntries(
+    transaction,
+    postedItems.flatMap(item => item.entries),
+  );
+  await saveStock(transaction, context, postedItems);
 };
 
 /** Applies a stored `movement`. Only a backdated one needs the ledger replayed. */
@@ -46,10 +70,10 @@ export const applyMovement = async (transaction, context, movement) => {
     movement.date < item.stockDate
       ? computeStockKg(0, await listEntriesSinceStocktake(transaction, item.id))
       : computeStockKg(item.stockKg, [movement]);
-  await saveStock(transaction, context, item, { stockKg });
+  await saveStock(transaction, context, [{ ...item, stockKg }]);
 };
 
 export const checkReorderLevel = async (transaction, context, feedItemId) => {
   const item = await lockFeedItem(transaction, feedItemId);
-  await saveStock(transaction, context, item, { stockKg: item.stockKg });
+  await saveStock(transaction, context, [item]);
 };

@@ -2,7 +2,7 @@ import { ApiError } from '../errors.js';
 import { groupTable, lockGroupByInviteCode } from '../queries/groups.js';
 import { addGroupMember } from './groups.js';
 
-export const INVITE_RATE_LIMITS = {
+const INVITE_RATE_LIMITS = {
   guessPerUser: { name: 'invite-guess-user', limit: 10, windowS: 15 * 60 },
   guessPerNetwork: { name: 'invite-guess-network', limit: 200, windowS: 3600 },
 };

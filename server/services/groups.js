@@ -13,7 +13,7 @@ import {
 } from '../queries/groups.js';
 import { updateRiderMedals } from './medals.js';
 
-export const getGroupRoom = groupId => `group:${groupId}`;
+const getGroupRoom = groupId => `group:${groupId}`;
 
 /** Emits `event` with `{groupId}` to the group's room once `transaction` commits. */
 export const emitGroupEvent = (transaction, { realtime }, groupId, event) =>

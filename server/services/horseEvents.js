@@ -19,3 +19,15 @@ export const emitHorseUpdate = async (
     },
   );
 };
+
+/** The `after…` hook of a resource whose records have a `horseId`. */
+export const emitTeamUpdate = async ({
+  transaction,
+  context,
+  record,
+  previous = record,
+}) => {
+  for (const horseId of new Set([previous.horseId, record.horseId])) {
+    await emitHorseUpdate(transaction, context, horseId);
+  }
+};

@@ -1,8 +1,8 @@
 import { buildIssueFields } from '@hoofspoor/shared/books/invoices.js';
 import { isLineOutdated } from '@hoofspoor/shared/books/monthEnd.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
-import { getNameKey } from '@hoofspoor/shared/stables.js';
-import { group, sort } from 'd3-array';
+import { getNameKey } from '@hoofspoor/shared/recordType.js';
+import { group, index, sort } from 'd3-array';
 import { ApiError } from '../errors.js';
 import {
   findLastInvoiceNumber,
@@ -10,9 +10,9 @@ import {
   listStableContracts,
   lockInvoices,
 } from '../queries/invoices.js';
-import { findLiveryClient } from '../queries/livery.js';
+import { listStableClients } from '../queries/livery.js';
 import { lockRecordId } from '../queries/sync.js';
-import { announceInvoice } from './invoiceNotices.js';
+import { announceInvoices } from './invoiceNotices.js';
 import { emitToManagers } from './stableEvents.js';
 
 /**
@@ -24,18 +24,26 @@ export const issueInvoices = async (transaction, { stable, drafts, today }) => {
   await lockRecordId(transaction, `invoice-number:${stable.id}`);
   const lastNumber = await findLastInvoiceNumber(transaction, stable.id);
   const sortedDrafts = sort(drafts, draft => getNameKey(draft.clientName));
-  const results = [];
-  for (const [index, draft] of sortedDrafts.entries()) {
-    const client = await findLiveryClient(transaction, draft.clientId);
-    const values = {
-      ...buildIssueFields({ draft, stable, client, today }),
-      status: 'sent',
-      number: lastNumber + index + 1,
-    };
-    await invoiceTable.updateRow(transaction, draft.id, values);
-    results.push({ invoice: { ...draft, ...values }, client });
-  }
-  return results;
+  const clientsById = index(
+    await listStableClients(transaction, stable.id),
+    client => client.id,
+  );
+  const issuedRows = sortedDrafts.map((draft, draftIndex) => ({
+    ...buildIssueFields({
+      draft,
+      stable,
+      client: clientsById.get(draft.clientId),
+      today,
+    }),
+    id: draft.id,
+    status: 'sent',
+    number: lastNumber + draftIndex + 1,
+  }));
+  await invoiceTable.updateRows(transaction, issuedRows);
+  return sortedDrafts.map((draft, draftIndex) => ({
+    invoice: { ...draft, ...issuedRows[draftIndex] },
+    client: clientsById.get(draft.clientId),
+  }));
 };
 
 export const createInvoiceChangedError = () =>
@@ -85,9 +93,7 @@ export const sendInvoices = async (request, stable, reviewedInvoices) => {
 
   const today = toSastDate(context.now());
   const results = await issueInvoices(transaction, { stable, drafts, today });
-  for (const { invoice, client } of results) {
-    await announceInvoice(request, { kind: 'invoice_sent', invoice, client });
-  }
+  await announceInvoices(request, 'invoice_sent', results);
   await emitToManagers(transaction, context, stable.id);
   return results.length;
 };

@@ -1,34 +1,68 @@
 import { mailInvoiceJob } from '../jobs/mailInvoice.js';
 import { invoiceTable } from '../queries/invoices.js';
 import { findLiveryClient } from '../queries/livery.js';
-import { notifyUser } from './notices.js';
+import { notifyUsers } from './notices.js';
 import { emitToManagers } from './stableEvents.js';
+import { emitUserEvent } from './userEvents.js';
 
-export const queueInvoiceMail = async ({ transaction, context }, invoiceId) => {
-  await invoiceTable.updateRow(transaction, invoiceId, {
-    mailStatus: 'queued',
-  });
-  await context.jobs.enqueue(transaction, mailInvoiceJob.name, { invoiceId });
+// A manager chooses both the address and the text of an invoice.
+export const INVOICE_MAIL_QUOTA = {
+  name: 'invoice-mail',
+  errorCode: 'invoice_mail_limit_reached',
+  limit: 2000,
+  windowS: 24 * 60 * 60,
 };
 
-/** Mails `invoice` if `client` has an address, and notifies a linked account. */
-export const announceInvoice = async (request, { kind, invoice, client }) => {
-  if (client.email) {
-    await queueInvoiceMail(request, invoice.id);
+export const queueInvoiceMails = async (
+  { transaction, context, user },
+  invoiceIds,
+) => {
+  if (invoiceIds.length === 0) {
+    return;
   }
-  if (client.userId) {
-    await notifyUser(request.transaction, request.context, {
-      userId: client.userId,
-      kind,
-      params: {
-        stableName: invoice.seller.name,
-        number: invoice.number,
-        totalCents: invoice.totalCents,
-      },
-      screen: 'Invoice',
-      screenParams: { invoiceId: invoice.id },
-    });
-  }
+  await context.rateLimits.consume(
+    INVOICE_MAIL_QUOTA,
+    user.id,
+    invoiceIds.length,
+  );
+  await invoiceTable.updateRows(
+    transaction,
+    invoiceIds.map(id => ({ id, mailStatus: 'queued' })),
+  );
+  await context.jobs.enqueue(
+    transaction,
+    mailInvoiceJob.name,
+    ...invoiceIds.map(invoiceId => ({ invoiceId })),
+  );
+};
+
+const buildInvoiceNotice = (kind, { invoice, client }) => ({
+  userId: client.userId,
+  kind,
+  params: {
+    stableName: invoice.seller.name,
+    number: invoice.number,
+    totalCents: invoice.totalCents,
+  },
+  screen: 'Invoice',
+  screenParams: { invoiceId: invoice.id },
+});
+
+/** For each `{invoice, client}` of `entries`, mails a client with an address and notifies a linked one. */
+export const announceInvoices = async (request, kind, entries) => {
+  await queueInvoiceMails(
+    request,
+    entries
+      .filter(({ client }) => client.email)
+      .map(({ invoice }) => invoice.id),
+  );
+  await notifyUsers(
+    request.transaction,
+    request.context,
+    entries
+      .filter(({ client }) => client.userId)
+      .map(entry => buildInvoiceNotice(kind, entry)),
+  );
 };
 
 /** Makes the phones of the managers and of the linked client sync after commit. */
@@ -37,8 +71,8 @@ export const emitInvoiceUpdate = async ({ transaction, context }, invoice) => {
   await emitToManagers(transaction, context, stableId);
   const { userId } = await findLiveryClient(transaction, clientId);
   if (userId) {
-    transaction.afterCommit(() =>
-      context.realtime.emitToUsers([userId], 'stable:update', { stableId }),
-    );
+    emitUserEvent(transaction, context, [userId], 'stable:update', {
+      stableId,
+    });
   }
 };

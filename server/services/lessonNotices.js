@@ -10,13 +10,12 @@ import {
   buildBookingMail,
   buildReportMail,
 } from './lessonMessages.js';
-import { notifyUser } from './notices.js';
+import { notifyUser, notifyUsers } from './notices.js';
+import { emitUserEvent } from './userEvents.js';
 
 /** Makes the phones of `userIds` sync after commit. A guest's null id is skipped. */
 export const emitLessonUpdate = ({ transaction, context }, userIds) =>
-  transaction.afterCommit(() =>
-    context.realtime.emitToUsers(userIds.filter(Boolean), 'lesson:update', {}),
-  );
+  emitUserEvent(transaction, context, userIds.filter(Boolean), 'lesson:update');
 
 /** Refreshes the coach's phones, and those of everyone who may book the coach. */
 export const emitDiaryUpdate = async (request, coachId) =>
@@ -33,31 +32,29 @@ const loadBookings = ({ transaction, context, user }, bookingIds) =>
     bookingIds,
   );
 
-const notifyCoachAndPupil = async (request, change, bookings) => {
-  const { transaction, context, user } = request;
+/** Returns the notices for the coach and the pupil of `bookings`. */
+const buildChangeNotices = (user, change, bookings) => {
   const [booking] = bookings;
   const recipients = [
     { userId: booking.coachId, counterpartName: booking.pupilName },
     { userId: booking.riderId, counterpartName: booking.coachName },
   ].filter(recipient => recipient.userId);
 
-  for (const { userId, counterpartName } of recipients) {
-    await notifyUser(transaction, context, {
-      userId,
-      // `params` names the counterpart, so the notice is deleted with that account.
-      actorId: userId === booking.coachId ? booking.riderId : booking.coachId,
-      isRead: userId === user.id,
-      kind: `lesson_${change}`,
-      params: {
-        name: counterpartName,
-        startsAt: booking.startsAt,
-        lessonCount: bookings.length,
-      },
-      screen: 'Lesson',
-      screenParams: { bookingId: booking.id },
-      mail: buildBookingMail({ change, bookings, counterpartName }),
-    });
-  }
+  return recipients.map(({ userId, counterpartName }) => ({
+    userId,
+    // `params` names the counterpart, so the notice is deleted with that account.
+    actorId: userId === booking.coachId ? booking.riderId : booking.coachId,
+    isRead: userId === user.id,
+    kind: `lesson_${change}`,
+    params: {
+      name: counterpartName,
+      startsAt: booking.startsAt,
+      lessonCount: bookings.length,
+    },
+    screen: 'Lesson',
+    screenParams: { bookingId: booking.id },
+    mail: buildBookingMail({ change, bookings, counterpartName }),
+  }));
 };
 
 /**
@@ -70,9 +67,10 @@ export const notifyLessonChange = async (request, change, bookingIds) => {
     booking => !hasLessonStarted(booking, request.context.now()),
   );
   const bookingsByPupil = group(upcomingBookings, booking => booking.pupilId);
-  for (const pupilBookings of bookingsByPupil.values()) {
-    await notifyCoachAndPupil(request, change, pupilBookings);
-  }
+  const notices = [...bookingsByPupil.values()].flatMap(pupilBookings =>
+    buildChangeNotices(request.user, change, pupilBookings),
+  );
+  await notifyUsers(request.transaction, request.context, notices);
 };
 
 export const notifyNewReport = async (request, report) => {
@@ -98,12 +96,14 @@ export const notifyAccountClosed = async (transaction, user, context) => {
     user.id,
     context.now(),
   );
-  for (const { userId, startsAt } of counterparts) {
-    await notifyUser(transaction, context, {
+  await notifyUsers(
+    transaction,
+    context,
+    counterparts.map(({ userId, startsAt }) => ({
       userId,
       kind: 'lesson_account_closed',
       params: { startsAt },
       mail: buildAccountClosedMail({ startsAt }),
-    });
-  }
+    })),
+  );
 };

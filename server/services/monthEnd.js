@@ -3,6 +3,7 @@ import { sumLines } from '@hoofspoor/shared/books/amounts.js';
 import { planMonthEnd } from '@hoofspoor/shared/books/monthEnd.js';
 import { lockUnbilledExtras } from '../queries/extras.js';
 import {
+  deleteEmptyDrafts,
   invoiceTable,
   listStableContracts,
   lockMonthInvoices,
@@ -19,21 +20,19 @@ export const runMonthEnd = async (transaction, stableId, month) => {
     contracts: await listStableContracts(transaction, stableId),
   });
 
-  for (const { clientId, draft, lines } of changes) {
-    const values = { lines, totalCents: sumLines(lines) };
-    if (!draft) {
-      await invoiceTable.insertRow(transaction, {
-        ...values,
-        id: randomUUID(),
-        stableId,
-        clientId,
-        billingMonth: month,
-      });
-    } else if (lines.length > 0) {
-      await invoiceTable.updateRow(transaction, draft.id, values);
-    } else {
-      await invoiceTable.deleteRow(transaction, draft.id);
-    }
-  }
+  const buildDraftRow = ({ clientId, draft, lines }) => ({
+    id: draft?.id ?? randomUUID(),
+    stableId,
+    clientId,
+    billingMonth: month,
+    lines,
+    totalCents: sumLines(lines),
+  });
+  const newRows = changes.filter(({ draft }) => !draft).map(buildDraftRow);
+  const changedRows = changes.filter(({ draft }) => draft).map(buildDraftRow);
+
+  await invoiceTable.updateRows(transaction, changedRows);
+  await deleteEmptyDrafts(transaction, stableId, month);
+  await invoiceTable.insertRows(transaction, newRows);
   return changes.length;
 };

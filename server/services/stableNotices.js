@@ -21,27 +21,35 @@ export const notifyManagers = async (
   transaction,
   context,
   stableId,
-  notice,
+  notices,
 ) => {
   const managerIds = await listManagerIds(transaction, stableId);
   await notifyUsers(
     transaction,
     context,
-    addressToManagers(notice, managerIds),
+    notices.flatMap(notice => addressToManagers(notice, managerIds)),
   );
 };
 
-export const notifyLowStock = (transaction, context, item) =>
-  notifyManagers(transaction, context, item.stableId, {
-    kind: 'feed_low',
-    params: { feedName: item.name },
-    screen: 'FeedItem',
-    screenParams: { feedItemId: item.id },
-    mail: {
-      subject: `Time to reorder ${item.name}`,
-      text: `Your stock of ${item.name} has fallen below its reorder level. Open Feed in the Hoofspoor stable hub to see how many days are left.`,
-    },
-  });
+const buildLowStockNotice = item => ({
+  kind: 'feed_low',
+  params: { feedName: item.name },
+  screen: 'FeedItem',
+  screenParams: { feedItemId: item.id },
+  mail: {
+    subject: `Time to reorder ${item.name}`,
+    text: `Your stock of ${item.name} has fallen below its reorder level. Open Feed in the Hoofspoor stable hub to see how many days are left.`,
+  },
+});
+
+/** `items` belong to one stable. */
+export const notifyLowStock = (transaction, context, items) =>
+  notifyManagers(
+    transaction,
+    context,
+    items[0].stableId,
+    items.map(buildLowStockNotice),
+  );
 
 const buildBookingNotice = (user, booking, kind) => {
   const { stableId, arenaName, startsAt, endsAt } = booking;

@@ -5,5 +5,10 @@ export const emitUserEvent = (
   userIds,
   event,
   payload = {},
-) =>
-  transaction.afterCommit(() => realtime.emitToUsers(userIds, event, payload));
+) => {
+  if (userIds.length > 0) {
+    transaction.afterCommit(() =>
+      realtime.emitToUsers(userIds, event, payload),
+    );
+  }
+};

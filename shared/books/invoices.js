@@ -8,8 +8,7 @@ import {
   defineOptionalField,
   defineTextField,
 } from '../fields.js';
-import { defineRecordType } from '../recordType.js';
-import { getNameKey } from '../stables.js';
+import { defineRecordType, getNameKey } from '../recordType.js';
 import { getVatCents, getVatPercent, sumLines } from './amounts.js';
 import { defineQuantityField } from './fields.js';
 import { getMonth } from './months.js';

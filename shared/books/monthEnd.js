@@ -7,7 +7,7 @@ import { addDaysToDate } from '../dates.js';
 import { defineMonthField } from '../fields.js';
 import { LIVERY_TYPE_NAMES } from '../livery.js';
 import { getRate } from '../liveryRates.js';
-import { getNameKey } from '../stables.js';
+import { getNameKey } from '../recordType.js';
 import { splitCents } from './amounts.js';
 import { EXTRA_KIND_NAMES } from './extras.js';
 import { MAX_INVOICE_LINES } from './invoices.js';

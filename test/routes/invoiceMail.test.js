@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { startMailCatcher } from '../../dev/server/mailCatcher.js';
+import { INVOICE_MAIL_QUOTA } from '../../server/services/invoiceNotices.js';
 import {
   collectStatuses,
   listJobs,
@@ -122,5 +123,23 @@ test('with SMTP down the invoice is issued and its mail goes later', async t => 
   assert.deepEqual(
     mailbox.messages.map(({ to }) => to),
     [client.email],
+  );
+});
+
+test("an invoice above the manager's daily mail quota is refused", async () => {
+  const { books, server, yard } = suite;
+  const { client } = await yard.addLinkedClient();
+  const draft = await books.addDraft({ client });
+  await server.context.rateLimits.consume(
+    INVOICE_MAIL_QUOTA,
+    yard.manager.id,
+    INVOICE_MAIL_QUOTA.limit,
+  );
+
+  const { status, body } = await books.sendDraft(draft);
+
+  assert.deepEqual(
+    [status, body.error.code],
+    [403, 'invoice_mail_limit_reached'],
   );
 });

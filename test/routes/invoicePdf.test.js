@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'd3-array';
+import { PDF_RATE_LIMIT } from '../../server/pdf/document.js';
 import { buildLine, createBooksApi } from '../support/books.js';
 import { setUpBooksSuite } from '../support/booksSuite.js';
 import { extractPdfText } from '../support/pdf.js';
@@ -82,4 +83,20 @@ test('a void invoice says that nothing is payable', async () => {
   const invoice = await suite.books.addSentInvoice();
   await suite.books.postAction(invoice, 'void');
   assert.match(await readPdfText(invoice), /Nothing is payable/);
+});
+
+test('a PDF above the hourly limit is refused', async () => {
+  const { books, server, yard } = suite;
+  const invoice = await books.addSentInvoice();
+  await server.context.rateLimits.consume(
+    PDF_RATE_LIMIT,
+    yard.manager.id,
+    PDF_RATE_LIMIT.limit,
+  );
+
+  const { status } = await yard.manager.api.get(
+    `/api/invoices/${invoice.id}/pdf`,
+  );
+
+  assert.equal(status, 429);
 });

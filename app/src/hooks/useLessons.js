@@ -4,7 +4,7 @@ import {
   lessonBookingType,
   lessonSlotType,
 } from '@hoofspoor/shared/lessons.js';
-import { getNameKey } from '@hoofspoor/shared/stables.js';
+import { getNameKey } from '@hoofspoor/shared/recordType.js';
 import { sort } from 'd3-array';
 import { useState } from 'react';
 import {

@@ -12,7 +12,7 @@ import {
   lessonSlotType,
   REPORT_DUE_DAY_COUNT,
 } from '@hoofspoor/shared/lessons.js';
-import { getNameKey } from '@hoofspoor/shared/stables.js';
+import { getNameKey } from '@hoofspoor/shared/recordType.js';
 import { sort } from 'd3-array';
 import { listLatestRecords } from './latestRecords.js';
 

@@ -2,7 +2,7 @@ import {
   guestPupilType,
   MAX_PUPIL_NAME_LENGTH,
 } from '@hoofspoor/shared/lessons.js';
-import { getNameKey } from '@hoofspoor/shared/stables.js';
+import { getNameKey } from '@hoofspoor/shared/recordType.js';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
