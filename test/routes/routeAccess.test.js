@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { buildRouteUrl, listRoutes } from '../support/routes.js';
 import { startTestServer } from '../support/testServer.js';
 
 /** The only routes that may answer a caller who has no session. */
@@ -13,25 +14,14 @@ const PUBLIC_ROUTES = [
   'POST /api/sessions',
 ];
 
-const listRoutes = router =>
-  router.stack.flatMap(({ route, handle }) => {
-    if (!route) {
-      return handle.stack ? listRoutes(handle) : [];
-    }
-    return [route.path]
-      .flat()
-      .flatMap(path =>
-        Object.keys(route.methods).map(method => ({ method, path })),
-      );
-  });
-
 const listRoutesNotRefused = async api => {
   const routeNames = [];
-  for (const { method, path } of listRoutes(server.app.router)) {
-    const url = path.replace(/[{}]/g, '').replace(/[:*]\w+/g, randomUUID());
-    const { status } = await api[method](url);
+  for (const route of listRoutes(server.app)) {
+    const { status } = await api[route.method](
+      buildRouteUrl(route, randomUUID()),
+    );
     if (status !== 401) {
-      routeNames.push(`${method.toUpperCase()} ${path}`);
+      routeNames.push(route.name);
     }
   }
   return routeNames.sort();
