@@ -3,6 +3,7 @@ import { after, before, describe, test } from 'node:test';
 import { createLocalPurchaseVerifier } from '../../dev/server/localPurchaseVerifier.js';
 import {
   attachPhoto,
+  listAllRows,
   listMediaFiles,
   listUserTraces,
   requestDeletion,
@@ -47,6 +48,14 @@ const hasQueuedMail = async to =>
   (await listJobs(server.database, 'send-mail')).some(
     job => job.data.to === to,
   );
+
+const listEmptyTableNames = async () => {
+  const tableNames = await server.database.queryColumn(
+    "SELECT 'public.' || tablename FROM pg_tables WHERE schemaname = 'public'",
+  );
+  const rows = await listAllRows(server.database);
+  return tableNames.filter(name => !rows.some(row => row.tableName === name));
+};
 
 test('a wrong password deletes nothing', async () => {
   const { api } = await server.createUser();
@@ -113,6 +122,7 @@ describe('after deleting an account that used every feature', () => {
   let fixture;
   let photoKeys;
   let initialTraces;
+  let emptyTableNames;
 
   const getOtherUserRecord = async (typeName, { id }) =>
     (await fixture.otherUser.api.get(`/api/${typeName}/${id}`)).body.record;
@@ -120,13 +130,19 @@ describe('after deleting an account that used every feature', () => {
   before(async () => {
     fixture = await createUserOfEveryFeature(server);
     await waitForEmptyQueue(server.database, 'send-mail');
+    await waitForEmptyQueue(server.database, 'mail-invoice');
     const photos = await server.database.query(
       'SELECT id FROM photos WHERE uploader_id = $1',
       [fixture.user.id],
     );
     photoKeys = photos.map(photo => photo.id);
+    emptyTableNames = await listEmptyTableNames();
     initialTraces = await listUserTraces(server.database, fixture.user);
     assert.equal((await requestDeletion(fixture.user)).status, 204);
+  });
+
+  test('the fixture had filled every table that holds user data', () => {
+    assert.deepEqual(emptyTableNames, ['public.socket_io_attachments']);
   });
 
   test('no table holds its id, e-mail address, name, photo keys or horses', async () => {
@@ -193,6 +209,19 @@ describe('after deleting an account that used every feature', () => {
       `/api/livery-contracts/${contract.id}`,
     );
     assert.equal(body.record.monthlyFeeCents, contract.monthlyFeeCents);
+  });
+
+  test('its yard keeps the issued invoice whole, with its payment', async () => {
+    const { yard, invoice } = fixture;
+    const { body } = await yard.manager.api.get(`/api/invoices/${invoice.id}`);
+    assert.deepEqual(body.record, { ...invoice, mailStatus: 'sent' });
+  });
+
+  test('the books of its own stable are deleted', async () => {
+    assert.deepEqual(
+      await server.database.queryColumn('SELECT id FROM invoices'),
+      [fixture.invoice.id],
+    );
   });
 
   test('its group passes to the remaining member', async () => {

@@ -1,24 +1,10 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
-
-const I18N_DIRECTORY = path.join(import.meta.dirname, '../../app/src/i18n');
-
-const flattenStrings = (value, prefix = '') =>
-  typeof value === 'string'
-    ? [[prefix, value]]
-    : Object.entries(value).flatMap(([key, child]) =>
-        flattenStrings(child, prefix ? `${prefix}.${key}` : key),
-      );
-
-const listFilenames = language =>
-  readdirSync(path.join(I18N_DIRECTORY, language));
-
-const readStrings = (language, filename) =>
-  flattenStrings(
-    JSON.parse(readFileSync(path.join(I18N_DIRECTORY, language, filename))),
-  );
+import {
+  listFilenames,
+  listTranslationKeys,
+  readStrings,
+} from '../support/translations.js';
 
 const readPlaceholdersByKey = (language, filename) =>
   Object.fromEntries(
@@ -42,9 +28,9 @@ for (const filename of listFilenames('en')) {
 }
 
 test('no error code is translated in two namespaces', () => {
-  const errorKeys = listFilenames('en')
-    .flatMap(filename => readStrings('en', filename).map(([key]) => key))
-    .filter(key => key.startsWith('errors.'));
+  const errorKeys = listTranslationKeys('en').filter(key =>
+    key.startsWith('errors.'),
+  );
 
   assert.deepEqual(
     errorKeys.filter((key, index) => errorKeys.indexOf(key) !== index),

@@ -21,7 +21,7 @@ const forwardRequest = async (targetUrl, request, body) => {
  * serverError or replyLost, and applies to paths that match `faultPattern`.
  */
 export const startFaultProxy = async targetUrl => {
-  const proxy = { mode: 'online', faultPattern: /./ };
+  const proxy = { targetUrl, mode: 'online', faultPattern: /./ };
 
   const handleRequest = async (request, response) => {
     const mode = proxy.faultPattern.test(request.url) ? proxy.mode : 'online';
@@ -37,11 +37,11 @@ export const startFaultProxy = async targetUrl => {
         .writeHead(500, { 'Content-Type': 'application/json' })
         .end(JSON.stringify({ error: { code: 'server_error' } }));
     } else if (mode === 'replyLost') {
-      await forwardRequest(targetUrl, request, requestBody);
+      await forwardRequest(proxy.targetUrl, request, requestBody);
       response.destroy();
     } else if (mode === 'online') {
       const { status, headers, body } = await forwardRequest(
-        targetUrl,
+        proxy.targetUrl,
         request,
         requestBody,
       );

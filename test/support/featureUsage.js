@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { attachPhoto, postTrackedRide } from './accountData.js';
-import { createBooksApi } from './books.js';
 import { getRelativeDate, postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
 import { postOuting } from './outings.js';
@@ -14,12 +13,14 @@ import { createReceipt } from './plans.js';
 import { listRecords, postHorse, postRecord } from './records.js';
 import { postLungeLog, postShowEntry } from './training.js';
 import { postTrail } from './trailFixtures.js';
-import { buildBookingValues, createYard, STABLE_VALUES } from './yard.js';
+import { addLiveryAtOtherYard, addOwnStable } from './yardUsage.js';
 
 // Each function makes `user` use one feature, with `otherUser` where it involves
 // another person. The properties that it returns are passed to later functions.
 
-const addAccountData = async ({ user }) => {
+const addAccountData = async ({ server, user }) => {
+  await user.api.post('/api/password-reset-codes', { email: user.email });
+  await server.mailbox.waitForMessage({ to: user.email });
   await attachPhoto(user, 'users', user);
   await user.api.post('/api/purchases', {
     receipt: createReceipt('professional_annual'),
@@ -82,9 +83,10 @@ const addGroups = async ({ user, otherUser }) => {
   return { group };
 };
 
-const addNotes = async ({ user, otherUser, group }) => {
+const addNotes = async ({ user, otherUser, group, horse }) => {
   await postRecord(user, 'notes', {
     body: 'Spooks at bins',
+    horseId: horse.id,
     sharedUserIds: [otherUser.id],
     sharedGroupIds: [group.id],
   });
@@ -140,6 +142,14 @@ const addRideSharing = async ({
 };
 
 const addMedals = async ({ user, horse, group }) => {
+  await postRecord(user, 'challenges', {
+    groupId: group.id,
+    title: 'Spring miles',
+    period: 'monthly',
+    metric: 'distance',
+    startDate: getRelativeDate(0),
+    thresholds: { bronze: 50, silver: 100, gold: 150, platinum: 200 },
+  });
   await postRecord(user, 'challenge-entries', {
     groupId: group.id,
     period: 'weekly',
@@ -157,40 +167,6 @@ const addMedals = async ({ user, horse, group }) => {
     groupId: group.id,
     medalId: medal.id,
   });
-};
-
-const addStables = async ({ server, user, horse }) => {
-  await postRecord(user, 'stables', STABLE_VALUES);
-  const yard = await createYard(server);
-  const client = await yard.addClient({
-    name: user.user.displayName,
-    email: user.email,
-  });
-  const [invitation] = await listRecords(user, 'livery-invitations');
-  await user.api.post(`/api/livery-invitations/${invitation.id}/accept`, {
-    shouldJoinGroup: true,
-  });
-  const contract = await yard.addContract(client);
-  await postRecord(user, 'arena-bookings', {
-    ...buildBookingValues(
-      await yard.addArena(),
-      getRelativeDate(2),
-      '10:00',
-      '11:00',
-    ),
-    horseId: horse.id,
-  });
-  return { yard, contract };
-};
-
-const addBooks = async ({ yard, contract }) => {
-  const books = createBooksApi(yard);
-  await books.addExtra(contract);
-  await books.addExpense({ contractId: contract.id });
-  await books.runMonthEnd('2020-01');
-  await books.sendAllDrafts();
-  await books.recordPayment((await books.listInvoices())[0]);
-  await books.runMonthEnd('2020-02');
 };
 
 const addLungeLogsAndShows = async ({
@@ -218,8 +194,8 @@ const FEATURE_USAGES = [
   addLessons,
   addRideSharing,
   addMedals,
-  addStables,
-  addBooks,
+  addOwnStable,
+  addLiveryAtOtherYard,
 ];
 
 /** Creates a `user` who has used every feature, and an `otherUser` involved in most. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { sort } from 'd3-array';
 
 /** Creates a record through the API and returns it. */
 export const postRecord = async (user, typeName, values) => {
@@ -16,6 +17,19 @@ export const postHorse = (user, values) =>
 
 export const listRecords = async (user, typeName) =>
   (await user.api.get(`/api/${typeName}?limit=500`)).body.records;
+
+/** Maps each of the server's resources to the records of it that `user` sees, oldest first. */
+export const listRecordsByResource = async (server, user) => {
+  const recordsByResource = new Map();
+  for (const resource of server.context.records.resources) {
+    const records = await listRecords(user, resource.type.name);
+    recordsByResource.set(
+      resource,
+      sort(records, record => record.createdAt),
+    );
+  }
+  return recordsByResource;
+};
 
 export const listHorseNames = async user =>
   (await listRecords(user, 'horses')).map(horse => horse.name).sort();

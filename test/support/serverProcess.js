@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import pg from 'pg';
 import { waitUntil } from './waitUntil.js';
 
 export const SERVER_ENTRY = fileURLToPath(
@@ -36,4 +37,15 @@ export const startServerProcess = async (
 
   const { url } = await waitForLogEntry('server listening');
   return { url, kill, waitForLogEntry };
+};
+
+/** Drops every instance's connections to the temporary database of `server`. */
+export const terminateConnections = async server => {
+  const client = new pg.Client(server.env.DATABASE_URL);
+  await client.connect();
+  await client.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = 'hoofspoor'`,
+  );
+  await client.end();
 };
