@@ -38,7 +38,9 @@ const listDocumentedRoutes = () => {
     ...recordSection.match(/^\| `.*/gm).flatMap(listRecordRoutes),
     ...pages
       .join('\n')
-      .match(/(?<=`)(GET|POST|PUT|PATCH|DELETE) (\/[a-z:][\w-]*)+(?=[?`])/g),
+      .match(
+        /(?<=`)(GET|POST|PUT|PATCH|DELETE) \/\w+(\/[a-z:][\w-]*)+(?=[?`])/g,
+      ),
   ];
 };
 

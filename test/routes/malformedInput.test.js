@@ -13,11 +13,11 @@ const UNSTORABLE_TEXT = "\u0000\ud800'\\";
 const SIGN_OUT_ROUTE = 'DELETE /api/sessions/current';
 
 /** The body fields of actions, and of the routes that belong to no record type. */
-const OTHER_FIELDS =
-  `amountCents code currentPassword date displayName distanceM dueDate email
-  hasConsent horseId horseIds id includesLaterSlots inviteCode invoices isDone isPaused method month
-  newPassword password paymentId position receipt route scopeDigest scopes shouldJoinGroup since
-  state taskId totalCents track until`.split(/\s+/);
+const OTHER_FIELDS = `amountCents capacity code currentPassword date displayName
+  distanceM dueDate durationMin email hasConsent horseId horseIds id
+  includesLaterSlots inviteCode invoices isDone isPaused method month newPassword
+  password paymentId position receipt route scopeDigest scopes shouldJoinGroup
+  since slots state taskId totalCents track until venue`.split(/\s+/);
 
 const buildUniformObject = (keys, value) =>
   Object.fromEntries(keys.map(key => [key, value]));
@@ -70,9 +70,13 @@ beforeEach(async () => {
 });
 after(() => server.stop());
 
+// Only the writes of record types go through the outbox.
+const isRecordUrl = url =>
+  [...recordsByResource.keys()].some(({ type }) => url.startsWith(type.path));
+
 const sendRequest = async (method, url, body, options) => {
   const { status } = await user.api[method](url, body, options);
-  if (status >= 429 || status === 401) {
+  if (status >= 500 || status === 401 || (status === 429 && isRecordUrl(url))) {
     failures.push(`${status} ${method} ${url} ${JSON.stringify(body)}`);
   }
 };

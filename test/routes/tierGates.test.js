@@ -289,12 +289,9 @@ for (const [, action, allowedTiers, prepareRequest] of GATES) {
   }
 }
 
-const coveredFeatures = [
-  ...PHONE_ONLY_FEATURES,
-  ...GATES.map(([feature]) => feature),
-];
-for (const feature of Object.keys(FEATURE_TIERS)) {
-  if (!coveredFeatures.includes(feature)) {
-    test.todo(`feature "${feature}" has a row in GATES`);
-  }
-}
+test('every gated feature has a row in GATES', () => {
+  const uncoveredFeatures = Object.keys(FEATURE_TIERS).filter(
+    feature => !GATES.some(([gatedFeature]) => gatedFeature === feature),
+  );
+  assert.deepEqual(uncoveredFeatures, PHONE_ONLY_FEATURES);
+});
