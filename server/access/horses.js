@@ -40,6 +40,14 @@ export const requireHorsePermission = async (
   return horse;
 };
 
+/** Checks the `horseId` that a create or update assigns. An unchanged one outlasts the user's access. */
+export const requireAssignableHorse = async (request, permission) => {
+  const { record, values } = request;
+  if (values.horseId && values.horseId !== record?.horseId) {
+    await requireHorsePermission(request, values.horseId, permission);
+  }
+};
+
 export const requireHorseCapacity = async (transaction, owner) => {
   if (
     !canOwnAnotherHorse(

@@ -98,8 +98,7 @@ export const listActiveBookingIds = (database, slotIds) =>
 
 /** Returns the ids of the bookings that were cancelled. */
 export const cancelPupilBookings = (transaction, pupilId, slotIds) =>
-  queryIds(
-    transaction,
+  transaction.queryColumn(
     `UPDATE lesson_bookings SET is_cancelled = true
      WHERE pupil_id = $1 AND slot_id = ANY ($2) AND NOT is_cancelled RETURNING id`,
     [pupilId, slotIds],

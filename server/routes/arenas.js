@@ -4,7 +4,7 @@ import {
   findBookingTimeError,
 } from '@hoofspoor/shared/arenas.js';
 import { hasFeature } from '@hoofspoor/shared/tiers.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { managerHooks } from '../access/managerHooks.js';
 import {
   requireManagerRole,
@@ -82,21 +82,17 @@ const bookingResource = {
   async prepareCreate(request) {
     const { user, values } = request;
     const { stableId } = await requireReservableArena(request);
-    if (values.horseId) {
-      await requireHorsePermission(request, values.horseId, 'view');
-    }
+    await requireAssignableHorse(request, 'view');
     return { stableId, userId: values.kind === 'block' ? null : user.id };
   },
 
   async prepareUpdate(request) {
-    const { user, record, changes } = request;
+    const { user, record } = request;
     if (record.userId !== user.id) {
       await requireStableManager(request, record.stableId);
     }
     await requireReservableArena(request);
-    if (changes.horseId) {
-      await requireHorsePermission(request, changes.horseId, 'view');
-    }
+    await requireAssignableHorse(request, 'view');
   },
 
   async prepareDelete(request) {

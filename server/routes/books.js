@@ -5,7 +5,7 @@ import {
 } from '@hoofspoor/shared/books/exports.js';
 import { extraType } from '@hoofspoor/shared/books/extras.js';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { managerHooks } from '../access/managerHooks.js';
 import {
   requireManagerRole,
@@ -25,9 +25,7 @@ const prepareWrite = async request => {
   if (changes.contractId) {
     await requireStableContract(request, values.stableId, changes.contractId);
   }
-  if (changes.horseId) {
-    await requireHorsePermission(request, changes.horseId, 'view');
-  }
+  await requireAssignableHorse(request, 'view');
 };
 
 const requireUnbilled = ({ invoiceId }) => {

@@ -2,7 +2,7 @@ import {
   lessonBookingType,
   seriesOptionsSchema,
 } from '@hoofspoor/shared/lessons.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import {
   consumeSchedulingQuota,
   requireBookableSlot,
@@ -59,23 +59,18 @@ export const lessonBookingResource = {
   immutableFields: ['slotId', 'riderId', 'guestId'],
 
   async prepareCreate(request) {
-    const { horseId } = request.values;
     const { coachId } = await requireBookableSlot(request);
-    if (horseId) {
-      await requireHorsePermission(request, horseId, 'view');
-    }
+    await requireAssignableHorse(request, 'view');
     await consumeSchedulingQuota(request);
     return { coachId };
   },
 
   async prepareUpdate(request) {
-    const { user, record, changes } = request;
+    const { user, record } = request;
     if (record.isViewerCoach) {
       requireFeature(user, 'coaching');
     }
-    if (changes.horseId) {
-      await requireHorsePermission(request, changes.horseId, 'view');
-    }
+    await requireAssignableHorse(request, 'view');
   },
 
   async afterCreate(request) {

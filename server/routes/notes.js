@@ -1,6 +1,6 @@
 import { noteType } from '@hoofspoor/shared/notes.js';
 import { requireContacts, requireGroupMember } from '../access/groups.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { noteTable, removeNoteRecipient } from '../queries/notes.js';
 import { emitGroupEvent } from '../services/groups.js';
@@ -19,9 +19,7 @@ const collectIds = (field, note, previous) => [
 /** Checks added references only, so that a note stays editable after a share ends. */
 const requireReferences = async (request, previous) => {
   const { values } = request;
-  if (values.horseId && values.horseId !== previous.horseId) {
-    await requireHorsePermission(request, values.horseId, 'view');
-  }
+  await requireAssignableHorse(request, 'view');
   const addedUserIds = listAddedIds('sharedUserIds', values, previous);
   if (addedUserIds.length > 0) {
     await requireContacts(request, addedUserIds);

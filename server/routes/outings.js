@@ -3,7 +3,7 @@ import {
   outingType,
 } from '@hoofspoor/shared/outings.js';
 import { packingItemType } from '@hoofspoor/shared/packing.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { requireFeature } from '../access/users.js';
 import { outingTable, packingItemTable } from '../queries/outings.js';
 import { emitUserEvent } from '../services/userEvents.js';
@@ -24,16 +24,14 @@ const outingResource = {
   async prepareCreate(request) {
     const { user, values } = request;
     requireFeature(user, 'outings');
-    await requireHorsePermission(request, values.horseId, 'view');
+    await requireAssignableHorse(request, 'view');
     return { userId: user.id, score: calculateReadinessScore(values.answers) };
   },
 
   async prepareUpdate(request) {
-    const { user, record, values } = request;
+    const { user, values } = request;
     requireFeature(user, 'outings');
-    if (values.horseId !== record.horseId) {
-      await requireHorsePermission(request, values.horseId, 'view');
-    }
+    await requireAssignableHorse(request, 'view');
     return { score: calculateReadinessScore(values.answers) };
   },
 

@@ -12,7 +12,7 @@ import {
   trimTrack,
 } from '@hoofspoor/shared/track/trim.js';
 import { z } from 'zod';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { requireSameUser } from '../access/users.js';
 import { ApiError, createNotFoundError, parseInput } from '../errors.js';
 import {
@@ -107,7 +107,7 @@ const rideResource = {
 
   async prepareCreate(request) {
     const { user, values, body } = request;
-    await requireHorsePermission(request, values.horseId, 'addRide');
+    await requireAssignableHorse(request, 'addRide');
     const fields =
       values.source === 'manual'
         ? prepareManualFields(request)
@@ -137,11 +137,9 @@ const rideResource = {
   },
 
   async prepareUpdate(request) {
-    const { transaction, user, record, values, changes } = request;
+    const { transaction, user, record, changes } = request;
     requireSameUser(user, record.userId);
-    if (values.horseId !== record.horseId) {
-      await requireHorsePermission(request, values.horseId, 'addRide');
-    }
+    await requireAssignableHorse(request, 'addRide');
     if (record.source === 'manual') {
       return prepareManualFields(request);
     }

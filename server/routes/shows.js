@@ -1,5 +1,5 @@
 import { showEntryType } from '@hoofspoor/shared/shows/entries.js';
-import { requireHorsePermission } from '../access/horses.js';
+import { requireAssignableHorse } from '../access/horses.js';
 import { requireFeature, requireSameUser } from '../access/users.js';
 import { showEntryTable } from '../queries/shows.js';
 
@@ -9,16 +9,14 @@ const showEntryResource = {
 
   async prepareCreate(request) {
     requireFeature(request.user, 'shows');
-    await requireHorsePermission(request, request.values.horseId, 'addRide');
+    await requireAssignableHorse(request, 'addRide');
     return { userId: request.user.id };
   },
 
   async prepareUpdate(request) {
-    const { horseId, score, placing, starterCount } = request.values;
+    const { score, placing, starterCount } = request.values;
     requireFeature(request.user, 'shows');
-    if (horseId !== request.record.horseId) {
-      await requireHorsePermission(request, horseId, 'addRide');
-    }
+    await requireAssignableHorse(request, 'addRide');
     // A change of result or discipline can clear these without naming them.
     return { score, placing, starterCount };
   },

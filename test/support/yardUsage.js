@@ -2,7 +2,12 @@
 import { createBooksApi } from './books.js';
 import { getRelativeDate } from './health.js';
 import { listRecords, postRecord } from './records.js';
-import { buildBookingValues, createYard, createYardApi, STABLE_VALUES } from './yard.js';
+import {
+  buildBookingValues,
+  createYard,
+  createYardApi,
+  STABLE_VALUES,
+} from './yard.js';
 
 const bookArena = async (user, yard, horse) =>
   postRecord(user, 'arena-bookings', {
