@@ -7,6 +7,7 @@ import {
 } from '@hoofspoor/shared/arenas.js';
 import { useState } from 'react';
 import { useSchemaForm } from '../components/index.js';
+import { CodedError } from '../utils/errors.js';
 import { useAccountStore, useCurrentUser } from './useAccount.js';
 import { buildDayQuery } from './useArenas.js';
 import { useHorses } from './useHorses.js';
@@ -73,9 +74,7 @@ export const useArenaBookingForm = ({
           )
         : 'not_found';
       if (code) {
-        throw Object.assign(new Error(`booking refused locally: ${code}`), {
-          code,
-        });
+        throw new CodedError(code);
       }
       onSaved(await saveBooking(values, arena));
     },

@@ -1,5 +1,6 @@
 import { encodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
 import { computeTrailFigures, trailType } from '@hoofspoor/shared/trails.js';
+import { CodedError } from '../utils/errors.js';
 import { useRecordActions } from './useRecordActions.js';
 
 /** The returned function rejects with an error `code` if `route` cannot be a trail. */
@@ -10,9 +11,7 @@ export const useCreateTrail = () => {
     const polyline = encodeTrailRoute(route);
     const { data, error } = trailType.schema.safeParse({ name, polyline });
     if (error) {
-      throw Object.assign(new Error('route fails the trail schema'), {
-        code: error.issues[0].message,
-      });
+      throw new CodedError(error.issues[0].message);
     }
     return createRecord(data, { localFields: computeTrailFigures(polyline) });
   };

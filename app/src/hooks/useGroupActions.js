@@ -65,15 +65,12 @@ export const useGroupActions = (group, members) => {
       isDestructive: true,
     });
 
-  const deleteGroup = async () => {
-    const isDeleted = await confirmDelete(group, {
+  const deleteGroup = () =>
+    confirmDelete(group, {
       title: t('delete.title', { name: group.name }),
       message: t('delete.message'),
+      onDeleted: () => navigation.popToTop(),
     });
-    if (isDeleted) {
-      navigation.popToTop();
-    }
-  };
 
   const leaveGroup = async () => {
     if (!otherMembers.some(member => member.isAdmin)) {

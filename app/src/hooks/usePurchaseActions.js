@@ -1,11 +1,9 @@
 import { useServices } from '../contexts/ServicesContext.js';
 import { PURCHASE_STATUSES } from '../services/billingService.js';
 import { isReceiptRejected } from '../store/receipts.js';
+import { CodedError } from '../utils/errors.js';
 import { useAccountStore } from './useAccount.js';
 import { useSession } from './useSession.js';
-
-const createPurchaseError = code =>
-  Object.assign(new Error(`purchase ended with "${code}"`), { code });
 
 /** Each action resolves with the user's tier, or rejects with a translatable `code`. */
 export const usePurchaseActions = () => {
@@ -20,7 +18,7 @@ export const usePurchaseActions = () => {
       return user.tier;
     } catch (error) {
       throw error.code && !isReceiptRejected(error)
-        ? createPurchaseError('receipt_pending')
+        ? new CodedError('receipt_pending')
         : error;
     }
   };
@@ -28,10 +26,10 @@ export const usePurchaseActions = () => {
   const purchasePlan = async plan => {
     const { status, receipt } = await billing.purchase(plan.id);
     if (status === PURCHASE_STATUSES.cancelled) {
-      throw createPurchaseError('purchase_cancelled');
+      throw new CodedError('purchase_cancelled');
     }
     if (status !== PURCHASE_STATUSES.purchased) {
-      throw createPurchaseError('purchase_refused');
+      throw new CodedError('purchase_refused');
     }
     return redeemReceipt(receipt);
   };
@@ -39,7 +37,7 @@ export const usePurchaseActions = () => {
   /** Succeeds if any receipt is accepted: a store also returns expired ones. */
   const restorePurchases = async () => {
     let tier = null;
-    let lastError = createPurchaseError('nothing_to_restore');
+    let lastError = new CodedError('nothing_to_restore');
     for (const receipt of await billing.restore()) {
       try {
         tier = await redeemReceipt(receipt);

@@ -9,21 +9,17 @@ import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useSchemaForm } from '../components/index.js';
 import { hasOverlappingSlot } from '../store/lessonQueries.js';
+import { FieldError } from '../utils/errors.js';
 import { formatShortDate } from '../utils/format.js';
 import { useAccountStore } from './useAccount.js';
 import { useLessonActions } from './useLessonActions.js';
 import { useRecordActions } from './useRecordActions.js';
 
-const createFieldError = (field, code) =>
-  Object.assign(new Error(`field "${field}" is invalid: ${code}`), {
-    fields: { [field]: code },
-  });
-
 const requireNoOverlap = async (store, newSlots, replacedSlots = []) => {
   const replacedSlotIds = replacedSlots.map(({ id }) => id);
   for (const newSlot of newSlots) {
     if (await hasOverlappingSlot(store, newSlot, replacedSlotIds)) {
-      throw createFieldError(
+      throw new FieldError(
         'time',
         `slot_overlap_on:${formatShortDate(newSlot.startsAt)}`,
       );
@@ -51,7 +47,7 @@ export const useSlotForm = ({
   const updateSlots = async ({ start, details, includesLaterSlots }) => {
     const editedSlots = includesLaterSlots ? [slot, ...laterSlots] : [slot];
     if (editedSlots.some(({ bookedCount }) => details.capacity < bookedCount)) {
-      throw createFieldError('capacity', 'capacity_below_bookings');
+      throw new FieldError('capacity', 'capacity_below_bookings');
     }
     const starts = listMovedStarts(editedSlots, start);
     const newSlots = starts.map(({ startsAt }) => ({ ...details, startsAt }));

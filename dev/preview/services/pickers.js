@@ -1,4 +1,4 @@
-import { ServiceError } from '../../../app/src/services/native/serviceError.js';
+import { CodedError } from '../../../app/src/utils/errors.js';
 import { getPermission } from '../phone/deviceStore.js';
 
 const CAMERA_ERROR_CODES = {
@@ -25,7 +25,7 @@ export const photoPicker = {
     const code =
       source === 'camera' && CAMERA_ERROR_CODES[getPermission('camera')];
     if (code) {
-      throw new ServiceError(code, `pickPhotos failed: ${code}`);
+      throw new CodedError(code, `pickPhotos failed: ${code}`);
     }
     const selectedFiles = await openFileChooser({
       accept: 'image/*',

@@ -1,4 +1,4 @@
-import { ServiceError } from '../../../app/src/services/native/serviceError.js';
+import { CodedError } from '../../../app/src/utils/errors.js';
 import {
   deviceStore,
   getPermission,
@@ -20,7 +20,7 @@ export const createLocation = sensorFeed => ({
       } else {
         const code =
           status === 'disabled' ? 'location_unavailable' : 'location_denied';
-        onError(new ServiceError(code, `location permission is "${status}"`));
+        onError(new CodedError(code, `location permission is "${status}"`));
       }
     }),
   openSettings: async () =>
@@ -30,7 +30,7 @@ export const createLocation = sensorFeed => ({
 export const createMotion = sensorFeed => ({
   watchSamples: (onSample, onError) => {
     if (getPermission('motion') === 'unavailable') {
-      onError(new ServiceError('motion_unavailable', 'no accelerometer'));
+      onError(new CodedError('motion_unavailable', 'no accelerometer'));
       return () => {};
     }
     return sensorFeed.subscribeToSamples(onSample);

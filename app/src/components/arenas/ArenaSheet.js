@@ -17,15 +17,12 @@ export const ArenaSheet = ({ stableId, arena, onClose }) => {
     onSaved: onClose,
   });
 
-  const deleteArena = async () => {
-    const isDeleted = await confirmDelete(arena, {
+  const deleteArena = () =>
+    confirmDelete(arena, {
       title: t('arena.deleteTitle', { name: arena.name }),
       message: t('arena.deleteMessage'),
+      onDeleted: onClose,
     });
-    if (isDeleted) {
-      onClose();
-    }
-  };
 
   return (
     <EditorSheet

@@ -2,8 +2,8 @@ import { challengeEntryType } from '@hoofspoor/shared/challenges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParticipatingGroups } from '../../hooks/useChallenges.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { FilterChips, Section, TextButton, confirmAction } from '../index.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { FilterChips, Section, TextButton } from '../index.js';
 import { Board } from './Board.js';
 import { BoardSwitch } from './BoardSwitch.js';
 
@@ -11,7 +11,7 @@ import { BoardSwitch } from './BoardSwitch.js';
 export const BoardSection = ({ challenge, initialGroupId }) => {
   const { t } = useTranslation('challenges');
   const participants = useParticipatingGroups(challenge);
-  const { deleteRecord } = useRecordActions(challengeEntryType);
+  const confirmDelete = useConfirmedDelete(challengeEntryType);
   const [selectedGroupId, setSelectedGroupId] = useState(initialGroupId);
 
   if (participants.length === 0) {
@@ -22,17 +22,12 @@ export const BoardSection = ({ challenge, initialGroupId }) => {
       participant => participant.group.id === selectedGroupId,
     ) ?? participants[0];
 
-  const withdrawGroup = async () => {
-    const isConfirmed = await confirmAction({
+  const withdrawGroup = () =>
+    confirmDelete(entry, {
       title: t('withdraw.title', { group: group.name }),
       message: t('withdraw.message'),
       confirmLabel: t('withdraw.confirm'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteRecord(entry);
-    }
-  };
 
   return (
     <Section title={participants.length > 1 ? t('board.title') : group.name}>

@@ -21,15 +21,12 @@ export const FeedPlanSheet = ({ recipient, items, plan, onClose }) => {
     onSaved: onClose,
   });
 
-  const deletePlan = async () => {
-    const isDeleted = await confirmDelete(plan, {
+  const deletePlan = () =>
+    confirmDelete(plan, {
       title: t('plan.deleteTitle', { name: plan.feedName }),
       message: t('plan.deleteMessage', { name: plan.horseName }),
+      onDeleted: onClose,
     });
-    if (isDeleted) {
-      onClose();
-    }
-  };
 
   return (
     <EditorSheet

@@ -20,15 +20,12 @@ export const InvoiceMenu = ({ invoice }) => {
   const { resendInvoice, voidInvoice } = useInvoiceActions(invoice);
   const { stableId, clientId, billingMonth, status } = invoice;
 
-  const deleteDraft = async () => {
-    const isDeleted = await confirmDelete(invoice, {
+  const deleteDraft = () =>
+    confirmDelete(invoice, {
       title: t('menu.deleteTitle'),
       message: t(billingMonth ? 'menu.deleteRunMessage' : 'menu.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   const mailInvoice = async () => {
     await resendInvoice();

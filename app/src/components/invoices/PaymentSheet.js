@@ -10,6 +10,7 @@ import { v4 as createUuid } from 'uuid';
 import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { getInvoiceTitle } from '../../utils/booksText.js';
+import { FieldError } from '../../utils/errors.js';
 import { joinDetails } from '../../utils/format.js';
 import {
   DateField,
@@ -19,11 +20,6 @@ import {
   TextField,
   useSchemaForm,
 } from '../index.js';
-
-const createFieldError = ({ field, code }) =>
-  Object.assign(new Error(`${field} is invalid: ${code}`), {
-    fields: { [field]: code },
-  });
 
 export const PaymentSheet = ({ invoice, onClose }) => {
   const { t } = useTranslation('invoices');
@@ -41,7 +37,7 @@ export const PaymentSheet = ({ invoice, onClose }) => {
     async onSubmit(payment) {
       const error = findPaymentError(invoice, payment, today);
       if (error) {
-        throw createFieldError(error);
+        throw new FieldError(error.field, error.code);
       }
       await recordPayment(payment);
       onClose();

@@ -16,16 +16,15 @@ export const GuestPupilActions = ({ guest }) => {
   const confirmDelete = useConfirmedDelete(guestPupilType);
   const { name, phone } = guest;
 
-  const deleteGuest = async () => {
-    const isDeleted = await confirmDelete(guest, {
+  const deleteGuest = () =>
+    confirmDelete(guest, {
       title: t('pupils.deleteTitle', { name }),
       message: t('pupils.deleteMessage'),
+      onDeleted: () => {
+        setIsEditing(false);
+        navigation.goBack();
+      },
     });
-    if (isDeleted) {
-      setIsEditing(false);
-      navigation.goBack();
-    }
-  };
 
   return (
     <>

@@ -32,13 +32,11 @@ export const ContractManagerMenu = ({ contract }) => {
       showToast(t('invoices:errors.contract_has_charges'));
       return;
     }
-    const isDeleted = await confirmDelete(contract, {
+    await confirmDelete(contract, {
       title: t('contract.deleteTitle'),
       message: t('contract.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
   };
 
   return (

@@ -1,12 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import {
   AppText,
   Avatar,
   Banner,
   Card,
-  confirmAction,
   PillButton,
   Row,
   RowText,
@@ -22,7 +22,8 @@ export const InvitationCard = ({
   acceptButton,
 }) => {
   const { t } = useTranslation('sharing');
-  const { runAction, deleteRecord } = useRecordActions(recordType);
+  const { runAction } = useRecordActions(recordType);
+  const confirmDelete = useConfirmedDelete(recordType);
   const { horseName, senderName } = invitation;
 
   const acceptInvitation = async () => {
@@ -32,17 +33,12 @@ export const InvitationCard = ({
     showToast(t('invitation.accepted', { horseName }));
   };
 
-  const declineInvitation = async () => {
-    const isConfirmed = await confirmAction({
+  const declineInvitation = () =>
+    confirmDelete(invitation, {
       title: t('invitation.declineTitle'),
       message: t('invitation.declineMessage', { name: senderName }),
       confirmLabel: t('actions.decline'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteRecord(invitation);
-    }
-  };
 
   return (
     <Card>

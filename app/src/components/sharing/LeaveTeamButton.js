@@ -2,28 +2,25 @@ import { horseShareType } from '@hoofspoor/shared/horseShares.js';
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { confirmAction, PillButton, showToast } from '../index.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { PillButton, showToast } from '../index.js';
 
 export const LeaveTeamButton = ({ share }) => {
   const { t } = useTranslation('sharing');
   const navigation = useNavigation();
-  const { deleteRecord } = useRecordActions(horseShareType);
+  const confirmDelete = useConfirmedDelete(horseShareType);
   const { horseName } = share;
 
-  const leaveTeam = async () => {
-    const isConfirmed = await confirmAction({
+  const leaveTeam = () =>
+    confirmDelete(share, {
       title: t('leave.title'),
       message: t('leave.message', { horseName }),
       confirmLabel: t('leave.confirm'),
-      isDestructive: true,
+      onDeleted: () => {
+        showToast(t('leave.done', { horseName }));
+        navigation.popToTop();
+      },
     });
-    if (isConfirmed) {
-      await deleteRecord(share);
-      showToast(t('leave.done', { horseName }));
-      navigation.popToTop();
-    }
-  };
 
   return (
     <PillButton

@@ -1,28 +1,23 @@
 import { hasHorsePermission } from '@hoofspoor/shared/horses.js';
 import { horseShareType } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { confirmAction, EditorSheet, PillButton, Sheet } from '../index.js';
+import { EditorSheet, PillButton, Sheet } from '../index.js';
 import { RoleField } from './RoleField.js';
 
 const RevokeButton = ({ share, onRevoked }) => {
   const { t } = useTranslation('sharing');
-  const { deleteRecord } = useRecordActions(horseShareType);
+  const confirmDelete = useConfirmedDelete(horseShareType);
   const keyPrefix = share.status === 'pending' ? 'withdraw' : 'revoke';
 
-  const revokeShare = async () => {
-    const isConfirmed = await confirmAction({
+  const revokeShare = () =>
+    confirmDelete(share, {
       title: t(`${keyPrefix}.title`, { name: share.displayName }),
       message: t(`${keyPrefix}.message`, { horseName: share.horseName }),
       confirmLabel: t(`${keyPrefix}.confirm`),
-      isDestructive: true,
+      onDeleted: onRevoked,
     });
-    if (isConfirmed) {
-      await deleteRecord(share);
-      onRevoked();
-    }
-  };
 
   return (
     <PillButton

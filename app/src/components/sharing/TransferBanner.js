@@ -1,24 +1,19 @@
 import { horseTransferType } from '@hoofspoor/shared/horseShares.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useTranslation } from 'react-i18next';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { Banner, confirmAction } from '../index.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { Banner } from '../index.js';
 
 export const TransferBanner = ({ transfer }) => {
   const { t } = useTranslation('sharing');
-  const { deleteRecord } = useRecordActions(horseTransferType);
+  const confirmDelete = useConfirmedDelete(horseTransferType);
 
-  const withdrawTransfer = async () => {
-    const isConfirmed = await confirmAction({
+  const withdrawTransfer = () =>
+    confirmDelete(transfer, {
       title: t('transfer.withdrawTitle'),
       message: t('transfer.withdrawMessage', { horseName: transfer.horseName }),
       confirmLabel: t('withdraw.confirm'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteRecord(transfer);
-    }
-  };
 
   return (
     <Banner

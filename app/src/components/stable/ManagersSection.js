@@ -3,14 +3,13 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useGroupMembers } from '../../hooks/useGroups.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import {
   Avatar,
-  confirmAction,
   EditorSheet,
   IconButton,
   ListGroup,
@@ -51,24 +50,19 @@ export const ManagersSection = ({ stable }) => {
   const user = useCurrentUser();
   const { guardAction } = useFeatureGate('stable');
   const [isAdding, setIsAdding] = useState(false);
-  const { deleteRecord } = useRecordActions(stableStaffType);
+  const confirmDelete = useConfirmedDelete(stableStaffType);
   const { records: staff } = useRecords(stableStaffType, {
     index: 'byStable',
     prefix: [stable.id],
   });
   const isOwner = stable.ownerId === user.id;
 
-  const removeManager = async manager => {
-    const isConfirmed = await confirmAction({
+  const removeManager = manager =>
+    confirmDelete(manager, {
       title: t('managers.removeTitle', { name: manager.displayName }),
       message: t('managers.removeMessage'),
       confirmLabel: t('actions.remove'),
-      isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteRecord(manager);
-    }
-  };
 
   return (
     <Section

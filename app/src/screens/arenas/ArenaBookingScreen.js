@@ -5,37 +5,31 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Card,
-  confirmAction,
   DetailRow,
   IconButton,
   PillButton,
   Screen,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const ArenaBooking = ({ booking, navigation }) => {
   const { t } = useTranslation('arenas');
   const today = useSastToday();
-  const { deleteRecord } = useRecordActions(arenaBookingType);
+  const confirmDelete = useConfirmedDelete(arenaBookingType);
   const { kind, stableId } = booking;
   const date = toSastDate(booking.startsAt);
 
-  const cancelBooking = async () => {
-    const isConfirmed = await confirmAction({
+  const cancelBooking = () =>
+    confirmDelete(booking, {
       title: t(`${kind}.cancelTitle`),
       message: t('cancelMessage'),
       confirmLabel: t(`${kind}.cancel`),
       cancelLabel: t('keep'),
-      isDestructive: true,
+      onDeleted: () => navigation.goBack(),
     });
-    if (isConfirmed) {
-      await deleteRecord(booking);
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

@@ -46,16 +46,13 @@ const ChallengeForm = ({ challenge, groupId, navigation }) => {
     onSaved: () => navigation.goBack(),
   });
 
-  const deleteChallenge = async () => {
-    const isDeleted = await confirmDelete(challenge, {
+  const deleteChallenge = () =>
+    confirmDelete(challenge, {
       title: t('form.deleteTitle', { title: challenge.title }),
       message: t('form.deleteMessage'),
-    });
-    if (isDeleted) {
       // Also closes the deleted challenge's own screen.
-      navigation.pop(2);
-    }
-  };
+      onDeleted: () => navigation.pop(2),
+    });
 
   return (
     <FormScreen

@@ -22,15 +22,12 @@ const ExpenseDetail = ({ expense, navigation }) => {
   const confirmDelete = useConfirmedDelete(expenseType);
   const { id: expenseId, stableId, photoKeys } = expense;
 
-  const deleteExpense = async () => {
-    const isDeleted = await confirmDelete(expense, {
+  const deleteExpense = () =>
+    confirmDelete(expense, {
       title: t('deleteTitle'),
       message: t('deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

@@ -28,15 +28,12 @@ const ReceivedRide = ({ rideId, navigation }) => {
   });
   const share = records.find(record => record.ride);
 
-  const removeShare = async () => {
-    const isDeleted = await confirmDelete(share, {
+  const removeShare = () =>
+    confirmDelete(share, {
       title: t('sharedRide.removeTitle'),
       message: t('sharedRide.removeMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <SharedRideDetail

@@ -55,15 +55,12 @@ const FeedItem = ({ item, navigation }) => {
     isDescending: true,
   });
 
-  const deleteItem = async () => {
-    const isDeleted = await confirmDelete(item, {
+  const deleteItem = () =>
+    confirmDelete(item, {
       title: t('item.deleteTitle', { name: item.name }),
       message: t('item.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   const renderMovementButton = (kind, variant) => (
     <PillButton

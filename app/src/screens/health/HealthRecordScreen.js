@@ -35,15 +35,12 @@ const HealthRecordDetail = ({ record, horse, navigation }) => {
   const isSuperseded =
     record.nextDue && !reminder && !isLoading && isHealthUnlocked(user, horse);
 
-  const deleteRecord = async () => {
-    const isDeleted = await confirmDelete(record, {
+  const deleteRecord = () =>
+    confirmDelete(record, {
       title: t('delete.title'),
       message: t('delete.message', { name: horse.name }),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

@@ -20,16 +20,12 @@ const HorseProfile = ({ horse, navigation }) => {
   const refresh = useRefresh();
   const params = { horseId: horse.id };
 
-  const deleteHorse = async () => {
-    if (
-      await confirmDelete(horse, {
-        title: t('delete.title', { name: horse.name }),
-        message: t('delete.message'),
-      })
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteHorse = () =>
+    confirmDelete(horse, {
+      title: t('delete.title', { name: horse.name }),
+      message: t('delete.message'),
+      onDeleted: () => navigation.goBack(),
+    });
 
   return (
     <Screen

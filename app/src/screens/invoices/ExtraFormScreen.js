@@ -65,15 +65,12 @@ const EditExtraForm = ({ extra, navigation }) => {
     onSaved: () => navigation.goBack(),
   });
 
-  const deleteExtra = async () => {
-    const isDeleted = await confirmDelete(extra, {
+  const deleteExtra = () =>
+    confirmDelete(extra, {
       title: t('extras.deleteTitle'),
       message: t('extras.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <FormScreen

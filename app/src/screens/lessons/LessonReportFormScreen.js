@@ -46,15 +46,12 @@ const ReportForm = ({ booking, report, navigation }) => {
     },
   });
 
-  const deleteReport = async () => {
-    const isDeleted = await confirmDelete(report, {
+  const deleteReport = () =>
+    confirmDelete(report, {
       title: t('report.deleteTitle'),
       message: t('report.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <FormScreen

@@ -31,15 +31,12 @@ const LiveryClient = ({ client, navigation }) => {
   const contracts = useClientContracts(client.id);
   const hasInvoices = useHasInvoices(client.id);
 
-  const deleteClient = async () => {
-    const isDeleted = await confirmDelete(client, {
+  const deleteClient = () =>
+    confirmDelete(client, {
       title: t('client.deleteTitle', { name: client.name }),
       message: t('client.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

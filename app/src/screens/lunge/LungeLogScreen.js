@@ -13,16 +13,12 @@ const LungeLogDetail = ({ log, isNew, navigation }) => {
   const confirmDelete = useConfirmedDelete(lungeLogType);
   const isOwnLog = log.userId === useCurrentUser().id;
 
-  const deleteLog = async () => {
-    if (
-      await confirmDelete(log, {
-        title: t('delete.title'),
-        message: t('delete.message'),
-      })
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteLog = () =>
+    confirmDelete(log, {
+      title: t('delete.title'),
+      message: t('delete.message'),
+      onDeleted: () => navigation.goBack(),
+    });
 
   const footer = (
     <Row gap="md">

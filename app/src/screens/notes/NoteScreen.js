@@ -25,15 +25,12 @@ const AuthorControls = ({ note, onEdit, onDeleted }) => {
   const { t } = useTranslation('notes');
   const confirmDelete = useConfirmedDelete(noteType);
 
-  const deleteNote = async () => {
-    const isDeleted = await confirmDelete(note, {
+  const deleteNote = () =>
+    confirmDelete(note, {
       title: t('delete.title'),
       message: t('delete.message'),
+      onDeleted,
     });
-    if (isDeleted) {
-      onDeleted();
-    }
-  };
 
   return (
     <>

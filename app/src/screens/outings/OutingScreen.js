@@ -34,15 +34,12 @@ const OutingResult = ({ outing, navigation }) => {
     navigation.navigate('OutingForm', { outingId: outing.id, step }),
   );
 
-  const deleteOuting = async () => {
-    const isDeleted = await confirmDelete(outing, {
+  const deleteOuting = () =>
+    confirmDelete(outing, {
       title: t('delete.title'),
       message: t('delete.message'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

@@ -30,16 +30,12 @@ const RideDetail = ({ ride, navigation }) => {
   const isOwnRide = ride.userId === useCurrentUser().id;
   const params = { rideId: ride.id };
 
-  const deleteRide = async () => {
-    if (
-      await confirmDelete(ride, {
-        title: t('delete.title'),
-        message: t('delete.message'),
-      })
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteRide = () =>
+    confirmDelete(ride, {
+      title: t('delete.title'),
+      message: t('delete.message'),
+      onDeleted: () => navigation.goBack(),
+    });
 
   return (
     <Screen

@@ -41,16 +41,12 @@ const ShowEntryDetail = ({ entry, navigation }) => {
   const openResultForm = () =>
     horseId ? setIsSheetOpen(true) : openForm({ entryId: entry.id });
 
-  const deleteEntry = async () => {
-    if (
-      await confirmDelete(entry, {
-        title: t('delete.title'),
-        message: t('delete.message'),
-      })
-    ) {
-      navigation.goBack();
-    }
-  };
+  const deleteEntry = () =>
+    confirmDelete(entry, {
+      title: t('delete.title'),
+      message: t('delete.message'),
+      onDeleted: () => navigation.goBack(),
+    });
 
   return (
     <Screen

@@ -34,15 +34,12 @@ const StableSettings = ({ stable, navigation }) => {
   const hasOwnStable =
     isOwner || managedStables.some(({ ownerId }) => ownerId === user.id);
 
-  const deleteStable = async () => {
-    const isDeleted = await confirmDelete(stable, {
+  const deleteStable = () =>
+    confirmDelete(stable, {
       title: t('settings.deleteTitle', { name: stable.name }),
       message: t('settings.deleteMessage'),
+      onDeleted: () => navigation.popToTop(),
     });
-    if (isDeleted) {
-      navigation.popToTop();
-    }
-  };
 
   return (
     <Screen

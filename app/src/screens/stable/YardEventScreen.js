@@ -22,15 +22,12 @@ const YardEvent = ({ event, navigation }) => {
   const confirmDelete = useConfirmedDelete(yardEventType);
   const stable = useStable(event.stableId);
 
-  const deleteEvent = async () => {
-    const isDeleted = await confirmDelete(event, {
+  const deleteEvent = () =>
+    confirmDelete(event, {
       title: t('event.deleteTitle'),
       message: t('event.deleteMessage'),
+      onDeleted: () => navigation.goBack(),
     });
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  };
 
   return (
     <Screen

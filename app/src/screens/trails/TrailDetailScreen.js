@@ -74,15 +74,12 @@ const TrailDetail = ({ trail, onDeleted }) => {
     setIsRenaming(false);
   };
 
-  const deleteTrail = async () => {
-    const prompt = {
+  const deleteTrail = () =>
+    confirmDelete(trail, {
       title: t('delete.title', { name: trail.name }),
       message: t('delete.message'),
-    };
-    if (await confirmDelete(trail, prompt)) {
-      onDeleted();
-    }
-  };
+      onDeleted,
+    });
 
   return (
     <Screen

@@ -4,8 +4,8 @@ import notifee, {
 } from '@notifee/react-native';
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
+import { CodedError } from '../../utils/errors.js';
 import { prepareAndroidChannel } from './notificationChannel.js';
-import { ServiceError } from './serviceError.js';
 
 // Notifee has one foreground service and ignores a second notification id.
 const NOTIFICATION_ID = 'foreground-service';
@@ -70,7 +70,7 @@ const createAndroidTasks = location => {
   const startTask = async (kind, { title, body }) => {
     // Android 14 crashes an app that starts a location service without the permission.
     if (kind === 'ride' && (await location.getPermission()) !== 'granted') {
-      throw new ServiceError(
+      throw new CodedError(
         'location_denied',
         'Background task "ride" requires the location permission',
       );

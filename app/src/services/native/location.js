@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import Geolocation, { PositionError } from 'react-native-geolocation-service';
+import { CodedError } from '../../utils/errors.js';
 import { createLocationPermission } from './locationPermission.js';
-import { ServiceError } from './serviceError.js';
 
 // The library applies only the first watcher's options, so all watchers share these.
 const WATCH_OPTIONS = {
@@ -43,7 +43,7 @@ const normalizeFix = ({ timestamp, coords }) => ({
 });
 
 const normalizeError = ({ code, message }) =>
-  new ServiceError(
+  new CodedError(
     code === PositionError.PERMISSION_DENIED
       ? 'location_denied'
       : 'location_unavailable',

@@ -4,7 +4,7 @@ import {
   SensorTypes,
   setUpdateIntervalForType,
 } from 'react-native-sensors';
-import { ServiceError } from './serviceError.js';
+import { CodedError } from '../../utils/errors.js';
 
 const STANDARD_GRAVITY_MS2 = 9.80665;
 
@@ -21,8 +21,7 @@ export const createMotion = () => ({
     const subscription = accelerometer.subscribe({
       next: ({ timestamp, x, y, z }) =>
         onSample({ t: timestamp, x: x * scale, y: y * scale, z: z * scale }),
-      error: message =>
-        onError(new ServiceError('motion_unavailable', message)),
+      error: message => onError(new CodedError('motion_unavailable', message)),
     });
     return () => subscription.unsubscribe();
   },

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import { ServiceError } from './serviceError.js';
+import { CodedError } from '../../utils/errors.js';
 
 const MAX_SIDE_PX = 2048;
 
@@ -27,7 +27,7 @@ const capturePhoto = async () => {
   if (Platform.OS === 'ios') {
     const status = await request(PERMISSIONS.IOS.CAMERA);
     if (status === RESULTS.BLOCKED) {
-      throw new ServiceError(ERROR_CODES.permission);
+      throw new CodedError(ERROR_CODES.permission);
     }
   }
   return launchCamera(PICKER_OPTIONS);
@@ -49,7 +49,7 @@ export const createPhotoPicker = () => ({
             selectionLimit: limit,
           });
     if (response.errorCode) {
-      throw new ServiceError(
+      throw new CodedError(
         ERROR_CODES[response.errorCode],
         response.errorMessage,
       );

@@ -10,17 +10,11 @@ import { decodeTrack, encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { computeRideFigures } from '@hoofspoor/shared/track/rideFigures.js';
 import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
+import { CodedError } from '../../utils/errors.js';
 import {
   DELETE_ORPHANED_TRACKS_STATEMENT,
   buildStoreTrackStatement,
 } from './rideTracks.js';
-
-class DraftLimitError extends Error {
-  constructor() {
-    super(`draft count has reached MAX_DRAFT_COUNT (${MAX_DRAFT_COUNT})`);
-    this.code = DRAFT_LIMIT_ERROR_CODE;
-  }
-}
 
 const buildDeleteStatement = id => [
   'DELETE FROM ride_drafts WHERE id = ?',
@@ -68,11 +62,11 @@ const createRideDrafts = ({ store }) => {
   const findDraft = async id =>
     (await listDrafts()).find(draft => draft.id === id) ?? null;
 
-  /** `statements` commit atomically with the draft. Throws DraftLimitError. */
+  /** `statements` commit atomically with the draft. Throws at MAX_DRAFT_COUNT. */
   const createDraft = ({ track, source, trailId = null, statements = [] }) =>
     mutex.runExclusive(async () => {
       if ((await countDrafts()) >= MAX_DRAFT_COUNT) {
-        throw new DraftLimitError();
+        throw new CodedError(DRAFT_LIMIT_ERROR_CODE);
       }
       const encodedTrack = encodeTrack(track);
       // Encoding rounds the points, and the server computes from the rounded ones.
