@@ -46,6 +46,7 @@ export { ListRow } from './display/ListRow.js';
 export { RowFrame } from './display/RowFrame.js';
 export { RowText } from './display/RowText.js';
 export { StatusTile } from './display/StatusTile.js';
+export { TextCard } from './display/TextCard.js';
 
 export { Banner } from './feedback/Banner.js';
 export { DialogFrame } from './feedback/DialogFrame.js';

@@ -9,12 +9,13 @@ import {
   suggestNextDue,
 } from '@hoofspoor/shared/health/suggestions.js';
 import { DOSES_BY_DISEASE } from '@hoofspoor/shared/health/vaccinations.js';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../components/index.js';
 import { useCurrentUser } from './useAccount.js';
 import { useFindPreviousRecord } from './useHealthRecords.js';
 import { useRecordActions } from './useRecordActions.js';
+import { useSuggestedValue } from './useSuggestedValue.js';
 
 /** Edits `record` if one is given, otherwise creates a record for each chosen horse. */
 export const useHealthForm = ({ record, defaultValues, onSaved }) => {
@@ -64,17 +65,6 @@ export const useWatchedEntry = ({ control }) => {
   }
   const isValidDose = DOSES_BY_DISEASE[disease].includes(dose);
   return { ...entry, disease, dose: isValidDose ? dose : null };
-};
-
-/** Keeps the field `name`, initially null, at `suggestion` until the user changes it. */
-const useSuggestedValue = ({ getValues, setValue }, name, suggestion) => {
-  const appliedValueRef = useRef(null);
-  useEffect(() => {
-    if (getValues(name) === appliedValueRef.current) {
-      setValue(name, suggestion, { shouldValidate: suggestion !== null });
-      appliedValueRef.current = suggestion;
-    }
-  }, [getValues, setValue, name, suggestion]);
 };
 
 /** Fills in a new entry's dose and next due date. */

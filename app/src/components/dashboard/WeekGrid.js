@@ -3,7 +3,8 @@ import { group, sort } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { kindColors, spacing } from '../../constants/theme.js';
+import { spacing } from '../../constants/theme.js';
+import { groupColorsByDate } from '../../utils/agendaColors.js';
 import { Card, TextButton, WeekdaySelector } from '../index.js';
 import { WeekGridRow } from './WeekGridRow.js';
 
@@ -28,18 +29,6 @@ export const WeekGrid = ({
   const visibleHorses = isExpanded
     ? orderedHorses
     : orderedHorses.slice(0, COLLAPSED_ROW_COUNT);
-  const dotsByDate = Object.fromEntries(
-    dates.map(date => [
-      date,
-      [
-        ...new Set(
-          items
-            .filter(item => item.date === date)
-            .map(item => kindColors[item.kind]),
-        ),
-      ],
-    ]),
-  );
 
   const toggleFilter = (field, value) =>
     onFilterChange({
@@ -52,7 +41,7 @@ export const WeekGrid = ({
       <WeekdaySelector
         weekStart={weekStart}
         selectedDate={filter.date}
-        dotsByDate={dotsByDate}
+        dotsByDate={groupColorsByDate(items)}
         onSelect={date => toggleFilter('date', date)}
       />
       {visibleHorses.map(horse => (

@@ -4,12 +4,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Banner,
-  Card,
   EmptyState,
   LoadingState,
   Screen,
+  TextCard,
 } from '../index.js';
 import { RideCard } from '../rides/RideCard.js';
 import { RideFactsCard } from '../rides/RideFactsCard.js';
@@ -20,11 +19,7 @@ const SharedRideContent = ({ ride, message }) => {
   return (
     <>
       <RideCard ride={ride} route={route} />
-      {message ? (
-        <Card>
-          <AppText selectable>{message}</AppText>
-        </Card>
-      ) : null}
+      <TextCard text={message} />
       {ride.source !== 'manual' && (
         <Banner
           tone="neutral"

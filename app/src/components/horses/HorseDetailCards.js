@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/format.js';
-import { AppText, Card, DetailRow } from '../index.js';
+import { Card, DetailRow, TextCard } from '../index.js';
 
 const DetailCard = ({ title, valuesByField }) => {
   const { t } = useTranslation('horses');
@@ -33,11 +33,7 @@ export const HorseDetailCards = ({ horse }) => {
         }}
       />
       <DetailCard title={t('pedigree')} valuesByField={{ sire, dam }} />
-      {horse.notes ? (
-        <Card title={t('fields.notes')}>
-          <AppText selectable>{horse.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('fields.notes')} text={horse.notes} />
     </>
   );
 };

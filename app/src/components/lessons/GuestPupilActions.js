@@ -4,8 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { openDialer } from '../../utils/dialer.js';
 import { IconButton } from '../index.js';
 import { GuestPupilSheet } from './GuestPupilSheet.js';
 
@@ -32,7 +32,7 @@ export const GuestPupilActions = ({ guest }) => {
         <IconButton
           icon={Phone}
           label={t('pupils.call', { name })}
-          onPress={() => Linking.openURL(`tel:${phone.replaceAll(' ', '')}`)}
+          onPress={() => openDialer(phone)}
         />
       ) : null}
       <IconButton

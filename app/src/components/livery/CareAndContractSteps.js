@@ -4,11 +4,12 @@ import {
   findUsualFeeCents,
   vaccinationStepSchema,
 } from '@hoofspoor/shared/liveryOnboarding.js';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useCurrentContracts } from '../../hooks/useLivery.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useSuggestedValue } from '../../hooks/useSuggestedValue.js';
 import { FeedPlanEditor } from '../feedStock/FeedPlanEditor.js';
 import { useHasUnsavedChanges } from '../forms/unsavedChanges.js';
 import { useSchemaForm } from '../index.js';
@@ -16,17 +17,6 @@ import { ContractFields } from './ContractFields.js';
 import { LatestVaccinations } from './LatestVaccinations.js';
 import { OnboardingStep } from './OnboardingStep.js';
 import { VaccinationCheckField } from './VaccinationCheckField.js';
-
-/** Keeps the field `name` at `suggestion` until the user enters something else. */
-const useSuggestedValue = ({ getValues, setValue }, name, suggestion) => {
-  const previousSuggestionRef = useRef(null);
-  useEffect(() => {
-    if (getValues(name) === previousSuggestionRef.current) {
-      setValue(name, suggestion);
-    }
-    previousSuggestionRef.current = suggestion;
-  }, [getValues, setValue, name, suggestion]);
-};
 
 /** The last three steps, which complete a saved `contract` and activate it. */
 export const CareAndContractSteps = ({ contract, onActivated }) => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
 import { formatRelativeDay, formatStopwatch } from '../../utils/format.js';
 import { formatLungeInterval } from '../../utils/lungeText.js';
-import { AppText, Card, DetailRow, Figure } from '../index.js';
+import { AppText, Card, DetailRow, Figure, TextCard } from '../index.js';
 
 export const LungeLogCard = ({ log }) => {
   const { t } = useTranslation('lunge');
@@ -30,11 +30,7 @@ export const LungeLogCard = ({ log }) => {
         />
         <DetailRow label={t('log.author')} value={log.authorName} />
       </Card>
-      {log.notes ? (
-        <Card title={t('labels.notes')}>
-          <AppText>{log.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('labels.notes')} text={log.notes} />
     </>
   );
 };

@@ -12,6 +12,7 @@ import {
   usePrefetchedViews,
   useServerView,
 } from '../../hooks/useServerView.js';
+import { openDialer } from '../../utils/dialer.js';
 import { formatWeekday } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';
 
@@ -54,9 +55,7 @@ export const SupportRows = () => {
           icon={Phone}
           title={t('support.phone')}
           subtitle={support.phone}
-          onPress={() =>
-            Linking.openURL(`tel:${support.phone.replaceAll(' ', '')}`)
-          }
+          onPress={() => openDialer(support.phone)}
         />
       ) : null}
       <ListRow

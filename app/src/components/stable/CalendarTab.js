@@ -1,21 +1,11 @@
 import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
-import { rollups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { kindColors } from '../../constants/theme.js';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
 import { useStableAgenda } from '../../hooks/useStableAgenda.js';
+import { groupColorsByDate } from '../../utils/agendaColors.js';
 import { AgendaList } from '../dashboard/AgendaList.js';
 import { EmptyState } from '../index.js';
 import { DayPicker } from './DayPicker.js';
-
-const groupColorsByDate = items =>
-  Object.fromEntries(
-    rollups(
-      items,
-      dayItems => dayItems.map(item => kindColors[item.kind]),
-      item => item.date,
-    ),
-  );
 
 /** Lists the week from the selected day onwards. */
 export const CalendarTab = ({ stable }) => {

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaList } from '../../components/dashboard/AgendaList.js';
 import { WeekGrid } from '../../components/dashboard/WeekGrid.js';
+import { WeekPager } from '../../components/dashboard/WeekPager.js';
 import { WeekTotalsCard } from '../../components/dashboard/WeekTotalsCard.js';
 import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
 import {
   Banner,
   EmptyState,
   HorseIcon,
-  PeriodPager,
   Screen,
   Section,
 } from '../../components/index.js';
@@ -21,7 +21,6 @@ import {
   useRefresh,
 } from '../../hooks/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDateRange } from '../../utils/format.js';
 
 const NO_FILTER = { date: null, horseId: null };
 const WEEK_NAME_KEYS = { [-1]: 'lastWeek', 0: 'thisWeek', 1: 'nextWeek' };
@@ -59,15 +58,14 @@ export const DashboardScreen = ({ navigation }) => {
       onRefresh={refresh}
     >
       <ExtensionSlot slot="dashboard.alerts" />
-      <PeriodPager
-        title={formatDateRange(weekStart, weekEnd)}
+      <WeekPager
+        weekStart={weekStart}
         subtitle={
           weekOffset in WEEK_NAME_KEYS
             ? t(WEEK_NAME_KEYS[weekOffset])
             : undefined
         }
-        previousLabel={t('showPreviousWeek')}
-        nextLabel={t('showNextWeek')}
+
         onPrevious={() => showWeek(weekOffset - 1)}
         onNext={() => showWeek(weekOffset + 1)}
         onToday={weekOffset === 0 ? undefined : () => showWeek(0)}

@@ -10,13 +10,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ReminderSection } from '../../components/health/ReminderSection.js';
 import {
-  AppText,
   Banner,
   Card,
   DetailRow,
   IconButton,
   PillButton,
   Screen,
+  TextCard,
 } from '../../components/index.js';
 import { PhotoGrid } from '../../components/photos/PhotoGrid.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
@@ -78,11 +78,7 @@ const HealthRecordDetail = ({ record, horse, navigation }) => {
         />
         <DetailRow label={t('fields.author')} value={record.authorName} />
       </Card>
-      {record.notes ? (
-        <Card title={t('labels.notes')}>
-          <AppText selectable>{record.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('labels.notes')} text={record.notes} />
       <PhotoGrid photoKeys={record.photoKeys} />
       {reminder ? <ReminderSection reminder={reminder} /> : null}
       {isSuperseded ? (

@@ -7,11 +7,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Card,
   IconButton,
   PillButton,
   Screen,
+  TextCard,
 } from '../../components/index.js';
 import { BankDetailsCard } from '../../components/invoices/BankDetailsCard.js';
 import { InvoiceLinesCard } from '../../components/invoices/InvoiceLinesCard.js';
@@ -78,11 +77,7 @@ const InvoiceDetail = ({ invoice, navigation }) => {
     >
       <InvoiceSummaryCard invoice={displayedInvoice} isManager={isManager} />
       <InvoiceLinesCard invoice={displayedInvoice} />
-      {invoice.note ? (
-        <Card title={t('form.note')}>
-          <AppText selectable>{invoice.note}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('form.note')} text={invoice.note} />
       <PaymentList invoice={invoice} isManager={isManager} />
       {isManager ? <InvoiceMenu invoice={invoice} /> : null}
       {!isManager && hasBalance && invoice.number ? (

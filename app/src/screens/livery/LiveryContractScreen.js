@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { FeedPlanEditor } from '../../components/feedStock/FeedPlanEditor.js';
 import { FeedPlanRows } from '../../components/feedStock/FeedPlanRows.js';
 import {
-  AppText,
   Banner,
-  Card,
   IconButton,
   PillButton,
   Screen,
   Section,
+  TextCard,
 } from '../../components/index.js';
 import { ContractManagerMenu } from '../../components/livery/ContractManagerMenu.js';
 import { ContractSummary } from '../../components/livery/ContractSummary.js';
@@ -95,11 +94,7 @@ const LiveryContract = ({ contract, navigation }) => {
           <FeedPlanRows recipientId={contract.id} />
         )}
       </Section>
-      {contract.terms ? (
-        <Card title={t('contract.terms')}>
-          <AppText selectable>{contract.terms}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('contract.terms')} text={contract.terms} />
       {isManager ? <ContractManagerMenu contract={contract} /> : null}
     </Screen>
   );

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ExtensionSlot } from '../../components/extensions/ExtensionSlot.js';
 import { MenuSlot } from '../../components/extensions/MenuSlot.js';
 import {
-  AppText,
   Banner,
-  Card,
   IconButton,
   PillButton,
   Screen,
+  TextCard,
 } from '../../components/index.js';
 import { PhotoCarousel } from '../../components/photos/PhotoCarousel.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
@@ -71,11 +70,7 @@ const RideDetail = ({ ride, navigation }) => {
         />
       )}
       <RideFactsCard ride={ride} horseName={horseName} isOwnRide={isOwnRide} />
-      {ride.notes ? (
-        <Card title={t('labels.notes')}>
-          <AppText selectable>{ride.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('labels.notes')} text={ride.notes} />
       {ride.photoKeys.length > 0 && (
         <PhotoCarousel photoKeys={ride.photoKeys} />
       )}

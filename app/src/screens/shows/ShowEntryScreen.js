@@ -6,13 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VaccinationCheck } from '../../components/health/VaccinationCheck.js';
 import {
-  AppText,
-  Card,
   IconButton,
   ListGroup,
   ListRow,
   PillButton,
   Screen,
+  TextCard,
 } from '../../components/index.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
@@ -71,11 +70,7 @@ const ShowEntryDetail = ({ entry, navigation }) => {
     >
       <ReadOnlyBanner feature="shows" />
       <ResultCard entry={entry} />
-      {entry.notes ? (
-        <Card title={t('labels.notes')}>
-          <AppText>{entry.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('labels.notes')} text={entry.notes} />
       {horse && isFuture && entry.result === 'entered' ? (
         <VaccinationCheck horse={horse} date={date} />
       ) : null}

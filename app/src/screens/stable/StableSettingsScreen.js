@@ -10,19 +10,13 @@ import {
   Screen,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
+import { BankDetailRows } from '../../components/stable/BankDetailRows.js';
 import { ContactCard } from '../../components/stable/ContactCard.js';
 import { ManagersSection } from '../../components/stable/ManagersSection.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
 import { useStables } from '../../hooks/useStables.js';
-
-const BANK_FIELDS = [
-  'bankName',
-  'bankAccountName',
-  'bankAccountNumber',
-  'bankBranchCode',
-];
 
 const StableSettings = ({ stable, navigation }) => {
   const { t } = useTranslation('stable');
@@ -64,13 +58,7 @@ const StableSettings = ({ stable, navigation }) => {
           label={t('fields.paymentTermDays')}
           value={t('dayCount', { count: stable.paymentTermDays })}
         />
-        {BANK_FIELDS.map(field => (
-          <DetailRow
-            key={field}
-            label={t(`fields.${field}`)}
-            value={stable[field]}
-          />
-        ))}
+        <BankDetailRows party={stable} />
       </Card>
       <ManagersSection stable={stable} />
       {hasOwnStable ? null : (

@@ -3,12 +3,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Card,
   DetailRow,
   IconButton,
   PillButton,
   Screen,
+  TextCard,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
@@ -58,11 +58,7 @@ const YardEvent = ({ event, navigation }) => {
           )}
         />
       </Card>
-      {event.notes ? (
-        <Card title={t('labels.notes')}>
-          <AppText selectable>{event.notes}</AppText>
-        </Card>
-      ) : null}
+      <TextCard title={t('labels.notes')} text={event.notes} />
       {stable?.isManager ? (
         <PillButton
           variant="danger"

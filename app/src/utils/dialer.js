@@ -1,0 +1,4 @@
+import { Linking } from 'react-native';
+
+export const openDialer = phoneNumber =>
+  Linking.openURL(`tel:${phoneNumber.replaceAll(' ', '')}`);
