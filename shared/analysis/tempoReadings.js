@@ -3,14 +3,15 @@ import { TEMPO_WINDOW_MS } from '../track/tempo.js';
 
 /**
  * Returns `{t, elapsedS, gait, stridesPerMin, strideM}` for each sample of
- * `profile` that has a tempo. A tempo describes the window that ends at `t`,
- * so speed, gait and `elapsedS` come from the middle of that window.
+ * `profile` that has a tempo. A tempo describes the window that ends at its
+ * sample, so a reading's time, speed and gait are those of the window's middle.
  */
 export const listTempoReadings = profile => {
   const readings = [];
   let middleIndex = 0;
-  for (const { t, stridesPerMin } of profile) {
-    while (profile[middleIndex].t < t - TEMPO_WINDOW_MS / 2) {
+  for (const { t: windowEndT, stridesPerMin } of profile) {
+    const t = windowEndT - TEMPO_WINDOW_MS / 2;
+    while (profile[middleIndex].t < t) {
       middleIndex++;
     }
     const { elapsedS, gait, speedMs } = profile[middleIndex];

@@ -1,9 +1,10 @@
-import { greatest } from 'd3-array';
+import { greatest, quantileSorted } from 'd3-array';
 import { GAIT_SPEEDS_KMH } from './gaits.js';
 
 const MIN_BOUNCE_HZ = 1.1;
 const MAX_BOUNCE_HZ = 3.7;
 const MAX_NOISE_BAND_HZ = 6;
+const LOCAL_NOISE_HALF_BAND_HZ = 0.9;
 const MIN_PEAK_AMPLITUDE = 0.1;
 const MIN_PEAK_TO_NOISE_RATIO = 4;
 const SECOND_HARMONIC_WEIGHT = 0.5;
@@ -47,23 +48,40 @@ const computeLikelihood = (value, [min, usualMin, usualMax, max]) =>
     ),
   );
 
+const measureNoiseFloor = (amplitudes, startBin, endBin) =>
+  quantileSorted(amplitudes.slice(startBin, endBin).sort(), 0.5);
+
 /** Lists the local maxima in the bounce band that stand clear of the noise. */
 const findPeaks = ({ amplitudes, binWidthHz }) => {
   const toBin = frequencyHz => Math.round(frequencyHz / binWidthHz);
   const firstBin = toBin(MIN_BOUNCE_HZ);
   const lastBin = toBin(MAX_BOUNCE_HZ);
-  const noiseBand = amplitudes.slice(firstBin, toBin(MAX_NOISE_BAND_HZ)).sort();
-  const noiseFloor = noiseBand[Math.floor(noiseBand.length / 2)];
+  const noiseFloor = measureNoiseFloor(
+    amplitudes,
+    firstBin,
+    toBin(MAX_NOISE_BAND_HZ),
+  );
+  const localBinCount = toBin(LOCAL_NOISE_HALF_BAND_HZ);
   const threshold = Math.max(
     MIN_PEAK_AMPLITUDE,
     MIN_PEAK_TO_NOISE_RATIO * noiseFloor,
   );
+  // A car or a swinging bag raises one broad band, whose ripples are no rhythm.
+  const isNarrowPeak = bin =>
+    amplitudes[bin] >=
+    MIN_PEAK_TO_NOISE_RATIO *
+      measureNoiseFloor(
+        amplitudes,
+        bin - localBinCount,
+        bin + localBinCount + 1,
+      );
   const peaks = [];
   for (let bin = firstBin; bin <= lastBin; bin += 1) {
     const left = amplitudes[bin - 1];
     const amplitude = amplitudes[bin];
     const right = amplitudes[bin + 1];
-    if (amplitude >= threshold && amplitude > left && amplitude >= right) {
+    const isLocalMaximum = amplitude > left && amplitude >= right;
+    if (isLocalMaximum && amplitude >= threshold && isNarrowPeak(bin)) {
       // The vertex of the parabola through the three bins.
       const offset = (left - right) / (2 * (left - 2 * amplitude + right));
       const frequencyHz = (bin + offset) * binWidthHz;
