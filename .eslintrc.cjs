@@ -217,6 +217,7 @@ module.exports = {
         ]),
       },
     },
+    { files: ['shared/**/*.js'], globals: { setTimeout: 'readonly' } },
     {
       files: ['app/**/*.js', 'shared/**/*.js'],
       rules: {

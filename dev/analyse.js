@@ -20,7 +20,7 @@ const analyzeFile = filePath => {
 };
 
 try {
-  console.log(JSON.stringify(analyzeFile(process.argv[2])));
+  console.log(JSON.stringify(await analyzeFile(process.argv[2])));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

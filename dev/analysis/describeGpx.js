@@ -26,10 +26,10 @@ const describeTrail = ({ route, rideErrorCode }) => ({
   trailOnlyReason: getErrorMessage(rideErrorCode),
 });
 
-/** Throws an Error with the app's English message if it would refuse `text`. */
-export const describeGpx = text => {
+/** Rejects with the app's English message if it would refuse `text`. */
+export const describeGpx = async text => {
   try {
-    const imported = importGpx(text);
+    const imported = await importGpx(text);
     return imported.track
       ? describeTrack(imported.track)
       : describeTrail(imported);

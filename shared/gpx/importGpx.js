@@ -1,6 +1,7 @@
 import { max, mode, pairs, sum } from 'd3-array';
 import { DAY_MS, HOUR_MS } from '../dates.js';
-import { buildTrack } from '../track/buildTrack.js';
+import { runInTimeSlices } from '../timeSlices.js';
+import { MAX_SIGNAL_GAP_MS, buildTrackInSteps } from '../track/buildTrack.js';
 import { MAX_HORSE_SPEED_KMH } from '../track/gaits.js';
 import {
   KMH_PER_MS,
@@ -9,13 +10,11 @@ import {
 } from '../track/geometry.js';
 import { countRoutePoints, getTrackRoute } from '../track/route.js';
 import { GpxError } from './gpxError.js';
-import { parseGpx } from './parseGpx.js';
+import { parseGpxInSteps } from './parseGpx.js';
 
 // Route planners write placeholder times in 1970 or the year 1.
 const MIN_TIMESTAMP_MS = Date.UTC(1990, 0, 1);
 const MIN_TIMED_POINT_RATIO = 0.9;
-// A longer gap is an overnight stop or a corrupt timestamp, not lost signal.
-const MAX_POINT_GAP_MS = 6 * HOUR_MS;
 const INTERVAL_SAMPLE_SIZE = 500;
 const MIN_REGULAR_INTERVAL_RATIO = 0.6;
 // More than this means a route that was spliced or reversed in an editor.
@@ -30,7 +29,10 @@ const filterRoutePoints = (route, isKept) =>
 const splitAtTimeGaps = line => {
   const parts = [[]];
   line.forEach((point, index) => {
-    if (index > 0 && Math.abs(point.t - line[index - 1].t) > MAX_POINT_GAP_MS) {
+    if (
+      index > 0 &&
+      Math.abs(point.t - line[index - 1].t) > MAX_SIGNAL_GAP_MS
+    ) {
       parts.push([]);
     }
     parts[parts.length - 1].push(point);
@@ -66,6 +68,7 @@ const buildRawSegments = lines => {
         endT,
         fixes,
         isDriftFree: isLoggedOnMovement(fixes),
+        isSmoothed: true,
       });
       previousEndT = endT;
     }
@@ -108,7 +111,7 @@ const findTimingError = ({ timedLines, segments }, nowMs) => {
     : null;
 };
 
-const buildRideTrack = (lines, nowMs) => {
+const buildRideTrack = async (lines, nowMs) => {
   const timedLines = filterRoutePoints(lines, ({ t }) => t >= MIN_TIMESTAMP_MS);
   const segments = buildRawSegments(timedLines.flatMap(splitAtTimeGaps));
   const hasTimes =
@@ -121,19 +124,21 @@ const buildRideTrack = (lines, nowMs) => {
   if (rideErrorCode) {
     return { track: null, rideErrorCode };
   }
-  const track = buildTrack(segments);
+  const track = await runInTimeSlices(buildTrackInSteps(segments));
   return getTrackRoute(track).length > 0
     ? { track, rideErrorCode: null }
     : { track: null, rideErrorCode: 'gpx_no_movement' };
 };
 
 /**
- * Returns `{name, route, track, rideErrorCode}`. `route` can become a trail.
+ * Resolves to `{name, route, track, rideErrorCode}`. `route` can become a trail.
  * `track` is null when the file cannot be a ride, and `rideErrorCode` then
- * gives the cause. Throws GpxError when the file can be neither.
+ * gives the cause. Rejects with GpxError when the file can be neither.
  */
-export const importGpx = (text, nowMs = Date.now()) => {
-  const { name, trackLines, routeLines } = parseGpx(text);
+export const importGpx = async (text, nowMs = Date.now()) => {
+  const { name, trackLines, routeLines } = await runInTimeSlices(
+    parseGpxInSteps(text),
+  );
   const recordedLines = filterRoutePoints(trackLines, isValidPosition);
   // A file with both holds the same course twice, and the track is finer.
   const route =
@@ -143,5 +148,5 @@ export const importGpx = (text, nowMs = Date.now()) => {
   if (route.length === 0) {
     throw new GpxError('gpx_no_route', 'no track or route has 2 valid points');
   }
-  return { name, route, ...buildRideTrack(recordedLines, nowMs) };
+  return { name, route, ...(await buildRideTrack(recordedLines, nowMs)) };
 };

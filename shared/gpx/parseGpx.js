@@ -5,6 +5,7 @@ import { GpxError } from './gpxError.js';
 const MAX_FILE_MB = 40;
 export const MAX_GPX_BYTES = MAX_FILE_MB * 1000 * 1000;
 
+const MIN_CHUNK_LENGTH = 32768;
 const MAX_ELEMENT_DEPTH = 32;
 const FORMATS_BY_ROOT = new Map([
   ['kml', 'KML'],
@@ -66,7 +67,7 @@ const assertGpxRoot = rootName => {
   }
 };
 
-const createPoint = ({ lat, lon }, getContext) => {
+const createPoint = ({ lat, lon }, getPointLineNumber) => {
   const point = {
     t: null,
     lat: parseNumber(lat),
@@ -78,7 +79,7 @@ const createPoint = ({ lat, lon }, getContext) => {
   // A watch without a fix omits both attributes. Anything else is corruption.
   if (Number.isNaN(point.lat + point.lng) && (lat || lon)) {
     throw new GpxError(
-      `gpx_invalid_position:${getContext().line + 1}`,
+      `gpx_invalid_position:${getPointLineNumber()}`,
       `lat "${lat}" and lon "${lon}" are not both numbers`,
     );
   }
@@ -86,10 +87,10 @@ const createPoint = ({ lat, lon }, getContext) => {
 };
 
 /**
- * Returns `{name, trackLines, routeLines}`, with one array of unvalidated
- * points for each <trkseg> and <rte>. Throws GpxError.
+ * A task that returns `{name, trackLines, routeLines}`, with one array of
+ * unvalidated points for each <trkseg> and <rte>. Throws GpxError.
  */
-export const parseGpx = text => {
+export function* parseGpxInSteps(text) {
   assertGpxSize(text.length);
   if (!/\S/.test(text)) {
     throw new GpxError('gpx_empty', 'text is empty');
@@ -104,6 +105,11 @@ export const parseGpx = text => {
   let point = null;
   // Null while the current element's text is not needed.
   let content = null;
+  let chunkStart = 0;
+
+  // The parser counts lines from the start of the current chunk.
+  const getLineNumber = getContext =>
+    text.slice(0, chunkStart).split('\n').length + getContext().line;
 
   const handleOpenTag = (
     tagName,
@@ -119,14 +125,14 @@ export const parseGpx = text => {
     }
     if (openElements.push(name) > MAX_ELEMENT_DEPTH) {
       throw new GpxError(
-        `gpx_damaged:${getContext().line + 1}`,
+        `gpx_damaged:${getLineNumber(getContext)}`,
         `element depth exceeds ${MAX_ELEMENT_DEPTH}`,
       );
     }
     if (point !== null) {
       content = POINT_FIELDS.has(name) ? '' : null;
     } else if (name === 'trkpt' || name === 'rtept') {
-      point = createPoint(getAttributes(), getContext);
+      point = createPoint(getAttributes(), () => getLineNumber(getContext));
       line.push(point);
     } else if (name === 'trk' || name === 'trkseg' || name === 'rte') {
       line = [];
@@ -158,12 +164,14 @@ export const parseGpx = text => {
     assertGpxRoot(rootName);
     const hasRootEndTag = /<\/(\w+:)?gpx\s*>/i.test(text);
     throw new GpxError(
-      hasRootEndTag ? `gpx_damaged:${getContext().line + 1}` : 'gpx_truncated',
+      hasRootEndTag
+        ? `gpx_damaged:${getLineNumber(getContext)}`
+        : 'gpx_truncated',
       error.message,
     );
   };
 
-  new Parser()
+  const parser = new Parser()
     .on('openTag', handleOpenTag)
     .on('closeTag', handleCloseTag)
     .on('text', (value, decodeEntities) => {
@@ -176,11 +184,19 @@ export const parseGpx = text => {
         content += value;
       }
     })
-    .on('error', handleError)
-    .parse(text);
+    .on('error', handleError);
+  while (chunkStart < text.length) {
+    // A chunk that ends with a tag leaves nothing buffered in the parser.
+    const chunkEnd =
+      text.indexOf('>', chunkStart + MIN_CHUNK_LENGTH) + 1 || text.length;
+    parser.write(text.slice(chunkStart, chunkEnd));
+    chunkStart = chunkEnd;
+    yield;
+  }
+  parser.end();
 
   const names = ['trk', 'rte', 'metadata', 'gpx'].map(parentName =>
     namesByParent.get(parentName),
   );
   return { name: names.find(Boolean) ?? null, trackLines, routeLines };
-};
+}

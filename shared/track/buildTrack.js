@@ -1,16 +1,21 @@
 // A track is `{segments: [{startT, endT, points}]}`, one segment per unpaused
 // interval. A point is `{t, lat, lng, altM, speedMs, accuracyM, accelMag,
 // stridesPerMin}`; all but the first three may be null.
+import { HOUR_MS } from '../dates.js';
+import { runToCompletion } from '../timeSlices.js';
 import { createFixFilter } from './fixFilter.js';
 
 export const MAX_TRACK_POINTS = 150000;
+// A longer gap is an overnight stop or a wrong clock, not lost signal.
+export const MAX_SIGNAL_GAP_MS = 6 * HOUR_MS;
+const FIXES_PER_STEP = 500;
 
-const filterSegment = ({ startT, endT, fixes, isDriftFree }) => {
+function* filterSegment({ startT, endT, fixes, ...sourceOptions }) {
   let segment = { startT, endT, points: [] };
   const segments = [segment];
   const filter = createFixFilter({
     startT,
-    isDriftFree,
+    ...sourceOptions,
     onPoint: point => segment.points.push(point),
     onDiscontinuity: t => {
       // A single position before a jump is a stale fix that was repeated.
@@ -23,14 +28,17 @@ const filterSegment = ({ startT, endT, fixes, isDriftFree }) => {
       segments.push(segment);
     },
   });
-  for (const fix of fixes) {
-    if (fix.t <= endT) {
-      filter.addFix(fix);
+  for (let index = 0; index < fixes.length; index++) {
+    if (index % FIXES_PER_STEP === 0) {
+      yield;
+    }
+    if (fixes[index].t <= endT) {
+      filter.addFix(fixes[index]);
     }
   }
   filter.flush();
   return segments;
-};
+}
 
 export const countTrackPoints = track =>
   track.segments.reduce((count, { points }) => count + points.length, 0);
@@ -48,6 +56,14 @@ const downsampleTrack = track => {
   };
 };
 
-/** Builds a track from unfiltered `[{startT, endT, fixes, isDriftFree?}]`. */
+/** A task that builds a track from unfiltered `[{startT, endT, fixes, isDriftFree?, isSmoothed?}]`. */
+export function* buildTrackInSteps(rawSegments) {
+  const segmentGroups = [];
+  for (const rawSegment of rawSegments) {
+    segmentGroups.push(yield* filterSegment(rawSegment));
+  }
+  return downsampleTrack({ segments: segmentGroups.flat() });
+}
+
 export const buildTrack = rawSegments =>
-  downsampleTrack({ segments: rawSegments.flatMap(filterSegment) });
+  runToCompletion(buildTrackInSteps(rawSegments));

@@ -1,36 +1,24 @@
-import { GAIT_SPEEDS_KMH } from './gaits.js';
-import { KMH_PER_MS, measureDistanceM, measureSpeedMs } from './geometry.js';
+import { measureDistanceM, measureSpeedMs } from './geometry.js';
+import {
+  MIN_MOVING_SPEED_MS,
+  createMovementDetector,
+} from './movementDetector.js';
 
-const MIN_MOVING_SPEED_MS = GAIT_SPEEDS_KMH.halt.max / KMH_PER_MS;
-const MIN_DRIFT_RADIUS_M = 12;
-const DRIFT_RADIUS_PER_ACCURACY = 1.5;
 const MAX_DRIFT_M = 60;
 // Position noise inflates the sum of shorter steps.
 const MIN_STEP_M = 2.5;
 const MAX_STEP_S = 3;
 
-const hasMovingSpeed = fix => fix.speedMs >= MIN_MOVING_SPEED_MS;
-
-const getDriftRadiusM = (fix, hasReportedSpeed) => {
-  const radiusM = Math.max(
-    MIN_DRIFT_RADIUS_M,
-    DRIFT_RADIUS_PER_ACCURACY * (fix.accuracyM ?? 0),
-  );
-  // Android reports a standstill as a missing speed.
-  const isReportedStationary = hasReportedSpeed && !hasMovingSpeed(fix);
-  return isReportedStationary ? 2 * radiusM : radiusM;
-};
-
 /**
  * Drops the position drift of a stationary phone. The receiver's speed proves
- * movement at once. Without it, fixes are buffered until they leave the drift
+ * movement. Without it, fixes are buffered until they leave the drift
  * radius at walking speed or faster.
  */
 export const createDriftFilter = ({ onPoint }) => {
+  const detector = createMovementDetector();
   let lastPoint = null;
   let lastMovingFix = null;
   let buffer = [];
-  let hasReportedSpeed = false;
 
   const emitPoint = fix => {
     lastPoint = fix;
@@ -42,7 +30,8 @@ export const createDriftFilter = ({ onPoint }) => {
       const stepM = measureDistanceM(lastPoint, fix);
       const stepS = (fix.t - lastPoint.t) / 1000;
       const isSlowStep =
-        stepS >= MAX_STEP_S && stepM / stepS >= MIN_MOVING_SPEED_MS;
+        stepS >= MAX_STEP_S &&
+        (stepM / stepS >= MIN_MOVING_SPEED_MS || fix.stridesPerMin !== null);
       const progressM = Math.min(stepM, (fix.speedMs ?? Infinity) * stepS);
       if (progressM >= MIN_STEP_M || isSlowStep) {
         emitPoint(fix);
@@ -52,8 +41,7 @@ export const createDriftFilter = ({ onPoint }) => {
     buffer = [lastMovingFix];
   };
 
-  const bufferFix = fix => {
-    const radiusM = getDriftRadiusM(fix, hasReportedSpeed);
+  const bufferFix = (fix, radiusM) => {
     const windowStartT = fix.t - (radiusM / MIN_MOVING_SPEED_MS) * 1000;
     buffer.push(fix);
     while (buffer[1].t <= windowStartT) {
@@ -75,18 +63,15 @@ export const createDriftFilter = ({ onPoint }) => {
   };
 
   return {
-    addFix: fix => {
-      hasReportedSpeed ||= fix.speedMs !== null;
+    addFix: (fix, { jitterMs }) => {
+      const { movingFixCount, driftRadiusM } = detector.addFix(fix, jitterMs);
       if (lastPoint === null) {
         buffer = [fix];
         emitPoint(fix);
-      } else if (
-        hasMovingSpeed(fix) &&
-        hasMovingSpeed(buffer[buffer.length - 1])
-      ) {
-        emitMovingFixes([fix]);
+      } else if (movingFixCount > 0) {
+        emitMovingFixes([...buffer.slice(1), fix].slice(-movingFixCount));
       } else {
-        bufferFix(fix);
+        bufferFix(fix, driftRadiusM);
       }
     },
     /** Ends the input, emitting the last metres if the phone was moving. */

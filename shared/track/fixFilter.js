@@ -1,6 +1,8 @@
 import { createDriftFilter } from './driftFilter.js';
 import { isValidPosition } from './geometry.js';
+import { createMovementEstimator } from './movementEstimator.js';
 import { createOutlierFilter } from './outlierFilter.js';
+import { createPositionSmoother } from './positionSmoother.js';
 
 export const MAX_ACCURACY_M = 30;
 const MAX_ALTITUDE_M = 9000;
@@ -35,29 +37,50 @@ export const isUsableFix = fix => {
   );
 };
 
+const createPassThrough = addFix => ({ addFix, flush: () => {} });
+
+/** The stages that follow the outlier filter, for one unbroken line. */
+const createLineFilter = ({ onPoint, isDriftFree, isSmoothed }) => {
+  const estimator = createMovementEstimator();
+  const driftFilter = isDriftFree
+    ? createPassThrough(fix => onPoint(fix))
+    : createDriftFilter({ onPoint });
+  const smoother = isSmoothed
+    ? createPassThrough(driftFilter.addFix)
+    : createPositionSmoother({ onFix: driftFilter.addFix });
+  return {
+    addFix: fix => {
+      estimator.addFix(fix);
+      smoother.addFix(fix, estimator.getMovement());
+    },
+    flush: () => {
+      smoother.flush();
+      driftFilter.flush();
+    },
+    getMovement: estimator.getMovement,
+  };
+};
+
 /**
  * Filters the fixes of one unpaused segment that began at `startT`, in
  * constant time and memory per fix. `onPoint` receives each kept point.
  * `onDiscontinuity(t)` means that the next point does not join the previous.
- * `isDriftFree` means that the source already omits stationary fixes.
+ * `isDriftFree` means that the source already omits stationary fixes, and
+ * `isSmoothed` that it has already removed position noise.
  */
 export const createFixFilter = ({
   startT,
-  onPoint,
   onDiscontinuity,
-  isDriftFree = false,
+  ...lineOptions
 }) => {
-  const createDriftStage = () =>
-    isDriftFree
-      ? { addFix: onPoint, flush: () => {} }
-      : createDriftFilter({ onPoint });
   let lastT = startT - 1;
-  let driftFilter = createDriftStage();
+  let lineFilter = createLineFilter(lineOptions);
   const outlierFilter = createOutlierFilter({
-    onFix: fix => driftFilter.addFix(fix),
+    getJitterMs: () => lineFilter.getMovement().jitterMs,
+    onFix: fix => lineFilter.addFix(fix),
     onDiscontinuity: t => {
-      driftFilter.flush();
-      driftFilter = createDriftStage();
+      lineFilter.flush();
+      lineFilter = createLineFilter(lineOptions);
       onDiscontinuity(t);
     },
   });
@@ -72,8 +95,9 @@ export const createFixFilter = ({
     },
     flush: () => {
       outlierFilter.flush();
-      driftFilter.flush();
+      lineFilter.flush();
     },
-    getSpeedMs: outlierFilter.getSpeedMs,
+    getSpeedMs: () =>
+      outlierFilter.getLastFix()?.speedMs ?? lineFilter.getMovement().speedMs,
   };
 };

@@ -6,12 +6,13 @@ const CONFIRMATION_FIX_COUNT = 5;
 const SPIKE_MAX_INTERVAL_S = 3;
 const SPIKE_SPEED_RATIO = 1.5;
 const SPIKE_TOLERANCE_M = 9;
+const SPIKE_TOLERANCE_M_PER_JITTER = 2;
 
 const measureRunSpeedMs = run =>
   run.length > 1 ? measureSpeedMs(run[0], run[run.length - 1]) : null;
 
 /** Returns the speed from `run` to `fix`, or Infinity if it is implausible. */
-const measureJoinSpeedMs = (run, fix) => {
+const measureJoinSpeedMs = (run, fix, toleranceM) => {
   if (run.length === 0) {
     return Infinity;
   }
@@ -19,10 +20,10 @@ const measureJoinSpeedMs = (run, fix) => {
   const intervalS = (fix.t - previous.t) / 1000;
   const distanceM = measureDistanceM(previous, fix);
   const speedMs = distanceM / intervalS;
-  if (intervalS <= SPIKE_MAX_INTERVAL_S && distanceM > SPIKE_TOLERANCE_M) {
+  if (intervalS <= SPIKE_MAX_INTERVAL_S && distanceM > toleranceM) {
     const expectedSpeedMs = fix.speedMs ?? measureRunSpeedMs(run) ?? speedMs;
     const expectedDistanceM = expectedSpeedMs * intervalS;
-    if (distanceM > expectedDistanceM * SPIKE_SPEED_RATIO + SPIKE_TOLERANCE_M) {
+    if (distanceM > expectedDistanceM * SPIKE_SPEED_RATIO + toleranceM) {
       return Infinity;
     }
   }
@@ -35,7 +36,11 @@ const measureJoinSpeedMs = (run, fix) => {
  * trust. A candidate run that outlasts the current one replaces it, so a bad
  * first fix cannot reject the rest; `onDiscontinuity` then reports the jump.
  */
-export const createOutlierFilter = ({ onFix, onDiscontinuity }) => {
+export const createOutlierFilter = ({
+  getJitterMs,
+  onFix,
+  onDiscontinuity,
+}) => {
   let currentRun = [];
   let candidateRun = [];
   let isConfirmed = false;
@@ -70,8 +75,14 @@ export const createOutlierFilter = ({ onFix, onDiscontinuity }) => {
 
   return {
     addFix: fix => {
-      const currentSpeedMs = measureJoinSpeedMs(currentRun, fix);
-      const candidateSpeedMs = measureJoinSpeedMs(candidateRun, fix);
+      const toleranceM =
+        SPIKE_TOLERANCE_M + SPIKE_TOLERANCE_M_PER_JITTER * getJitterMs();
+      const currentSpeedMs = measureJoinSpeedMs(currentRun, fix, toleranceM);
+      const candidateSpeedMs = measureJoinSpeedMs(
+        candidateRun,
+        fix,
+        toleranceM,
+      );
       // After a signal gap both runs fit about equally, so the longer one wins.
       if (
         candidateSpeedMs / candidateRun.length <
@@ -92,9 +103,6 @@ export const createOutlierFilter = ({ onFix, onDiscontinuity }) => {
         );
       }
     },
-    getSpeedMs: () =>
-      currentRun[currentRun.length - 1]?.speedMs ??
-      measureRunSpeedMs(currentRun) ??
-      0,
+    getLastFix: () => currentRun[currentRun.length - 1],
   };
 };

@@ -100,6 +100,7 @@ const buildSegmentProfile = (segment, { segmentIndex, offsetS, offsetM }) => {
       stepM,
       speedMs: point.speedMs ?? 0,
       altM: point.altM ?? null,
+      altResidualM: 0,
       stridesPerMin: point.stridesPerMin ?? null,
       gait: null,
     };
@@ -108,6 +109,7 @@ const buildSegmentProfile = (segment, { segmentIndex, offsetS, offsetM }) => {
   const altitudes = smoothAltitudes(samples);
   samples.forEach((sample, index) => {
     sample.speedMs = speeds[index];
+    sample.altResidualM = Math.abs(sample.altM - altitudes[index]);
     sample.altM = altitudes[index];
   });
   classifySamples(samples).forEach((gait, index) => {
@@ -120,6 +122,7 @@ const buildSegmentProfile = (segment, { segmentIndex, offsetS, offsetM }) => {
  * Returns one sample per point, with smoothed `speedMs`, `altM` and `gait`.
  * `elapsedS` and `distanceM` are cumulative and exclude pauses. `stepS` and
  * `stepM` measure from the previous sample, and are 0 at a segment's start.
+ * `altResidualM` is the distance of the measured altitude from `altM`.
  */
 export const buildTrackProfile = track => {
   let offsetS = 0;

@@ -3,10 +3,12 @@ import { measureSpeedMs } from './geometry.js';
 
 // Over a longer step, reported speeds say little and position noise is minor.
 const MAX_SHORT_STEP_S = 4;
-const MAX_CLEAN_SPEED_JITTER = 0.75;
-// Seconds of chord on each side of a step, for each m/s of jitter.
-const CHORD_S_PER_JITTER = 4;
-const MAX_HALF_CHORD_S = 8;
+const MAX_CLEAN_SPEED_JITTER = 0.15;
+// Up to this jitter, noise varies the steps' lengths but adds little to their sum.
+const MAX_UNBIASED_SPEED_JITTER = 1.5;
+// Seconds on each side of a step, for each m/s of jitter.
+const WINDOW_S_PER_JITTER = 16;
+const MAX_HALF_WINDOW_S = 8;
 
 const isShortStep = ({ stepS }) => stepS > 0 && stepS <= MAX_SHORT_STEP_S;
 
@@ -14,23 +16,27 @@ const isShortStep = ({ stepS }) => stepS > 0 && stepS <= MAX_SHORT_STEP_S;
 const measureSpeedJitter = (speeds, indexes) =>
   median(indexes, index => Math.abs(speeds[index] - speeds[index - 1])) ?? 0;
 
-const measureChordSpeedMs = (samples, index, halfChordMs) => {
+const measurePathSpeedMs = (from, to) =>
+  (to.distanceM - from.distanceM) / ((to.t - from.t) / 1000);
+
+/** Returns the first and last sample within `halfWindowMs` of the step to `index`. */
+const findWindowEnds = (samples, index, halfWindowMs) => {
   let firstIndex = index - 1;
   let lastIndex = index;
-  while (samples[firstIndex - 1]?.t >= samples[index - 1].t - halfChordMs) {
+  while (samples[firstIndex - 1]?.t >= samples[index - 1].t - halfWindowMs) {
     firstIndex--;
   }
-  while (samples[lastIndex + 1]?.t <= samples[index].t + halfChordMs) {
+  while (samples[lastIndex + 1]?.t <= samples[index].t + halfWindowMs) {
     lastIndex++;
   }
-  return measureSpeedMs(samples[firstIndex], samples[lastIndex]);
+  return [samples[firstIndex], samples[lastIndex]];
 };
 
 /**
  * Returns the speed of the step to each of one segment's `samples`. The
  * receiver's Doppler speed is used where reported. Otherwise speed comes from
- * positions: noise lengthens every step, so noisy ones are measured over a
- * chord. Clean ones are not, because a chord cuts across circles.
+ * positions, over a window that widens with their noise. Only very noisy ones
+ * are measured along its chord, because a chord cuts across circles.
  */
 export const measureStepSpeeds = samples => {
   const noiseProneIndexes = [];
@@ -46,12 +52,18 @@ export const measureStepSpeeds = samples => {
   });
   const speedJitter = measureSpeedJitter(speeds, noiseProneIndexes);
   if (speedJitter > MAX_CLEAN_SPEED_JITTER) {
-    const halfChordS = Math.min(
-      MAX_HALF_CHORD_S,
-      CHORD_S_PER_JITTER * speedJitter,
+    const halfWindowS = Math.min(
+      MAX_HALF_WINDOW_S,
+      WINDOW_S_PER_JITTER * speedJitter,
     );
+    const measureWindowSpeedMs =
+      speedJitter > MAX_UNBIASED_SPEED_JITTER
+        ? measureSpeedMs
+        : measurePathSpeedMs;
     for (const index of noiseProneIndexes) {
-      speeds[index] = measureChordSpeedMs(samples, index, halfChordS * 1000);
+      speeds[index] = measureWindowSpeedMs(
+        ...findWindowEnds(samples, index, halfWindowS * 1000),
+      );
     }
   }
   return speeds;

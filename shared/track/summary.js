@@ -1,36 +1,12 @@
+import { measureClimbM } from './climb.js';
 import { GAITS } from './gaits.js';
 import { KMH_PER_MS } from './geometry.js';
 import { buildTrackProfile } from './profile.js';
-
-// A rise or dip smaller than this is altitude noise.
-const CLIMB_THRESHOLD_M = 3;
 
 const roundToTenth = value => Math.round(value * 10) / 10;
 
 export const calculateAverageSpeedKmh = (distanceM, durationS) =>
   durationS > 0 ? roundToTenth((distanceM / durationS) * KMH_PER_MS) : 0;
-
-const measureClimbM = profile => {
-  let climbM = 0;
-  let segmentIndex = null;
-  let extremeM = 0;
-  let isClimbing = false;
-  for (const sample of profile.filter(({ altM }) => altM !== null)) {
-    if (sample.segmentIndex !== segmentIndex) {
-      segmentIndex = sample.segmentIndex;
-      extremeM = sample.altM;
-      isClimbing = false;
-    }
-    const changeM = sample.altM - extremeM;
-    const isSameDirection = isClimbing ? changeM > 0 : changeM < 0;
-    if (isSameDirection || Math.abs(changeM) >= CLIMB_THRESHOLD_M) {
-      isClimbing = changeM > 0;
-      climbM += Math.max(0, changeM);
-      extremeM = sample.altM;
-    }
-  }
-  return climbM;
-};
 
 const summarizeGaits = (profile, durationS) => {
   const gaitSeconds = Object.fromEntries(GAITS.map(gait => [gait, 0]));

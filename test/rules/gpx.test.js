@@ -30,11 +30,12 @@ const createLine = options =>
   );
 
 const writeLines = (...route) => writeGpx({ name: 'Koppie loop', route });
-const summarizeGpx = text => summarizeTrack(importGpx(text).track);
+const summarizeGpx = async text =>
+  summarizeTrack((await importGpx(text)).track);
 const CLEAN_GPX = writeLines(createLine());
 
-test('a track gives its distance, duration and start', () => {
-  const summary = summarizeGpx(CLEAN_GPX);
+test('a track gives its distance, duration and start', async () => {
+  const summary = await summarizeGpx(CLEAN_GPX);
   assertNear(summary.distanceM, 300, 0.5);
   assert.equal(summary.durationS, 100);
   assert.equal(Date.parse(summary.startedAt), START_T);
@@ -81,8 +82,8 @@ const EQUIVALENT_FILES = {
 };
 
 for (const [name, text] of Object.entries(EQUIVALENT_FILES)) {
-  test(`a file with ${name} reads like a clean one`, () => {
-    assert.deepEqual(summarizeGpx(text), summarizeGpx(CLEAN_GPX));
+  test(`a file with ${name} reads like a clean one`, async () => {
+    assert.deepEqual(await summarizeGpx(text), await summarizeGpx(CLEAN_GPX));
   });
 }
 
@@ -112,8 +113,8 @@ const REFUSED_FILES = [
 ];
 
 for (const [name, text, code] of REFUSED_FILES) {
-  test(`${name} is refused with ${code}`, () => {
-    assert.throws(() => importGpx(text), { code });
+  test(`${name} is refused with ${code}`, async () => {
+    await assert.rejects(importGpx(text), { code });
   });
 }
 
@@ -160,8 +161,11 @@ const TRAIL_ONLY_FILES = [
 ];
 
 for (const [name, text, expectedCode] of TRAIL_ONLY_FILES) {
-  test(`${name} can only be a trail`, () => {
-    const { track, rideErrorCode } = importGpx(text, START_T + 30 * DAY_MS);
+  test(`${name} can only be a trail`, async () => {
+    const { track, rideErrorCode } = await importGpx(
+      text,
+      START_T + 30 * DAY_MS,
+    );
     assert.deepEqual(
       { track, rideErrorCode },
       { track: null, rideErrorCode: expectedCode },
@@ -169,53 +173,57 @@ for (const [name, text, expectedCode] of TRAIL_ONLY_FILES) {
   });
 }
 
-test('an rte element gives a named route', () => {
-  const { name, route } = importGpx(
+test('an rte element gives a named route', async () => {
+  const { name, route } = await importGpx(
     '<gpx><rte><name><![CDATA[Leg 1]]></name><rtept lat="-26" lon="28"><name>Start</name></rtept><rtept lat="-26.01" lon="28"/></rte></gpx>',
   );
   assert.equal(name, 'Leg 1');
   assertNear(measureRouteM(route), 1112, 1);
 });
 
-test('segments are ordered by time and not joined', () => {
+test('segments are ordered by time and not joined', async () => {
   const laterLine = createLine({
     startT: START_T + 600_000,
     getOverrides: () => ({ x: 900 }),
   });
-  const summary = summarizeGpx(writeLines(laterLine, createLine()));
+  const summary = await summarizeGpx(writeLines(laterLine, createLine()));
   assertNear(summary.distanceM, 600, 1);
   assert.equal(summary.durationS, 200);
 });
 
-test('a sparse log keeps the slow steps that a drift filter would drop', () => {
+test('a sparse log keeps the slow steps that a drift filter would drop', async () => {
   const seconds = [0, 4, 9, 18, 23, 41, 67];
   const line = createLine({
     getOverrides: second => ({ y: Math.min(3 * second, 65 + second / 5) }),
   });
   assertNear(
-    summarizeGpx(writeLines(seconds.map(second => line[second]))).distanceM,
+    (await summarizeGpx(writeLines(seconds.map(second => line[second]))))
+      .distanceM,
     78.4,
     0.5,
   );
 });
 
-test('one corrupt timestamp does not stretch the ride', () => {
+test('one corrupt timestamp does not stretch the ride', async () => {
   const line = createLine({
     getOverrides: second => (second === 50 ? { t: START_T + 2 * DAY_MS } : {}),
   });
-  assertNear(summarizeGpx(writeLines(line)).durationS, 100, 2);
+  assertNear((await summarizeGpx(writeLines(line))).durationS, 100, 2);
 });
 
-test('an exported ride imports with its speed and tempo', () => {
+test('an exported ride imports with its speed and tempo', async () => {
   const fixes = createGaitFixes([
     [TROT, 60],
     [CANTER, 60],
   ]).map(fix => ({ ...fix, accuracyM: null }));
   const track = decodeTrack(encodeTrack(buildTrackFromFixes(fixes)));
-  assert.deepEqual(importGpx(writeLines(...getTimedRoute(track))).track, track);
+  assert.deepEqual(
+    (await importGpx(writeLines(...getTimedRoute(track)))).track,
+    track,
+  );
 });
 
-test('an exported ride keeps the time of a closing halt', () => {
+test('an exported ride keeps the time of a closing halt', async () => {
   const track = buildTrackFromFixes(
     createGaitFixes([
       [TROT, 60],
@@ -223,14 +231,17 @@ test('an exported ride keeps the time of a closing halt', () => {
     ]),
   );
   assert.equal(
-    summarizeGpx(writeLines(...getTimedRoute(track))).durationS,
+    (await summarizeGpx(writeLines(...getTimedRoute(track)))).durationS,
     150,
   );
 });
 
-test('markup in an exported name stays text', () => {
+test('markup in an exported name stays text', async () => {
   const name = 'Dam & </name> <b>rivier';
-  assert.equal(importGpx(writeGpx({ name, route: [createLine()] })).name, name);
+  assert.equal(
+    (await importGpx(writeGpx({ name, route: [createLine()] }))).name,
+    name,
+  );
 });
 
 test('an exported filename has no path characters', () => {
@@ -255,4 +266,28 @@ test('the next ride is not a duplicate, even with a small overlap', () => {
     findDuplicateRide(createRide(0, 60), [createRide(58, 120)]),
     null,
   );
+});
+
+const LARGE_GPX = writeLines(createLine({ durationS: 3000 }));
+
+test('a file of many chunks keeps every point', async () => {
+  const { route } = await importGpx(LARGE_GPX);
+  assert.equal(route[0].length, 3001);
+});
+
+test('a fault in a late chunk is reported at its line in the file', async () => {
+  const lines = LARGE_GPX.split('\n');
+  lines[2499] = lines[2499].replace('</ele>', '</time>');
+  await assert.rejects(importGpx(lines.join('\n')), {
+    code: 'gpx_damaged:2500',
+  });
+});
+
+test('a timer runs while a slow phone imports a large file', async testContext => {
+  let nowMs = Date.now();
+  testContext.mock.method(Date, 'now', () => (nowMs += 20));
+  const handleTimeout = testContext.mock.fn();
+  setTimeout(handleTimeout, 0);
+  await importGpx(LARGE_GPX);
+  assert.equal(handleTimeout.mock.callCount(), 1);
 });

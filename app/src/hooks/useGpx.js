@@ -58,7 +58,7 @@ export const useGpxPicker = () => {
       // The phone rejects bytes that are not UTF-8, as in a FIT or ZIP file.
       throw new GpxError('gpx_wrong_format', error.message);
     });
-    const imported = importGpx(text);
+    const imported = await importGpx(text);
     const summary = imported.track && summarizeTrack(imported.track);
     const name = imported.name ?? filename.replace(/\.gpx$/i, '');
     return {
