@@ -1,4 +1,5 @@
-import { buildTrack } from '@hoofspoor/shared/track/buildTrack.js';
+import { runInTimeSlices } from '@hoofspoor/shared/timeSlices.js';
+import { buildTrackInSteps } from '@hoofspoor/shared/track/buildTrack.js';
 import { isUsableFix } from '@hoofspoor/shared/track/fixFilter.js';
 import { createLiveTrack } from '@hoofspoor/shared/track/liveTrack.js';
 import { Mutex } from 'async-mutex';
@@ -90,7 +91,7 @@ const createRecorder = async ({ store, services }) => {
 
   const startSegment = async ({ kind, trailId, notification }) => {
     await startSensors(notification);
-    const t = clock.getTime();
+    const t = clock.recordTapTime();
     liveTrack.startSegment(t);
     publishState({ status: 'recording', trailId });
     await appendEvent({ kind, t, trailId });
@@ -112,7 +113,7 @@ const createRecorder = async ({ store, services }) => {
 
   const pauseRide = async () => {
     if (getStatus() === 'recording') {
-      const t = clock.getTime();
+      const t = clock.recordTapTime();
       liveTrack.endSegment(t);
       publishState({ status: 'paused' });
       await appendEvent({ kind: 'pause', t });
@@ -135,7 +136,7 @@ const createRecorder = async ({ store, services }) => {
       return null;
     }
     const draft = await store.rideDrafts.createDraft({
-      track: buildTrack(recording.segments),
+      track: await runInTimeSlices(buildTrackInSteps(recording.segments)),
       source: 'recorded',
       trailId: recording.trailId,
       statements: [CLEAR_LOG_STATEMENT],

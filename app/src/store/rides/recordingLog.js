@@ -1,5 +1,6 @@
 // The recording in progress is an append-only log of `{kind, t}` events:
 // start, fix, heartbeat, pause, resume and trail. Replaying it restores the ride.
+import { MAX_SIGNAL_GAP_MS } from '@hoofspoor/shared/track/buildTrack.js';
 import { Mutex } from 'async-mutex';
 
 const EVENTS_PER_QUERY = 5000;
@@ -22,18 +23,33 @@ const buildInsertStatement = event => [
 
 const groupSegments = events => {
   const segments = [];
+  let segment = null;
   for (const event of events) {
-    if (event.kind === 'start' || event.kind === 'resume') {
-      segments.push({ startT: event.t, endT: event.t, fixes: [] });
+    const isSegmentStart = event.kind === 'start' || event.kind === 'resume';
+    // Heartbeats leave no long gap, so one means that the date was changed.
+    if (isSegmentStart || event.t - segment.endT > MAX_SIGNAL_GAP_MS) {
+      segment = { startT: event.t, endT: event.t, fixes: [] };
+      segments.push(segment);
     }
-    // A segment ends at its last event, which excludes the time after a kill.
-    const segment = segments[segments.length - 1];
-    segment.endT = Math.max(segment.endT, event.t);
     if (event.kind === 'fix') {
       segment.fixes.push(event);
     }
+    // A segment ends at its last event, which excludes the time after a kill.
+    segment.endT = Math.max(segment.endT, event.t);
   }
   return segments;
+};
+
+/** A heartbeat that is ahead of a later event read a clock that had jumped. */
+const removeMistimedHeartbeats = events => {
+  const validEvents = [];
+  for (const event of [...events].reverse()) {
+    const nextEvent = validEvents[validEvents.length - 1] ?? event;
+    if (event.kind !== 'heartbeat' || event.t <= nextEvent.t) {
+      validEvents.push(event);
+    }
+  }
+  return validEvents.reverse();
 };
 
 export const createRecordingLog = database => {
@@ -81,7 +97,7 @@ export const createRecordingLog = database => {
     return {
       trailId: events.findLast(event => 'trailId' in event).trailId,
       isPaused: rideEvents[rideEvents.length - 1].kind === 'pause',
-      segments: groupSegments(rideEvents),
+      segments: groupSegments(removeMistimedHeartbeats(rideEvents)),
     };
   };
 
