@@ -138,3 +138,25 @@ test('a trim made offline reaches a second phone, which undoes it', async ({
     .poll(() => listServerRides(user))
     .toMatchObject([{ durationS: 1500, trim: null }]);
 });
+
+test('a three-day recording without a fix can be trimmed', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createRider(server, { tier: 'free' });
+  const endT = Date.now();
+  await createRecordedRide(user, {
+    track: encodeTrack({
+      segments: [{ startT: endT - 72 * HOUR_MS, endT, points: [] }],
+    }),
+  });
+  const phone = await openPhone({ user });
+  await openNewestRide(phone);
+  await clickButton(phone.page, 'Trim ride');
+  await clickButton(phone.page, 'End 60 seconds earlier');
+  await phone.checkScreen('trim-ride-without-route');
+  await clickButton(phone.page, 'Save');
+  await expect
+    .poll(async () => (await listServerRides(user))[0].durationS)
+    .toBe(72 * 3600 - 60);
+});

@@ -17,10 +17,18 @@ export const NoRouteState = () => {
   );
 };
 
-const RideTrackLoader = ({ ride, title, children }) => {
+const RideTrackLoader = ({
+  ride,
+  title,
+  isRouteOptional = false,
+  children,
+}) => {
   const { track, originalTrack, isLoading, error, refetch } =
     useRideTrack(ride);
-  if (originalTrack && getTrackRoute(originalTrack).length > 0) {
+  if (
+    originalTrack &&
+    (isRouteOptional || getTrackRoute(originalTrack).length > 0)
+  ) {
     return children({ ride, track, originalTrack });
   }
   return (

@@ -7,12 +7,16 @@ import { colors, sizes } from '../../constants/theme.js';
 import { formatStopwatch, formatTime } from '../../utils/format.js';
 import { AppText, IconButton, Row, Stack } from '../index.js';
 
-const STEP_S = 10;
+const SHORT_STEP_S = 10;
+const LONG_STEP_S = 60;
+// On a recording that was left on, one point of the slider is several minutes.
+const MAX_SHORT_STEP_TOTAL_S = 12 * 3600;
 
 /** `edge` is 'start' or 'end', and `handle` comes from useTrimEditor. */
 export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
   const { t } = useTranslation('analysis');
   const { elapsedS, minS, maxS, moveTo } = handle;
+  const stepS = totalS > MAX_SHORT_STEP_TOTAL_S ? LONG_STEP_S : SHORT_STEP_S;
   const isStart = edge === 'start';
   const removedS = isStart ? elapsedS : totalS - elapsedS;
 
@@ -32,9 +36,9 @@ export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
         <IconButton
           size="small"
           icon={ChevronLeft}
-          label={t(`trim.${edge}.earlier`, { seconds: STEP_S })}
+          label={t(`trim.${edge}.earlier`, { seconds: stepS })}
           isDisabled={elapsedS <= minS}
-          onPress={() => moveTo(elapsedS - STEP_S)}
+          onPress={() => moveTo(elapsedS - stepS)}
         />
         <Slider
           aria-label={t(`trim.${edge}.label`)}
@@ -56,9 +60,9 @@ export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
         <IconButton
           size="small"
           icon={ChevronRight}
-          label={t(`trim.${edge}.later`, { seconds: STEP_S })}
+          label={t(`trim.${edge}.later`, { seconds: stepS })}
           isDisabled={elapsedS >= maxS}
-          onPress={() => moveTo(elapsedS + STEP_S)}
+          onPress={() => moveTo(elapsedS + stepS)}
         />
       </Row>
     </Stack>

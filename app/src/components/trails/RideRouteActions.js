@@ -33,7 +33,7 @@ export const RideRouteActions = ({ ride }) => {
   const canTrim =
     isOwnRide &&
     (Boolean(ride.trim) ||
-      (hasRoute && ride.durationS > MIN_TRIMMED_DURATION_S));
+      (ride.source !== 'manual' && ride.durationS > MIN_TRIMMED_DURATION_S));
   if (!hasRoute && !canTrim) {
     return null;
   }

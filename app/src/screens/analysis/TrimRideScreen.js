@@ -1,4 +1,5 @@
 import { buildChartSeries } from '@hoofspoor/shared/analysis/chartSeries.js';
+import { getTrackRoute } from '@hoofspoor/shared/track/route.js';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +52,7 @@ const TrimEditor = ({ ride, originalTrack, onSaved }) => {
   const { t } = useTranslation('analysis');
   const editor = useTrimEditor(ride, originalTrack);
   const { startHandle, endHandle, trim, totalS } = editor;
+  const hasRoute = getTrackRoute(originalTrack).length > 0;
 
   const saveTrim = async () => {
     await editor.saveTrim();
@@ -78,12 +80,14 @@ const TrimEditor = ({ ride, originalTrack, onSaved }) => {
         />
       }
     >
-      <TrimPreviewCard
-        originalTrack={originalTrack}
-        firstSample={editor.firstSample}
-        lastSample={editor.lastSample}
-        durationS={endHandle.elapsedS - startHandle.elapsedS}
-      />
+      {hasRoute && (
+        <TrimPreviewCard
+          originalTrack={originalTrack}
+          firstSample={editor.firstSample}
+          lastSample={editor.lastSample}
+          durationS={endHandle.elapsedS - startHandle.elapsedS}
+        />
+      )}
       <Card>
         <TrimHandleSlider
           edge="start"
@@ -101,11 +105,13 @@ const TrimEditor = ({ ride, originalTrack, onSaved }) => {
           {t('trim.hint')}
         </AppText>
       </Card>
-      <KeptSpeedCard
-        profile={editor.profile}
-        startS={startHandle.elapsedS}
-        endS={endHandle.elapsedS}
-      />
+      {hasRoute && (
+        <KeptSpeedCard
+          profile={editor.profile}
+          startS={startHandle.elapsedS}
+          endS={endHandle.elapsedS}
+        />
+      )}
     </Screen>
   );
 };
@@ -113,7 +119,11 @@ const TrimEditor = ({ ride, originalTrack, onSaved }) => {
 export const TrimRideScreen = ({ navigation, route }) => {
   const { t } = useTranslation('analysis');
   return (
-    <TrackLoader rideId={route.params.rideId} title={t('trim.title')}>
+    <TrackLoader
+      rideId={route.params.rideId}
+      title={t('trim.title')}
+      isRouteOptional
+    >
       {({ ride, originalTrack }) => (
         <TrimEditor
           ride={ride}
