@@ -11,7 +11,7 @@ export const buildSignUp = overrides => ({
   ...overrides,
 });
 
-export const extractCode = message => message.text.match(/^\d{6}$/m)[0];
+const extractCode = message => message.text.match(/^\d{6}$/m)[0];
 
 export const waitForCode = async (mailbox, to) =>
   extractCode(await mailbox.waitForMessage({ to }));

@@ -2,16 +2,16 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { SERVER_QUERY_KEY } from '../store/queryCache.js';
 import { useApi } from './useAccount.js';
 
-const buildViewQuery = (api, path, params) => ({
-  queryKey: [SERVER_QUERY_KEY, path, params ?? {}],
-  queryFn: () => api.get(path, params),
+const buildViewQuery = (api, path) => ({
+  queryKey: [SERVER_QUERY_KEY, path],
+  queryFn: () => api.get(path),
 });
 
 /** A view that the server computes. Its last result stays readable offline. */
-export const useServerView = (path, { params, isEnabled = true } = {}) => {
+export const useServerView = (path, { isEnabled = true } = {}) => {
   const api = useApi();
   const { data, error, isPending, refetch } = useQuery({
-    ...buildViewQuery(api, path, params),
+    ...buildViewQuery(api, path),
     enabled: isEnabled,
   });
   return {

@@ -9,7 +9,7 @@ import {
 } from './recordKeys.js';
 
 export const PHOTOS_TOPIC = 'photos';
-export const MAX_UPLOAD_ATTEMPTS = 3;
+const MAX_UPLOAD_ATTEMPTS = 3;
 
 const UPLOAD_EXTRA_TIMEOUT_MS = 160000;
 const UNUSED_PHOTO_LIFETIME_MS = 7 * DAY_MS;

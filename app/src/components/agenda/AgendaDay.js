@@ -11,17 +11,11 @@ import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 import { Stack } from '../layout/Stack.js';
 
-export const AgendaDay = ({
-  date,
-  hasMonth = false,
-  style,
-  testID,
-  children,
-}) => {
+export const AgendaDay = ({ date, hasMonth = false, children }) => {
   const isToday = date === getLocalToday();
   const labelTone = isToday ? 'accent' : 'secondary';
   return (
-    <Row align="flex-start" style={style} testID={testID}>
+    <Row align="flex-start">
       <View
         accessible
         role="heading"

@@ -27,7 +27,6 @@ export const AgendaRow = ({
   isToday = false,
   onPress,
   trailing,
-  style,
   ...frameProps
 }) => {
   const { t } = useTranslation();
@@ -42,7 +41,6 @@ export const AgendaRow = ({
         styles.row,
         { backgroundColor: surface.fill },
         isToday && { borderColor: surface.text.accent },
-        style,
       ]}
       {...frameProps}
     >

@@ -15,13 +15,10 @@ export const PeriodPager = ({
   onToday,
   previousLabel,
   nextLabel,
-  todayLabel,
-  style,
-  testID,
 }) => {
   const { t } = useTranslation();
   return (
-    <Row style={style} testID={testID}>
+    <Row>
       <Stack gap="none" isFlexible aria-live="polite">
         <AppText variant="cardTitle" isHeading>
           {title}
@@ -33,7 +30,7 @@ export const PeriodPager = ({
         ) : null}
       </Stack>
       {onToday ? (
-        <TextButton label={todayLabel ?? t('days.today')} onPress={onToday} />
+        <TextButton label={t('days.today')} onPress={onToday} />
       ) : null}
       <IconButton
         icon={ChevronLeft}

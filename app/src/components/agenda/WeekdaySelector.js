@@ -72,17 +72,10 @@ export const WeekdaySelector = ({
   selectedDate,
   onSelect,
   dotsByDate = {},
-  style,
-  testID,
 }) => {
   const today = getLocalToday();
   return (
-    <Row
-      gap="xxs"
-      role={onSelect ? 'radiogroup' : undefined}
-      style={style}
-      testID={testID}
-    >
+    <Row gap="xxs" role={onSelect ? 'radiogroup' : undefined}>
       {listDates(weekStart, 7).map(date => (
         <DayCell
           key={date}

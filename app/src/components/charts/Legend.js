@@ -4,8 +4,8 @@ import { ColorDot } from '../display/ColorDot.js';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 
-export const Legend = ({ items, style, testID }) => (
-  <View style={[styles.legend, style]} testID={testID}>
+export const Legend = ({ items, style }) => (
+  <View style={[styles.legend, style]}>
     {items.map(item => (
       <Row key={item.label} gap="xs">
         <ColorDot color={item.color} style={styles.dot} />

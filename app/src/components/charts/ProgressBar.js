@@ -17,7 +17,6 @@ export const ProgressBar = ({
   height = 8,
   marks = [],
   style,
-  testID,
 }) => {
   const surface = useSurface();
   const { fraction, accessibilityProps } = useProgress(progress, label);
@@ -29,7 +28,6 @@ export const ProgressBar = ({
     <View
       {...accessibilityProps}
       style={[marks.length > 0 && styles.withMarks, style]}
-      testID={testID}
     >
       <View style={marks.length > 0 && styles.markTrack}>
         <Bar

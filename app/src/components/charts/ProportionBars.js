@@ -6,10 +6,10 @@ import { Stack } from '../layout/Stack.js';
 import { ProgressBar } from './ProgressBar.js';
 
 /** One bar per item, showing its share of the total `amount`. */
-export const ProportionBars = ({ items, style, testID }) => {
+export const ProportionBars = ({ items, testID }) => {
   const totalAmount = sum(items, item => item.amount);
   return (
-    <Stack gap="lg" style={style} testID={testID}>
+    <Stack gap="lg" testID={testID}>
       {items.map(item => (
         <Stack key={item.label} gap="sm">
           <Row align="baseline" isWrapping>

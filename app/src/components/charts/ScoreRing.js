@@ -16,7 +16,6 @@ export const ScoreRing = ({
   tone = 'accent',
   color = toneColors[tone],
   size = 140,
-  style,
   testID,
   children,
 }) => {
@@ -35,11 +34,7 @@ export const ScoreRing = ({
 
   return (
     <View
-      style={[
-        styles.ring,
-        { width: size, height: size, padding: strokeWidth },
-        style,
-      ]}
+      style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}
       testID={testID}
       {...accessibilityProps}
     >

@@ -14,7 +14,6 @@ export const CheckRow = ({
   trailing,
   role = 'checkbox',
   isStruckWhenChecked = false,
-  style,
   ...touchableProps
 }) => {
   const surface = useSurface();
@@ -24,7 +23,6 @@ export const CheckRow = ({
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       trailing={trailing}
-      style={style}
       {...touchableProps}
     >
       <View

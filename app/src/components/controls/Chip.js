@@ -11,7 +11,6 @@ export const Chip = ({
   icon: Icon,
   color,
   isSelected,
-  style,
   ...touchableProps
 }) => {
   const surface = useSurface();
@@ -27,7 +26,7 @@ export const Chip = ({
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      style={[styles.chip, chipColors, style]}
+      style={[styles.chip, chipColors]}
       {...touchableProps}
     >
       {color ? <ColorDot color={color} /> : null}

@@ -2,16 +2,8 @@ import { HorizontalScroller } from '../layout/HorizontalScroller.js';
 import { Row } from '../layout/Row.js';
 import { Chip } from './Chip.js';
 
-export const FilterChips = ({
-  options,
-  value,
-  onChange,
-  label,
-  style,
-  testID,
-  children,
-}) => (
-  <HorizontalScroller style={style} testID={testID}>
+export const FilterChips = ({ options, value, onChange, label, children }) => (
+  <HorizontalScroller>
     <Row role="radiogroup" aria-label={label}>
       {options.map(option => (
         <Chip

@@ -17,8 +17,6 @@ export const PickerButton = ({
   isInvalid,
   onPress,
   onClear,
-  style,
-  testID,
 }) => {
   const { t } = useTranslation();
   const surface = useSurface();
@@ -33,7 +31,6 @@ export const PickerButton = ({
   return (
     <InputBox
       isInvalid={isInvalid}
-      style={style}
       button={
         isClearable && (
           <IconButton
@@ -50,7 +47,6 @@ export const PickerButton = ({
         aria-label={`${label}: ${text}`}
         onPress={openPicker}
         style={styles.button}
-        testID={testID}
       >
         <AppText
           variant="input"

@@ -11,7 +11,6 @@ export const SearchInput = ({
   value,
   onChange,
   placeholder,
-  style,
   ...inputProps
 }) => {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ export const SearchInput = ({
           />
         ) : null
       }
-      style={[styles.box, style]}
+      style={styles.box}
       {...inputProps}
     />
   );

@@ -4,21 +4,13 @@ import { AppText } from '../layout/AppText.js';
 import { useSurface } from '../layout/Surface.js';
 import { Touchable } from './Touchable.js';
 
-export const SegmentedControl = ({
-  options,
-  value,
-  onChange,
-  label,
-  style,
-  testID,
-}) => {
+export const SegmentedControl = ({ options, value, onChange, label }) => {
   const surface = useSurface();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      testID={testID}
-      style={[styles.track, { backgroundColor: surface.control }, style]}
+      style={[styles.track, { backgroundColor: surface.control }]}
     >
       {options.map(option => {
         const isSelected = option.value === value;

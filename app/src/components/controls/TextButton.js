@@ -10,7 +10,6 @@ export const TextButton = ({
   onPress,
   icon: Icon,
   tone = 'accent',
-  isDisabled = false,
   style,
   ...touchableProps
 }) => {
@@ -18,7 +17,7 @@ export const TextButton = ({
   const { isPending, runAction } = useAsyncAction(onPress);
   return (
     <Touchable
-      isDisabled={isDisabled || isPending}
+      isDisabled={isPending}
       onPress={() => runAction()}
       style={[styles.button, style]}
       {...touchableProps}

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable.js';
 // Keeps part of the previous tab visible, as a sign that the row scrolls.
 const SCROLL_MARGIN = 96;
 
-export const TextTabs = ({ options, value, onChange, style, testID }) => {
+export const TextTabs = ({ options, value, onChange }) => {
   const surface = useSurface();
   const scrollViewRef = useRef(null);
   const [offsets, setOffsets] = useState({});
@@ -27,7 +27,7 @@ export const TextTabs = ({ options, value, onChange, style, testID }) => {
     setOffsets(current => ({ ...current, [tabValue]: x }));
 
   return (
-    <HorizontalScroller ref={scrollViewRef} style={style} testID={testID}>
+    <HorizontalScroller ref={scrollViewRef}>
       <Row role="tablist" gap="lg">
         {options.map(option => {
           const isSelected = option.value === value;

@@ -6,13 +6,13 @@ import { joinDetails } from '../../utils/format.js';
 import { AgendaDay, AgendaRow } from '../index.js';
 
 /** Renders the sorted items of `useAgenda`, grouped by day. */
-export const AgendaList = ({ items, hasMonth }) => {
+export const AgendaList = ({ items }) => {
   const navigation = useNavigation();
   const { horsesById } = useHorses();
   const today = useToday();
 
   return groups(items, item => item.date).map(([date, dayItems]) => (
-    <AgendaDay key={date} date={date} hasMonth={hasMonth}>
+    <AgendaDay key={date} date={date}>
       {dayItems.map(item => (
         <AgendaRow
           key={item.id}

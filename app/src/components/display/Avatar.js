@@ -11,12 +11,8 @@ const getInitials = name =>
     .join('')
     .toUpperCase();
 
-export const Avatar = ({ name, uri, size = sizes.target, style, testID }) => (
-  <View
-    aria-hidden
-    testID={testID}
-    style={[styles.circle, { width: size, height: size }, style]}
-  >
+export const Avatar = ({ name, uri, size = sizes.target }) => (
+  <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
     <AppText
       variant="row"
       allowFontScaling={false}

@@ -4,17 +4,11 @@ import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 import { useSurface } from '../layout/Surface.js';
 
-export const Badge = ({
-  label,
-  tone = 'neutral',
-  icon: Icon,
-  style,
-  testID,
-}) => {
+export const Badge = ({ label, tone = 'neutral', icon: Icon, style }) => {
   const surface = useSurface();
   return (
     // The outer row keeps the pill at its content's width in any parent.
-    <Row style={[styles.container, style]} testID={testID}>
+    <Row style={[styles.container, style]}>
       <Row
         gap="xs"
         style={[styles.pill, { backgroundColor: surface.tint[tone] }]}

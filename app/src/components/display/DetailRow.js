@@ -2,25 +2,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 
-export const DetailRow = ({
-  label,
-  value,
-  tone,
-  isStrong = false,
-  style,
-  testID,
-}) => {
+export const DetailRow = ({ label, value, tone, isStrong = false }) => {
   if (!value && value !== 0) {
     return null;
   }
   return (
-    <Row
-      gap="lg"
-      align="baseline"
-      isWrapping
-      style={[styles.row, style]}
-      testID={testID}
-    >
+    <Row gap="lg" align="baseline" isWrapping style={styles.row}>
       <AppText
         variant={isStrong ? 'button' : 'body'}
         tone={isStrong ? 'primary' : 'secondary'}

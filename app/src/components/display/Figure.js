@@ -15,9 +15,8 @@ export const Figure = ({
   tone,
   isCentered = false,
   style,
-  testID,
 }) => (
-  <Stack gap="xxs" accessible style={style} testID={testID}>
+  <Stack gap="xxs" accessible style={style}>
     <AppText variant="caption" tone="secondary" isCentered={isCentered}>
       {label}
     </AppText>

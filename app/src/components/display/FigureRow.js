@@ -4,13 +4,7 @@ import { Row } from '../layout/Row.js';
 import { TileGrid } from '../layout/TileGrid.js';
 import { Figure } from './Figure.js';
 
-export const FigureRow = ({
-  figures,
-  size = 'small',
-  columnCount,
-  style,
-  testID,
-}) => {
+export const FigureRow = ({ figures, size = 'small', columnCount, testID }) => {
   const cells = figures
     .filter(Boolean)
     .map(figure => (
@@ -22,7 +16,7 @@ export const FigureRow = ({
       />
     ));
   return (
-    <View style={style} testID={testID}>
+    <View testID={testID}>
       {columnCount ? (
         <TileGrid columnCount={columnCount} style={styles.grid}>
           {cells}

@@ -6,13 +6,13 @@ import { Divider } from '../layout/Divider.js';
 import { ListHeading } from '../layout/ListHeading.js';
 import { Stack } from '../layout/Stack.js';
 
-export const ListGroup = ({ title, style, testID, children }) => {
+export const ListGroup = ({ title, children }) => {
   const rows = Children.toArray(children);
   if (rows.length === 0) {
     return null;
   }
   return (
-    <Stack gap="sm" style={style} testID={testID}>
+    <Stack gap="sm">
       <ListHeading title={title} />
       <Card isPadded={false} gap="none">
         {rows.map((row, index) => (

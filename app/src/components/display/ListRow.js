@@ -29,7 +29,6 @@ export const ListRow = ({
   isLocked = false,
   isDestructive = false,
   isCard = false,
-  style,
   ...frameProps
 }) => {
   const { t } = useTranslation();
@@ -58,10 +57,9 @@ export const ListRow = ({
     <RowFrame
       onPress={onPress ? () => runAction() : undefined}
       trailing={trailing}
-      style={[
-        isCard && { backgroundColor: surface.fill, borderRadius: radii.card },
-        style,
-      ]}
+      style={
+        isCard && { backgroundColor: surface.fill, borderRadius: radii.card }
+      }
       {...frameProps}
     >
       {icon ? (

@@ -15,12 +15,11 @@ export const StatusTile = ({
   tone = 'neutral',
   icon: Icon,
   progress,
-  style,
   ...cardProps
 }) => {
   const surface = useSurface();
   return (
-    <Card gap="sm" style={[styles.tile, style]} {...cardProps}>
+    <Card gap="sm" style={styles.tile} {...cardProps}>
       <Row>
         {Icon ? (
           <Icon size={18} color={surface.text[tone]} />

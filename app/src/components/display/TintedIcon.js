@@ -1,12 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSurface } from '../layout/Surface.js';
 
-export const TintedIcon = ({
-  icon: Icon,
-  tone = 'accent',
-  size = 40,
-  style,
-}) => {
+export const TintedIcon = ({ icon: Icon, tone = 'accent', size = 40 }) => {
   const surface = useSurface();
   return (
     <View
@@ -19,7 +14,6 @@ export const TintedIcon = ({
           borderRadius: size * 0.3,
           backgroundColor: surface.tint[tone],
         },
-        style,
       ]}
     >
       <Icon size={size / 2} color={surface.text[tone]} />

@@ -8,8 +8,6 @@ import { AppText, Card, Stack } from '../index.js';
 import { PlainRouteView } from '../rides/PlainRouteView.js';
 import { buildRouteLines } from '../rides/routeLayers.js';
 
-const NO_MARKERS = [];
-
 export const RidePostContent = ({ post: { ride }, group }) => {
   const openRide = useOpenSharedRide();
   const lines = useMemo(
@@ -26,7 +24,7 @@ export const RidePostContent = ({ post: { ride }, group }) => {
     >
       {lines.length > 0 && (
         <View aria-hidden style={styles.map}>
-          <PlainRouteView lines={lines} markers={NO_MARKERS} />
+          <PlainRouteView lines={lines} />
         </View>
       )}
       <Stack gap="xxs" style={styles.panel}>

@@ -28,17 +28,15 @@ export const Banner = ({
   actionLabel,
   onAction,
   onPress,
-  style,
-  testID,
 }) => {
   const surface = useSurface();
   const hasAction = Boolean(actionLabel && onAction);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: surface.tint[tone] }, style]}
+      style={[styles.banner, { backgroundColor: surface.tint[tone] }]}
     >
-      <RowFrame onPress={onPress} testID={testID}>
+      <RowFrame onPress={onPress}>
         <Row gap="md" align="flex-start" isFlexible>
           <Icon size={sizes.icon} color={surface.text[tone]} />
           <Stack gap="xxs" isFlexible>

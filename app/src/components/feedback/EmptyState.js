@@ -15,14 +15,12 @@ export const EmptyState = ({
   onAction,
   isCompact = false,
   style,
-  testID,
   children,
 }) => (
   <Stack
     gap={isCompact ? 'md' : 'lg'}
     align="center"
     style={[styles.container, !isCompact && styles.fullHeight, style]}
-    testID={testID}
   >
     <TintedIcon icon={icon} tone={tone} size={isCompact ? 48 : 72} />
     <Stack gap={isCompact ? 'xs' : 'sm'} style={styles.text}>

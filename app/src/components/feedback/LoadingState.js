@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { useSurface } from '../layout/Surface.js';
 
-export const LoadingState = ({ style, testID }) => {
+export const LoadingState = () => {
   const { t } = useTranslation();
   const surface = useSurface();
   return (
-    <View style={[styles.container, style]} testID={testID}>
+    <View style={styles.container}>
       <ActivityIndicator
         accessibilityLabel={t('labels.loading')}
         size="large"

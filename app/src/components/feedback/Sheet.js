@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
@@ -22,10 +21,8 @@ const SheetModal = ({
   onClose,
   toolbar,
   footer,
-  onEdit,
   onDelete,
   isFullHeight = false,
-  testID,
   children,
   ...headerProps
 }) => {
@@ -63,7 +60,6 @@ const SheetModal = ({
           <Backdrop onPress={requestClose} />
           <Surface name="card">
             <Animated.View
-              testID={testID}
               style={[
                 styles.sheet,
                 isFullHeight && styles.fullHeight,
@@ -80,16 +76,8 @@ const SheetModal = ({
               >
                 {children}
               </ScrollArea>
-              {footer || onEdit || onDelete ? (
+              {footer || onDelete ? (
                 <Row align="flex-end" style={styles.footer}>
-                  {onEdit ? (
-                    <IconButton
-                      icon={Pencil}
-                      label={t('actions.edit')}
-                      onPress={onEdit}
-                      style={styles.circle}
-                    />
-                  ) : null}
                   {onDelete ? (
                     <IconButton
                       icon={Trash2}

@@ -3,14 +3,14 @@ import { Card } from '../layout/Card.js';
 import { FieldFrame } from './FieldFrame.js';
 import { useFormField } from './useFormField.js';
 
-export const CheckboxField = ({ name, label, hint, style, ...rowProps }) => {
+export const CheckboxField = ({ name, label, ...rowProps }) => {
   const { value, onChange } = useFormField(name);
   return (
-    <FieldFrame name={name} style={style}>
+    <FieldFrame name={name}>
       <Card isPadded={false}>
         <CheckRow
           title={label}
-          subtitle={hint}
+
           isChecked={Boolean(value)}
           onChange={onChange}
           {...rowProps}

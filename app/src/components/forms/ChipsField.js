@@ -9,7 +9,6 @@ export const ChipsField = ({
   options,
   isMultiple = false,
   isOptional,
-  testID,
   ...frameProps
 }) => {
   const { selectedValues, toggleValue } = useSelectionField({
@@ -28,7 +27,6 @@ export const ChipsField = ({
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={label}
         isWrapping
-        testID={testID}
       >
         {options.map(option => (
           <Chip

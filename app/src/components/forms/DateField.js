@@ -2,23 +2,10 @@ import { DateTimeInput } from '../controls/DateTimeInput.js';
 import { FieldFrame } from './FieldFrame.js';
 import { useFormField } from './useFormField.js';
 
-export const DateField = ({
-  name,
-  label,
-  hint,
-  isOptional,
-  style,
-  ...inputProps
-}) => {
+export const DateField = ({ name, label, hint, isOptional, ...inputProps }) => {
   const { value, onChange, isInvalid } = useFormField(name);
   return (
-    <FieldFrame
-      name={name}
-      label={label}
-      hint={hint}
-      isOptional={isOptional}
-      style={style}
-    >
+    <FieldFrame name={name} label={label} hint={hint} isOptional={isOptional}>
       <DateTimeInput
         label={label}
         value={value}

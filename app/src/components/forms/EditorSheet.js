@@ -6,9 +6,7 @@ import { confirmDiscard, useHasUnsavedChanges } from './unsavedChanges.js';
 export const EditorSheet = ({
   form,
   submitLabel,
-  submitVariant = 'dark',
   onClose,
-  footer,
   children,
   ...sheetProps
 }) => {
@@ -24,16 +22,7 @@ export const EditorSheet = ({
   return (
     <Sheet
       onClose={requestClose}
-      footer={
-        <>
-          <SubmitButton
-            form={form}
-            label={submitLabel}
-            variant={submitVariant}
-          />
-          {footer}
-        </>
-      }
+      footer={<SubmitButton form={form} label={submitLabel} variant="dark" />}
       {...sheetProps}
     >
       <Form form={form}>{children}</Form>

@@ -13,7 +13,6 @@ import { confirmDiscard, useHasUnsavedChanges } from './unsavedChanges.js';
 export const FormScreen = ({
   form,
   submitLabel,
-  submitVariant,
   onSubmit,
   onDelete,
   deleteLabel,
@@ -43,7 +42,7 @@ export const FormScreen = ({
           <SubmitButton
             form={form}
             label={submitLabel}
-            variant={submitVariant}
+
             onPress={onSubmit}
           />
           {footer}

@@ -2,13 +2,7 @@ import { SegmentedControl } from '../controls/SegmentedControl.js';
 import { FieldFrame } from './FieldFrame.js';
 import { useFormField } from './useFormField.js';
 
-export const SegmentedField = ({
-  name,
-  label,
-  options,
-  testID,
-  ...frameProps
-}) => {
+export const SegmentedField = ({ name, label, options, ...frameProps }) => {
   const { value, onChange } = useFormField(name);
   return (
     <FieldFrame name={name} label={label} {...frameProps}>
@@ -17,7 +11,6 @@ export const SegmentedField = ({
         options={options}
         value={value}
         onChange={onChange}
-        testID={testID}
       />
     </FieldFrame>
   );

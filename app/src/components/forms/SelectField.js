@@ -16,7 +16,6 @@ export const SelectField = ({
   emptyMessage,
   isMultiple = false,
   isOptional,
-  testID,
   ...frameProps
 }) => {
   const { t } = useTranslation();
@@ -55,7 +54,6 @@ export const SelectField = ({
         onClear={
           isOptional ? () => onChange(isMultiple ? [] : null) : undefined
         }
-        testID={testID}
       />
       {isOpen && (
         <SelectSheet

@@ -8,14 +8,7 @@ import { ScrollAreaContext } from '../layout/ScrollArea.js';
 import { Stack } from '../layout/Stack.js';
 import { useSurface } from '../layout/Surface.js';
 
-export const StepHeader = ({
-  stepIndex,
-  stepCount,
-  title,
-  message,
-  style,
-  testID,
-}) => {
+export const StepHeader = ({ stepIndex, stepCount, title, message }) => {
   const { t } = useTranslation();
   const surface = useSurface();
   const scrollArea = useContext(ScrollAreaContext);
@@ -31,7 +24,7 @@ export const StepHeader = ({
   }, [stepIndex, scrollArea]);
 
   return (
-    <Stack ref={viewRef} collapsable={false} style={style} testID={testID}>
+    <Stack ref={viewRef} collapsable={false}>
       <Row gap="xs">
         {Array.from({ length: stepCount }, (_, index) => (
           <View

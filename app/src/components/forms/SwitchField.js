@@ -3,10 +3,10 @@ import { Card } from '../layout/Card.js';
 import { FieldFrame } from './FieldFrame.js';
 import { useFormField } from './useFormField.js';
 
-export const SwitchField = ({ name, label, hint, style, ...rowProps }) => {
+export const SwitchField = ({ name, label, hint, ...rowProps }) => {
   const { value, onChange } = useFormField(name);
   return (
-    <FieldFrame name={name} style={style}>
+    <FieldFrame name={name}>
       <Card isPadded={false}>
         <SwitchRow
           title={label}

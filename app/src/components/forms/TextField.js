@@ -31,7 +31,6 @@ export const TextField = ({
   kind,
   suggestions = [],
   formatValue = String,
-  style,
   ...inputProps
 }) => {
   const { value, onChange, ...fieldProps } = useFormField(name);
@@ -43,13 +42,7 @@ export const TextField = ({
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (
-    <FieldFrame
-      name={name}
-      label={label}
-      hint={hint}
-      isOptional={isOptional}
-      style={style}
-    >
+    <FieldFrame name={name} label={label} hint={hint} isOptional={isOptional}>
       <TextBox
         aria-label={label}
         value={text}

@@ -13,7 +13,6 @@ const getSurfaceName = (parentSurface, isDark) => {
 
 export const Card = ({
   title,
-  label,
   onPress,
   isDark = false,
   isHero = false,
@@ -43,12 +42,7 @@ export const Card = ({
   );
 
   return onPress ? (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={cardStyle}
-      {...viewProps}
-    >
+    <Touchable onPress={onPress} style={cardStyle} {...viewProps}>
       {content}
     </Touchable>
   ) : (

@@ -24,7 +24,6 @@ export const ListScreen = ({
   isLoading = false,
   isLoadingMore = false,
   gap = 'sm',
-  testID,
   ...listProps
 }) => {
   const { headerProps, isTitleInContent, handleScroll } = useScreenHeader({
@@ -46,12 +45,7 @@ export const ListScreen = ({
     ) : null;
 
   return (
-    <ScreenFrame
-      headerProps={headerProps}
-      footer={footer}
-      isDark={isDark}
-      testID={testID}
-    >
+    <ScreenFrame headerProps={headerProps} footer={footer} isDark={isDark}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         // Clipping detaches a row on Android, which dismisses a Sheet inside it.

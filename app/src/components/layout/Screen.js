@@ -14,9 +14,7 @@ export const Screen = ({
   onRefresh,
   isDark = false,
   isScrollable = true,
-  isPadded = true,
   style,
-  testID,
   children,
   ...headerOptions
 }) => {
@@ -29,7 +27,6 @@ export const Screen = ({
   const endSpacing = isScrollable ? spacing.xl : 0;
   const contentStyle = [
     styles.content,
-    isPadded && styles.padded,
     { paddingBottom: endSpacing + (footer ? 0 : bottomInset) },
     style,
   ];
@@ -39,23 +36,15 @@ export const Screen = ({
         <ScreenTitle
           title={headerProps.title}
           subtitle={headerProps.subtitle}
-          style={!isPadded && styles.padded}
         />
       )}
-      {toolbar ? (
-        <Stack style={!isPadded && styles.padded}>{toolbar}</Stack>
-      ) : null}
+      {toolbar ? <Stack>{toolbar}</Stack> : null}
       {children}
     </>
   );
 
   return (
-    <ScreenFrame
-      headerProps={headerProps}
-      footer={footer}
-      isDark={isDark}
-      testID={testID}
-    >
+    <ScreenFrame headerProps={headerProps} footer={footer} isDark={isDark}>
       {isScrollable ? (
         <ScrollArea
           contentStyle={contentStyle}
@@ -73,7 +62,10 @@ export const Screen = ({
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  padded: { paddingHorizontal: spacing.page, paddingTop: spacing.xs },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.xs,
+  },
   fixed: { flex: 1 },
 });

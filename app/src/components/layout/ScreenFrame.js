@@ -8,13 +8,7 @@ import { useBottomInset } from './TabBarVisibleContext.js';
 import { useIsScreenFocused } from './useIsScreenFocused.js';
 
 /** The safe areas, header, keyboard avoidance and footer around a screen's body. */
-export const ScreenFrame = ({
-  headerProps,
-  footer,
-  isDark,
-  testID,
-  children,
-}) => {
+export const ScreenFrame = ({ headerProps, footer, isDark, children }) => {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsScreenFocused();
@@ -30,7 +24,6 @@ export const ScreenFrame = ({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={footer ? -bottomInset : 0}
-        testID={testID}
         style={[
           styles.frame,
           {

@@ -5,15 +5,8 @@ import { AppText } from './AppText.js';
 import { Row } from './Row.js';
 import { Stack } from './Stack.js';
 
-export const Section = ({
-  title,
-  actionLabel,
-  onAction,
-  style,
-  testID,
-  children,
-}) => (
-  <Stack style={[styles.section, style]} testID={testID}>
+export const Section = ({ title, actionLabel, onAction, children }) => (
+  <Stack style={styles.section}>
     <Row>
       <AppText variant="section" isHeading style={styles.title}>
         {title}

@@ -21,15 +21,10 @@ import {
 } from '../index.js';
 import { PHOTO_TILE_SIZE, PhotoTile } from './PhotoTile.js';
 
-export const PhotoField = ({
-  name = 'photoKeys',
-  label,
-  hint,
-  maxCount = MAX_PHOTOS_PER_RECORD,
-}) => {
+export const PhotoField = ({ label, maxCount = MAX_PHOTOS_PER_RECORD }) => {
   const { t } = useTranslation('sync');
   const surface = useSurface();
-  const { value, onChange } = useFormField(name);
+  const { value, onChange } = useFormField('photoKeys');
   const { pickPhotos } = usePhotoActions();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const photoKeys = value ?? [];
@@ -47,7 +42,7 @@ export const PhotoField = ({
   };
 
   return (
-    <FieldFrame name={name} label={label ?? t('labels.photos')} hint={hint}>
+    <FieldFrame name="photoKeys" label={label ?? t('labels.photos')}>
       <Row isWrapping>
         {photoKeys.map((photoKey, index) => (
           <View key={photoKey}>

@@ -55,7 +55,7 @@ const buildDrawing = ({ lines, followPoint, followRadiusM }, size) => {
 const LineLayer = memo(({ drawing, size }) => (
   <Svg width={size.width} height={size.height}>
     <Path d={buildGridPath(size)} stroke={colors.white} strokeOpacity={0.06} />
-    {drawing?.paths.map(({ path, color, width, isDashed }, index) => (
+    {drawing?.paths.map(({ path, color, width }, index) => (
       <Path
         key={index}
         testID="route-line"
@@ -63,7 +63,6 @@ const LineLayer = memo(({ drawing, size }) => (
         fill="none"
         stroke={color}
         strokeWidth={width}
-        strokeDasharray={isDashed ? [width * 2, width * 2.5] : undefined}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
@@ -89,7 +88,7 @@ const ScaleBar = ({ pointsPerMetre }) => {
  */
 export const PlainRouteView = ({
   lines,
-  markers,
+  markers = [],
   followPoint,
   followRadiusM,
 }) => {

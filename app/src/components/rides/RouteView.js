@@ -25,7 +25,7 @@ const TileMap = ({ fallback, ...mapProps }) => {
 };
 
 /**
- * `lines` is a memoised `[{points, color, width, isDashed}]` and `markers` is
+ * `lines` is a memoised `[{points, color, width}]` and `markers` is
  * `[{id, lat, lng, color}]`; routeLayers.js builds both.
  */
 export const RouteView = ({

@@ -2,7 +2,7 @@ import { colors } from '../../constants/theme.js';
 
 export const ROUTE_LINE_WIDTH = 4;
 
-/** Returns RouteView's `lines` for a route; `style` is `{color, width, isDashed}`. */
+/** Returns RouteView's `lines` for a route; `style` is `{color, width}`. */
 export const buildRouteLines = (route, style) =>
   route.map(points => ({
     points,

@@ -13,7 +13,6 @@ import { useRecording } from '../../hooks/useRecorder.js';
 export const RecordScreen = () => {
   const { t } = useTranslation('rides');
   const status = useRecording(recording => recording.status);
-  const trailId = useRecording(recording => recording.trailId);
 
   return (
     <Screen
@@ -34,7 +33,7 @@ export const RecordScreen = () => {
       <Card isHero isPadded={false} gap="none" style={styles.card}>
         <LiveRouteView style={styles.map} />
         <Stack style={styles.panel}>
-          <ExtensionSlot slot="record.panels" trailId={trailId} />
+          <ExtensionSlot slot="record.panels" />
           <LiveFigures />
         </Stack>
       </Card>

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { colors } from '../../constants/theme.js';
 
@@ -16,22 +16,19 @@ const SOUTH_AFRICA_REGION = {
 };
 const MARKER_SIZE = 16;
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
-// With the Google provider, react-native-maps supports dashes on Android only.
-const DASH_PATTERN = Platform.select({ android: [24, 16] });
 
 const convertToCoordinate = ({ lat, lng }) => ({
   latitude: lat,
   longitude: lng,
 });
 
-const RouteLine = ({ line: { points, color, width, isDashed } }) => {
+const RouteLine = ({ line: { points, color, width } }) => {
   const coordinates = useMemo(() => points.map(convertToCoordinate), [points]);
   return (
     <Polyline
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
-      lineDashPattern={isDashed ? DASH_PATTERN : undefined}
     />
   );
 };
