@@ -52,3 +52,15 @@ export const listDates = (firstDate, dayCount) =>
   Array.from({ length: dayCount }, (_, index) =>
     addDaysToDate(firstDate, index),
   );
+
+/** Period 0 is the `monthCount` months that end with that of `today`; each higher index is one period earlier. */
+export const getTrailingPeriod = (today, monthCount, periodIndex) => {
+  const nextPeriodStart = addMonthsToDate(
+    getMonthStart(today),
+    1 - periodIndex * monthCount,
+  );
+  return {
+    firstDate: addMonthsToDate(nextPeriodStart, -monthCount),
+    lastDate: addDaysToDate(nextPeriodStart, -1),
+  };
+};

@@ -55,3 +55,15 @@ export const shareFormSchema = z.object({
   recipientIds: defineIdListField(MAX_SHARE_TARGET_COUNT),
   message: defineMessageField(),
 });
+
+export const countShareTargets = ({ groupIds, recipientIds }) =>
+  groupIds.length + recipientIds.length;
+
+/** An empty selection is valid only as a way to unshare. */
+export const firstShareSchema = shareFormSchema.refine(
+  values => countShareTargets(values) > 0,
+  {
+    path: ['groupIds'],
+    error: 'share_target_required',
+  },
+);

@@ -42,3 +42,13 @@ export const buildInvitationSchema = (schema, sender) =>
       path: ['email'],
       message: 'own_email',
     });
+
+export const transferFormSchema = horseTransferType.schema.extend({
+  isConfirmed: z.boolean().refine(Boolean, 'transfer_unconfirmed'),
+});
+
+export const buildShareFormSchema = (sender, teamEmails) =>
+  buildInvitationSchema(horseShareType.schema, sender).refine(
+    ({ email }) => !teamEmails.includes(email),
+    { path: ['email'], message: 'already_on_team' },
+  );

@@ -76,3 +76,12 @@ export const hasHorsePermission = (horse, permission) =>
 
 export const canOwnAnotherHorse = (tier, ownedHorseCount) =>
   hasFeature(tier, 'unlimitedHorses') || ownedHorseCount < FREE_HORSE_LIMIT;
+
+/** The fields that the server sets on a new horse of `user`. */
+export const getOwnerFields = user => ({
+  role: 'owner',
+  ownerId: user.id,
+  ownerName: user.displayName,
+  ownerTier: user.tier,
+  isReadOnly: false,
+});

@@ -158,3 +158,16 @@ export const listMovedStarts = (slots, { date, time }) => {
 export const areSlotsOverlapping = (first, second) =>
   first.startsAt < getEndInstant(second) &&
   second.startsAt < getEndInstant(first);
+
+const FIRST_SLOT_VALUES = { durationMin: 45, capacity: 1, venue: '' };
+
+/** Copies `previousSlot`, and starts when it ends if that is on `date`. */
+export const suggestSlotValues = (date, previousSlot) => {
+  if (!previousSlot) {
+    return { ...FIRST_SLOT_VALUES, date };
+  }
+  const { durationMin, capacity, venue } = previousSlot;
+  const endsAt = getEndInstant(previousSlot);
+  const time = toLocalDate(endsAt) === date ? toLocalTime(endsAt) : undefined;
+  return { date, time, durationMin, capacity, venue };
+};

@@ -1,4 +1,4 @@
-import { getPlanDailyKg } from '@hoofspoor/shared/feedStock.js';
+import { getPlanDailyKg } from '@hoofspoor/shared/feedUsage.js';
 import { LIVERY_TYPE_NAMES } from '@hoofspoor/shared/livery.js';
 import { getRate, listLaterRates } from '@hoofspoor/shared/liveryRates.js';
 import { formatRand } from '@hoofspoor/shared/money.js';

@@ -3,7 +3,7 @@ import {
   computeStockKg,
   isBelowReorderLevel,
   listUsageEntries,
-} from '@hoofspoor/shared/feedStock.js';
+} from '@hoofspoor/shared/feedUsage.js';
 import {
   feedItemTable,
   insertUsageEntries,

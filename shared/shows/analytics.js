@@ -1,21 +1,12 @@
 import { least, mean } from 'd3-array';
-import { addDaysToDate, addMonthsToDate, getMonthStart } from '../dates.js';
+import { getTrailingPeriod } from '../dates.js';
 import { hasStarted } from './entries.js';
 import { getScoreRankKey } from './scores.js';
 
 export const PERIOD_MONTH_COUNT = 12;
 
-/** Period 0 ends with the month of `today`; each higher index is one period earlier. */
-export const getAnalyticsPeriod = (today, periodIndex) => {
-  const nextPeriodStart = addMonthsToDate(
-    getMonthStart(today),
-    1 - periodIndex * PERIOD_MONTH_COUNT,
-  );
-  return {
-    firstDate: addMonthsToDate(nextPeriodStart, -PERIOD_MONTH_COUNT),
-    lastDate: addDaysToDate(nextPeriodStart, -1),
-  };
-};
+export const getAnalyticsPeriod = (today, periodIndex) =>
+  getTrailingPeriod(today, PERIOD_MONTH_COUNT, periodIndex);
 
 export const summarizePlacings = entries => {
   const starts = entries.filter(hasStarted);

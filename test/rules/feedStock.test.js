@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDaysToDate } from '@hoofspoor/shared/dates.js';
+import { feedPlanType, listRecipients } from '@hoofspoor/shared/feedStock.js';
+import fc from 'fast-check';
 import {
   buildFeedSheet,
   computeStockKg,
   estimateMonthlyCostCents,
-  feedPlanType,
   getMealAt,
-  listRecipients,
   listUsageEntries,
   projectStock,
-} from '@hoofspoor/shared/feedStock.js';
-import fc from 'fast-check';
+} from '@hoofspoor/shared/feedUsage.js';
 
 const ID = '6f1d0c1e-7a52-4c53-9d0e-2b8a1c9f4e11';
 const ITEM = {

@@ -2,8 +2,8 @@ import {
   feedItemType,
   feedMovementType,
   feedPlanType,
-  roundToGram,
 } from '@hoofspoor/shared/feedStock.js';
+import { roundToGram } from '@hoofspoor/shared/feedUsage.js';
 import { loadFeedStock } from '../store/feedStock.js';
 import { useRecordActions } from './useRecordActions.js';
 import { useRecords } from './useRecords.js';

@@ -5,6 +5,7 @@ import {
 } from '@hoofspoor/shared/horses.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { FREE_HORSE_LIMIT, hasFeature } from '@hoofspoor/shared/tiers.js';
 import { useAccountStore, useCurrentUser } from './useAccount.js';
 import { useFeatureGate } from './useFeatureGate.js';
 import { useRecords } from './useRecords.js';
@@ -44,4 +45,14 @@ export const useAddHorse = () => {
       openPaywall();
     }
   };
+};
+
+export const useOwnedHorses = () => {
+  const { tier } = useCurrentUser();
+  const { horses, isLoading } = useHorses();
+  const ownedHorses = horses.filter(horse => horse.role === 'owner');
+  const isOverLimit =
+    !hasFeature(tier, 'unlimitedHorses') &&
+    ownedHorses.length > FREE_HORSE_LIMIT;
+  return { ownedHorses, isOverLimit, isLoading };
 };

@@ -56,13 +56,10 @@ export const useInvoiceActions = invoice => {
       await refresh();
     },
 
-    async sharePdf() {
-      // The server renders the PDF, so queued payments and edits go first.
-      await refresh();
-      await shareDownload({
+    sharePdf: () =>
+      shareDownload({
         path: `${path}/pdf`,
         filename: getInvoiceFilename(invoice),
-      });
-    },
+      }),
   };
 };

@@ -1,6 +1,8 @@
+import { toLocalInstant } from '@hoofspoor/shared/dates.js';
 import { lessonReportType } from '@hoofspoor/shared/lessonReports.js';
 import {
   guestPupilType,
+  hasLessonStarted,
   lessonBookingType,
   lessonSlotType,
 } from '@hoofspoor/shared/lessons.js';
@@ -20,7 +22,7 @@ import { useContacts } from './useContacts.js';
 import { useRecords } from './useRecords.js';
 import { useServerView } from './useServerView.js';
 import { useStoreQuery } from './useStoreQuery.js';
-import { useCurrentMinute } from './useToday.js';
+import { useCurrentMinute, useToday } from './useToday.js';
 
 export const COACHES_PATH = '/api/coaches';
 const PAGE_SIZE = 30;
@@ -147,4 +149,20 @@ export const useBookablePupils = () => {
 export const useCoaches = () => {
   const { data, ...view } = useServerView(COACHES_PATH);
   return { coaches: data?.coaches ?? [], ...view };
+};
+
+/** Omits the cached slots that have started or that the rider has booked. */
+export const useBookableSlots = coach => {
+  const now = useCurrentMinute();
+  const today = useToday();
+  const { records: bookings } = useRecords(lessonBookingType, {
+    index: 'asRider',
+    from: toLocalInstant(today),
+  });
+  const bookedSlotIds = bookings
+    .filter(booking => booking.status !== 'cancelled')
+    .map(booking => booking.slotId);
+  return coach.slots.filter(
+    slot => !hasLessonStarted(slot, now) && !bookedSlotIds.includes(slot.id),
+  );
 };

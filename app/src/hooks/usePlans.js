@@ -1,9 +1,7 @@
-import { FREE_HORSE_LIMIT, hasFeature } from '@hoofspoor/shared/tiers.js';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../contexts/ServicesContext.js';
 import { RECEIPTS_TOPIC } from '../store/receipts.js';
 import { useAccountStore, useCurrentUser } from './useAccount.js';
-import { useHorses } from './useHorses.js';
 import { useServerView } from './useServerView.js';
 import { useStoreQuery } from './useStoreQuery.js';
 
@@ -47,16 +45,6 @@ export const useHasPendingReceipt = () => {
     load: store => store.receipts.countUnsyncedItems(),
   });
   return receiptCount > 0;
-};
-
-export const useOwnedHorses = () => {
-  const { tier } = useCurrentUser();
-  const { horses, isLoading } = useHorses();
-  const ownedHorses = horses.filter(horse => horse.role === 'owner');
-  const isOverLimit =
-    !hasFeature(tier, 'unlimitedHorses') &&
-    ownedHorses.length > FREE_HORSE_LIMIT;
-  return { ownedHorses, isOverLimit, isLoading };
 };
 
 /** The returned function needs signal. It also resends the writes that these horses refused. */

@@ -1,6 +1,7 @@
 import { useServices } from '../contexts/ServicesContext.js';
 import { ApiRequestError, createOfflineError } from '../services/apiClient.js';
 import { useApi } from './useAccount.js';
+import { useRefresh } from './useSyncStatus.js';
 
 // One reused name, so that documents do not accumulate in the cache.
 const CACHE_FILE_NAME = 'shared-download';
@@ -17,9 +18,12 @@ const ERROR_CODES_BY_STATUS = {
  */
 export const useShareDownload = () => {
   const api = useApi();
+  const refresh = useRefresh();
   const { files, share } = useServices();
 
   return async ({ path, filename, mimeType = 'application/pdf' }) => {
+    // The server builds the file, so queued writes go first.
+    await refresh();
     const { status, uri } = await files
       .downloadToCache({
         ...api.getDownloadRequest(path),

@@ -1,4 +1,4 @@
-import { horseType } from '@hoofspoor/shared/horses.js';
+import { getOwnerFields, horseType } from '@hoofspoor/shared/horses.js';
 import {
   liveryClientType,
   liveryContractType,
@@ -23,11 +23,11 @@ export const useStartOnboarding = stableId => {
 
   return async (clientValues, horseValues) => {
     const client = await resolveRecord(liveryClientType, clientValues);
-    const horse = await resolveRecord(horseType, horseValues, {
-      role: 'owner',
-      ownerId: user.id,
-      ownerTier: user.tier,
-    });
+    const horse = await resolveRecord(
+      horseType,
+      horseValues,
+      getOwnerFields(user),
+    );
     const contractValues = liveryContractType.schema.parse({
       stableId,
       clientId: client.id,

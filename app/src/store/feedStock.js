@@ -2,8 +2,8 @@ import {
   feedItemType,
   feedMovementType,
   feedPlanType,
-  projectStock,
 } from '@hoofspoor/shared/feedStock.js';
+import { projectStock } from '@hoofspoor/shared/feedUsage.js';
 
 /** Projects each feed item's stock to `today` without reading its history. */
 export const loadFeedStock = async (store, stableId, today) => {

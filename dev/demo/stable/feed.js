@@ -1,5 +1,5 @@
 import { addDaysToDate } from '@hoofspoor/shared/dates.js';
-import { getPlanDailyKg } from '@hoofspoor/shared/feedStock.js';
+import { getPlanDailyKg } from '@hoofspoor/shared/feedUsage.js';
 
 const STOCKTAKE_AGE_DAYS = 21;
 const DELIVERY_AGE_DAYS = 9;

@@ -1,4 +1,4 @@
-import { estimateMonthlyCostCents } from '@hoofspoor/shared/feedStock.js';
+import { estimateMonthlyCostCents } from '@hoofspoor/shared/feedUsage.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
 import { formatKilograms, formatPacks } from '../../utils/feedStockText.js';

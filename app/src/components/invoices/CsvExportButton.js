@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSastToday } from '../../hooks/useToday.js';
 import { useShareDownload } from '../../hooks/useShareDownload.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
 import {
   DateField,
   EditorSheet,
@@ -22,7 +21,6 @@ import {
 const CsvExportSheet = ({ stableId, defaultKind, onClose }) => {
   const { t } = useTranslation('invoices');
   const today = useSastToday();
-  const refresh = useRefresh();
   const shareDownload = useShareDownload();
   const form = useSchemaForm({
     schema: exportSchema,
@@ -33,8 +31,6 @@ const CsvExportSheet = ({ stableId, defaultKind, onClose }) => {
     },
     async onSubmit(values) {
       const { kind, firstDate, lastDate } = values;
-      // The server builds the file, so queued writes go first.
-      await refresh();
       await shareDownload({
         path: `/api/stables/${stableId}/csv?kind=${kind}&firstDate=${firstDate}&lastDate=${lastDate}`,
         filename: getExportFilename(values),

@@ -1,36 +1,15 @@
-import { toLocalDate, toLocalInstant } from '@hoofspoor/shared/dates.js';
-import {
-  hasLessonStarted,
-  lessonBookingType,
-} from '@hoofspoor/shared/lessons.js';
+import { toLocalDate } from '@hoofspoor/shared/dates.js';
 import { useNavigation } from '@react-navigation/native';
 import { groups } from 'd3-array';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useCurrentMinute, useToday } from '../../hooks/useToday.js';
+import { useBookableSlots } from '../../hooks/useLessons.js';
 import { formatWeekday, joinDetails } from '../../utils/format.js';
 import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';
 import { AgendaDay, AgendaRow, EmptyState } from '../index.js';
 import { BookSlotSheet } from './BookSlotSheet.js';
-
-/** Omits the cached slots that have started or that the rider has booked. */
-const useBookableSlots = coach => {
-  const now = useCurrentMinute();
-  const today = useToday();
-  const { records: bookings } = useRecords(lessonBookingType, {
-    index: 'asRider',
-    from: toLocalInstant(today),
-  });
-  const bookedSlotIds = bookings
-    .filter(booking => booking.status !== 'cancelled')
-    .map(booking => booking.slotId);
-  return coach.slots.filter(
-    slot => !hasLessonStarted(slot, now) && !bookedSlotIds.includes(slot.id),
-  );
-};
 
 export const OpenSlotPicker = ({ coach }) => {
   const { t } = useTranslation('lessons');

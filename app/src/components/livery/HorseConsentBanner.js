@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useOwnedHorses } from '../../hooks/useHorses.js';
 import { useRecordActions } from '../../hooks/useRecordActions.js';
 import { Banner, confirmAction, HorseIcon, OptionSheet } from '../index.js';
 
@@ -20,7 +20,7 @@ export const HorseConsentBanner = ({ contract }) => {
   const { openPaywall } = useFeatureGate('unlimitedHorses');
   const { runAction } = useRecordActions(liveryContractType);
   const [isChoosing, setIsChoosing] = useState(false);
-  const ownHorses = useHorses().horses.filter(({ role }) => role === 'owner');
+  const { ownedHorses } = useOwnedHorses();
   const name = contract.horseName;
 
   const linkHorse = async (horseId, horseName) => {
@@ -54,13 +54,13 @@ export const HorseConsentBanner = ({ contract }) => {
     );
   }
 
-  const options = ownHorses.map(horse => ({
+  const options = ownedHorses.map(horse => ({
     icon: HorseIcon,
     label: horse.name,
     onPress: () => linkHorse(horse.id, horse.name),
   }));
   if (hasYardProfile(contract)) {
-    const isLocked = !canOwnAnotherHorse(user.tier, ownHorses.length);
+    const isLocked = !canOwnAnotherHorse(user.tier, ownedHorses.length);
     options.push({
       icon: Plus,
       label: t('consent.adopt', { name }),

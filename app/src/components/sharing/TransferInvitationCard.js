@@ -3,16 +3,15 @@ import { horseTransferType } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useOwnedHorses } from '../../hooks/useHorses.js';
 import { PillButton } from '../index.js';
 import { InvitationCard } from './InvitationCard.js';
 
 export const TransferInvitationCard = ({ transfer }) => {
   const { t } = useTranslation('sharing');
   const { tier } = useCurrentUser();
-  const { horses } = useHorses();
+  const { ownedHorses } = useOwnedHorses();
   const { openPaywall } = useFeatureGate('unlimitedHorses');
-  const ownedHorses = horses.filter(horse => horse.role === 'owner');
   const hasCapacity = canOwnAnotherHorse(tier, ownedHorses.length);
 
   return (

@@ -1,4 +1,8 @@
-import { shareFormSchema } from '@hoofspoor/shared/feed.js';
+import {
+  countShareTargets,
+  firstShareSchema,
+  shareFormSchema,
+} from '@hoofspoor/shared/feed.js';
 import { HIDDEN_END_M } from '@hoofspoor/shared/track/route.js';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
@@ -19,22 +23,11 @@ import {
 import { useShareTargets } from '../../hooks/useShareTargets.js';
 import { useIsOnline } from '../../hooks/useSyncStatus.js';
 
-const countTargets = ({ groupIds, recipientIds }) =>
-  groupIds.length + recipientIds.length;
-
-const firstShareSchema = shareFormSchema.refine(
-  values => countTargets(values) > 0,
-  {
-    path: ['groupIds'],
-    error: 'share_target_required',
-  },
-);
-
 const ShareForm = ({ title, targets, params, navigation }) => {
   const { t } = useTranslation('feed');
   const isOnline = useIsOnline();
   const { groups, people, selection, saveSelection } = targets;
-  const isShared = countTargets(selection) > 0;
+  const isShared = countShareTargets(selection) > 0;
   const form = useSchemaForm({
     schema: isShared ? shareFormSchema : firstShareSchema,
     defaultValues: {

@@ -1,12 +1,9 @@
 import { toLocalTime } from '@hoofspoor/shared/dates.js';
-import {
-  buildFeedSheet,
-  getMealAt,
-  MEALS,
-} from '@hoofspoor/shared/feedStock.js';
+import { MEALS } from '@hoofspoor/shared/feedStock.js';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildFeedSheet, getMealAt } from '@hoofspoor/shared/feedUsage.js';
 import {
   Card,
   DetailRow,

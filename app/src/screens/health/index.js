@@ -7,7 +7,6 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { CareAlertScheduler } from '../../components/health/CareAlertScheduler.js';
 import { CareSection } from '../../components/health/CareSection.js';
 import { DueCareBanner } from '../../components/health/DueCareBanner.js';
-import { NotificationOpener } from '../../components/notifications/NotificationOpener.js';
 import { careAgendaSource } from '../../hooks/careAgendaSource.js';
 import { CARE_ALERTS_SETTING } from '../../hooks/useCareAlerts.js';
 import af from '../../i18n/af/health.json';
@@ -36,10 +35,7 @@ export const healthFeature = {
     EditHealthRecord: EditHealthRecordScreen,
   },
   extensions: {
-    'app.background': [
-      { Component: CareAlertScheduler },
-      { Component: NotificationOpener },
-    ],
+    'app.background': [{ Component: CareAlertScheduler }],
     'dashboard.alerts': [{ order: 20, Component: DueCareBanner }],
     'dashboard.agenda': [careAgendaSource],
     'horse.sections': [{ order: 10, Component: CareSection }],

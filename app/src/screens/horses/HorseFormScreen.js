@@ -1,4 +1,8 @@
-import { HORSE_SEXES, horseType } from '@hoofspoor/shared/horses.js';
+import {
+  getOwnerFields,
+  HORSE_SEXES,
+  horseType,
+} from '@hoofspoor/shared/horses.js';
 import { useTranslation } from 'react-i18next';
 import {
   DateField,
@@ -13,14 +17,6 @@ import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
 import { useRecordForm } from '../../hooks/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
-
-const getOwnerFields = user => ({
-  role: 'owner',
-  ownerId: user.id,
-  ownerName: user.displayName,
-  ownerTier: user.tier,
-  isReadOnly: false,
-});
 
 const HorseForm = ({ horse, navigation }) => {
   const { t } = useTranslation('horses');

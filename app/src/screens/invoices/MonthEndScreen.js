@@ -19,24 +19,10 @@ import { useLiveryClients } from '../../hooks/useLivery.js';
 import { useMonthEnd, useMonthEndActions } from '../../hooks/useMonthEnd.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { useRefresh } from '../../hooks/useSyncStatus.js';
-
-/** Returns the manager's next step, with the invoices that it concerns. */
-const getCurrentStep = ({ drafts, changes, sentInvoices }) => {
-  if (drafts.length > 0) {
-    return { name: 'review', invoices: drafts };
-  }
-  return changes.length > 0
-    ? { name: 'draft', invoices: changes }
-    : { name: 'done', invoices: sentInvoices };
-};
-
-/** Returns the drafts that the run would add, in the order of `clients`. */
-const listPlannedDrafts = (changes, clients) => {
-  const changesByClientId = index(changes, change => change.clientId);
-  return clients
-    .map(client => changesByClientId.get(client.id))
-    .filter(change => change && !change.draft);
-};
+import {
+  getCurrentStep,
+  listPlannedDrafts,
+} from '../../utils/monthEndSteps.js';
 
 export const MonthEndScreen = ({ navigation, route }) => {
   const { t } = useTranslation('invoices');

@@ -1,8 +1,4 @@
-import {
-  addDaysToDate,
-  addMonthsToDate,
-  getMonthStart,
-} from '@hoofspoor/shared/dates.js';
+import { getMonthStart, getTrailingPeriod } from '@hoofspoor/shared/dates.js';
 import { groups, reverse } from 'd3-array';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
@@ -22,25 +18,18 @@ import { formatMonth, formatMonthRange } from '../../utils/format.js';
 
 const MONTHS_PER_PAGE = 6;
 
-/** Page 0 ends today; each higher `pageIndex` is one page earlier. */
-const getPageRange = (today, pageIndex) => {
-  const firstDate = addMonthsToDate(
-    getMonthStart(today),
-    1 - (pageIndex + 1) * MONTHS_PER_PAGE,
-  );
-  const lastDate =
-    pageIndex === 0
-      ? today
-      : addDaysToDate(addMonthsToDate(firstDate, MONTHS_PER_PAGE), -1);
-  return { firstDate, lastDate };
-};
-
 /** Params: optionally the `horseId` to filter by at first. */
 export const DevelopmentScreen = ({ route }) => {
   const { t } = useTranslation('lessons');
   const [horseId, setHorseId] = useState(route.params?.horseId ?? null);
   const [pageIndex, setPageIndex] = useState(0);
-  const { firstDate, lastDate } = getPageRange(useToday(), pageIndex);
+  const today = useToday();
+  const { firstDate, lastDate: periodEnd } = getTrailingPeriod(
+    today,
+    MONTHS_PER_PAGE,
+    pageIndex,
+  );
+  const lastDate = pageIndex === 0 ? today : periodEnd;
   const { items, isLoading } = useAgenda(
     'development.timeline',
     firstDate,

@@ -1,9 +1,5 @@
 import { lessonReportType } from '@hoofspoor/shared/lessonReports.js';
-import {
-  hasLessonStarted,
-  lessonBookingType,
-  lessonSlotType,
-} from '@hoofspoor/shared/lessons.js';
+import { lessonBookingType } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
 import {
   FormScreen,
@@ -14,36 +10,19 @@ import {
 import { HomeworkFields } from '../../components/lessons/HomeworkFields.js';
 import { PreviousReportCard } from '../../components/lessons/PreviousReportCard.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useAccountStore } from '../../hooks/useAccount.js';
 import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
 import { useReport } from '../../hooks/useLessons.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useReportForm } from '../../hooks/useReportForm.js';
 import { formatDateTime, joinDetails } from '../../utils/format.js';
 
 const ReportForm = ({ booking, report, navigation }) => {
   const { t } = useTranslation('lessons');
-  const store = useAccountStore();
-  const { completeSlot } = useLessonActions();
   const confirmDelete = useConfirmedDelete(lessonReportType);
 
-  const completeStartedSlot = async () => {
-    const slot = await store.getRecord(lessonSlotType, booking.slotId);
-    if (slot?.status === 'scheduled' && hasLessonStarted(slot, Date.now())) {
-      await completeSlot(slot);
-    }
-  };
-
-  const form = useRecordForm({
-    recordType: lessonReportType,
-    record: report,
-    defaultValues: { bookingId: booking.id, summary: '', homework: [] },
-    getLocalFields: () =>
-      report ? {} : { isViewerCoach: true, doneTaskIds: [] },
-    async onSaved() {
-      await completeStartedSlot();
-      navigation.goBack();
-    },
+  const form = useReportForm({
+    booking,
+    report,
+    onSaved: () => navigation.goBack(),
   });
 
   const deleteReport = () =>

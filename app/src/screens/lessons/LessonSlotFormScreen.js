@@ -1,13 +1,8 @@
+import { addDaysToDate, toLocalInstant } from '@hoofspoor/shared/dates.js';
 import {
-  addDaysToDate,
-  toLocalDate,
-  toLocalInstant,
-  toLocalTime,
-} from '@hoofspoor/shared/dates.js';
-import {
-  getEndInstant,
   lessonSlotType,
   MAX_WEEK_COUNT,
+  suggestSlotValues,
 } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
 import {
@@ -32,18 +27,6 @@ import { formatShortDate } from '../../utils/format.js';
 
 const WEEK_COUNTS = [1, 4, 8, 12, MAX_WEEK_COUNT];
 const RECENT_SLOT_COUNT = 40;
-const FIRST_SLOT_VALUES = { durationMin: 45, capacity: 1, venue: '' };
-
-/** Copies `previousSlot`, and starts when it ends if that is on `date`. */
-const suggestSlotValues = (date, previousSlot) => {
-  if (!previousSlot) {
-    return { ...FIRST_SLOT_VALUES, date };
-  }
-  const { durationMin, capacity, venue } = previousSlot;
-  const endsAt = getEndInstant(previousSlot);
-  const time = toLocalDate(endsAt) === date ? toLocalTime(endsAt) : undefined;
-  return { date, time, durationMin, capacity, venue };
-};
 
 const LessonSlotForm = ({ slot, date, recentSlots, navigation }) => {
   const { t } = useTranslation('lessons');

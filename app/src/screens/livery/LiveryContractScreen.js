@@ -37,14 +37,11 @@ const LiveryContract = ({ contract, navigation }) => {
   const guardNavigation = screen =>
     guardAction(() => navigation.navigate(screen, { contractId: contract.id }));
 
-  const sharePdf = async () => {
-    // The server renders the PDF, so queued edits go first.
-    await refresh();
-    await shareDownload({
+  const sharePdf = () =>
+    shareDownload({
       path: `${liveryContractType.path}/${contract.id}/pdf`,
       filename: t('contract.filename', { name: contract.horseName }),
     });
-  };
 
   return (
     <Screen

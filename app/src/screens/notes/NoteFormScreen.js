@@ -4,47 +4,13 @@ import { HorseField } from '../../components/horses/HorseField.js';
 import { FormScreen, TextField } from '../../components/index.js';
 import { NoteSharingFields } from '../../components/notes/NoteSharingFields.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useContacts } from '../../hooks/useContacts.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
-
-/** Includes the note's current horse and recipients, even if the user has lost access to them. */
-const useNoteOptions = note => {
-  const { horses, horsesById } = useHorses();
-  const { contacts, contactsById } = useContacts();
-  const formerHorses =
-    note?.horseId && !horsesById.has(note.horseId)
-      ? [{ id: note.horseId, name: note.horseName, photoKeys: [] }]
-      : [];
-  const formerContacts = (note?.sharedUsers ?? []).filter(
-    ({ id }) => !contactsById.has(id),
-  );
-  return {
-    horses: [...horses, ...formerHorses],
-    people: [...contacts, ...formerContacts],
-  };
-};
+import { useNoteForm } from '../../hooks/useNoteForm.js';
 
 const NoteForm = ({ note, defaultHorseId = null, navigation }) => {
   const { t } = useTranslation('notes');
-  const user = useCurrentUser();
-  const { horses, people } = useNoteOptions(note);
-  const form = useRecordForm({
-    recordType: noteType,
-    record: note,
-    defaultValues: {
-      body: '',
-      horseId: defaultHorseId,
-      sharedUserIds: [],
-      sharedGroupIds: [],
-    },
-    getLocalFields: ({ horseId, sharedUserIds }) => ({
-      ownerId: user.id,
-      ownerName: user.displayName,
-      horseName: horses.find(({ id }) => id === horseId)?.name ?? null,
-      sharedUsers: people.filter(({ id }) => sharedUserIds.includes(id)),
-    }),
+  const { form, horses, people } = useNoteForm({
+    note,
+    defaultHorseId,
     onSaved: () => navigation.goBack(),
   });
 

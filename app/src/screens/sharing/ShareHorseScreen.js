@@ -1,7 +1,7 @@
 import { horseType } from '@hoofspoor/shared/horses.js';
 import {
+  buildShareFormSchema,
   horseShareType,
-  buildInvitationSchema,
 } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
 import {
@@ -26,10 +26,7 @@ const ShareHorseForm = ({ horse, navigation }) => {
   const invitedEmails = useInvitedEmails();
   const teamEmails = useHorseTeam(horse.id).shares.map(share => share.email);
   const form = useSchemaForm({
-    schema: buildInvitationSchema(horseShareType.schema, user).refine(
-      ({ email }) => !teamEmails.includes(email),
-      { path: ['email'], message: 'already_on_team' },
-    ),
+    schema: buildShareFormSchema(user, teamEmails),
     defaultValues: { horseId: horse.id, email: '', role: 'rider' },
     async onSubmit(values) {
       await createRecord(values, { localFields: buildInvitationFields(horse) });

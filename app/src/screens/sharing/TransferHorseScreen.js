@@ -2,12 +2,12 @@ import { horseType } from '@hoofspoor/shared/horses.js';
 import {
   horseTransferType,
   buildInvitationSchema,
+  transferFormSchema,
 } from '@hoofspoor/shared/horseShares.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Lock from 'lucide-react-native/icons/lock';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import {
   CheckboxField,
   FormScreen,
@@ -23,16 +23,12 @@ import { useRecordActions } from '../../hooks/useRecordActions.js';
 
 const EFFECT_ICONS = { buyer: ArrowRightLeft, team: UserMinus, seller: Lock };
 
-const formSchema = horseTransferType.schema.extend({
-  isConfirmed: z.boolean().refine(Boolean, 'transfer_unconfirmed'),
-});
-
 const TransferHorseForm = ({ horse, navigation }) => {
   const { t } = useTranslation('sharing');
   const user = useCurrentUser();
   const { createRecord } = useRecordActions(horseTransferType);
   const form = useSchemaForm({
-    schema: buildInvitationSchema(formSchema, user),
+    schema: buildInvitationSchema(transferFormSchema, user),
     defaultValues: { horseId: horse.id, email: '', isConfirmed: false },
     async onSubmit({ horseId, email }) {
       await createRecord(

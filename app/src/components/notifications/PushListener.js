@@ -1,0 +1,6 @@
+import { usePushMessages } from '../../hooks/usePushMessages.js';
+
+export const PushListener = () => {
+  usePushMessages();
+  return null;
+};
