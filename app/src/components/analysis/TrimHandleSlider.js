@@ -4,7 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../../constants/theme.js';
-import { formatStopwatch, formatTime } from '../../utils/format.js';
+import {
+  formatDateTime,
+  formatStopwatch,
+  formatTime,
+} from '../../utils/format.js';
 import { AppText, IconButton, Row, Stack } from '../index.js';
 
 const SHORT_STEP_S = 10;
@@ -16,7 +20,9 @@ const MAX_SHORT_STEP_TOTAL_S = 12 * 3600;
 export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
   const { t } = useTranslation('analysis');
   const { elapsedS, minS, maxS, moveTo } = handle;
-  const stepS = totalS > MAX_SHORT_STEP_TOTAL_S ? LONG_STEP_S : SHORT_STEP_S;
+  const isLongRecording = totalS > MAX_SHORT_STEP_TOTAL_S;
+  const formatTimestamp = isLongRecording ? formatDateTime : formatTime;
+  const stepS = isLongRecording ? LONG_STEP_S : SHORT_STEP_S;
   const isStart = edge === 'start';
   const removedS = isStart ? elapsedS : totalS - elapsedS;
 
@@ -24,7 +30,7 @@ export const TrimHandleSlider = ({ edge, handle, timestamp, totalS }) => {
     <Stack gap="xs">
       <Row justify="space-between" align="baseline" isWrapping>
         <AppText variant="row">
-          {t(`trim.${edge}.time`, { time: formatTime(timestamp) })}
+          {t(`trim.${edge}.time`, { time: formatTimestamp(timestamp) })}
         </AppText>
         {removedS > 0 && (
           <AppText variant="detail" tone="secondary">
