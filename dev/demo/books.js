@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { seedBooksHistory } from './books/history.js';
+import { createRecord } from './createRecord.js';
 
 const HISTORY_MONTH_COUNT = 6;
 
@@ -19,15 +19,12 @@ export const seedBooks = async ({ accounts, context, database, yard }) => {
     today: toSastDate(context.now()),
   });
 
-  const draftClinicInvoice = async client => {
-    const { body } = await api.post('/api/invoices', {
-      id: randomUUID(),
+  const draftClinicInvoice = client =>
+    createRecord(accounts.premium, 'invoices', {
       stableId: stable.id,
       clientId: client.id,
       lines: CLINIC_LINES,
     });
-    return body.record;
-  };
   const { id, totalCents } = await draftClinicInvoice(clients[0]);
   await api.post(`/api/invoices/${id}/send`, { totalCents });
   await draftClinicInvoice(clients[1]);

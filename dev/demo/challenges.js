@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
 import { greatest } from 'd3-array';
+import { createRecord } from './createRecord.js';
 
 const joinBoard = async ({ id, api }, groupId) => {
   const { body } = await api.get('/api/group-members');
@@ -14,17 +14,17 @@ const joinBoard = async ({ id, api }, groupId) => {
 export const seedChallenges = async ({ accounts, groups }) => {
   const { api } = accounts.basic;
   const groupId = groups.friends.id;
-  const postToGroup = (path, values) =>
-    api.post(path, { id: randomUUID(), groupId, ...values });
+  const postToGroup = (typeName, values) =>
+    createRecord(accounts.basic, typeName, { groupId, ...values });
 
   for (const account of [accounts.free, accounts.basic, accounts.premium]) {
     await joinBoard(account, groupId);
   }
-  await postToGroup('/api/challenge-entries', {
+  await postToGroup('challenge-entries', {
     period: 'weekly',
     metric: 'distance',
   });
-  await postToGroup('/api/challenges', {
+  await postToGroup('challenges', {
     title: 'Fit for the Magaliesberg',
     period: 'monthly',
     metric: 'duration',
@@ -33,7 +33,7 @@ export const seedChallenges = async ({ accounts, groups }) => {
   });
 
   const { body } = await api.get('/api/medals');
-  await postToGroup('/api/feed-posts', {
+  await postToGroup('feed-posts', {
     medalId: greatest(body.records, medal => medal.earnedAt).id,
     message: 'The early mornings are paying off.',
   });

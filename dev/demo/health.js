@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { addDaysToDate, toSastDate } from '@hoofspoor/shared/dates.js';
 import { canAddHealthRecord } from '@hoofspoor/shared/health/records.js';
 import { suggestNextDue } from '@hoofspoor/shared/health/suggestions.js';
 import { getYear } from '@hoofspoor/shared/health/vaccinations.js';
 import { sort } from 'd3-array';
+import { createRecord } from './createRecord.js';
 
 const VET = 'Dr Marike Botha';
 const FARRIER_VISIT = {
@@ -90,21 +90,22 @@ export const seedHealth = async ({ accounts, context }) => {
   const today = toSastDate(context.now());
   const seededHorseIds = new Set();
 
-  for (const { api, user } of [
+  for (const account of [
     accounts.basic,
     accounts.professional,
     accounts.premium,
   ]) {
-    const { body } = await api.get('/api/horses');
+    const { body } = await account.api.get('/api/horses');
     const horses = sort(body.records, horse => horse.createdAt).filter(
-      horse => canAddHealthRecord(user, horse) && !seededHorseIds.has(horse.id),
+      horse =>
+        canAddHealthRecord(account.user, horse) &&
+        !seededHorseIds.has(horse.id),
     );
     for (const [horseIndex, horse] of horses.entries()) {
       seededHorseIds.add(horse.id);
       await Promise.all(
         listEntries(today, horseIndex).map(entry =>
-          api.post('/api/health-records', {
-            id: randomUUID(),
+          createRecord(account, 'health-records', {
             horseId: horse.id,
             nextDue: suggestNextDue(entry),
             ...entry,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { uploadPhoto } from '../server/uploadPhoto.js';
+import { createRecord } from './createRecord.js';
 import { renderPortrait } from './portraits/renderPortrait.js';
 
 const HORSES_BY_TIER = {
@@ -117,8 +118,7 @@ const HORSES_BY_TIER = {
 
 const addHorse = async (account, profile, paletteIndex) => {
   const photoKey = randomUUID();
-  const { body } = await account.api.post('/api/horses', {
-    id: randomUUID(),
+  const horse = await createRecord(account, 'horses', {
     ...profile,
     photoKeys: [photoKey],
   });
@@ -127,7 +127,7 @@ const addHorse = async (account, profile, paletteIndex) => {
     paletteIndex,
   });
   await uploadPhoto(account, photoKey, portrait);
-  return body.record;
+  return horse;
 };
 
 /** Returns `horses.<tier>`: the records of that account's horses, in the order above. */

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { addDaysToDate, toSastDate } from '@hoofspoor/shared/dates.js';
 import { range } from 'd3-array';
+import { createRecord } from './createRecord.js';
 
 const DAYS_AGO = range(1, 84, 9);
 
@@ -20,8 +20,7 @@ export const seedLungeLogs = async ({ accounts, horses, context }) => {
   const today = toSastDate(context.now());
   for (const tier of ['free', 'basic', 'professional']) {
     for (const [index, daysAgo] of DAYS_AGO.entries()) {
-      await accounts[tier].api.post('/api/lunge-logs', {
-        id: randomUUID(),
+      await createRecord(accounts[tier], 'lunge-logs', {
         horseId: horses[tier][0].id,
         date: addDaysToDate(today, -daysAgo),
         ...SESSIONS[index % SESSIONS.length],

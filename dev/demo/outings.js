@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { addDaysToDate, toSastDate } from '@hoofspoor/shared/dates.js';
+import { createRecord } from './createRecord.js';
 
 const ALL_YES = {
   riderTraining: 'yes',
@@ -50,17 +50,13 @@ const OUTINGS = [
 export const seedOutings = async ({ accounts, horses, context }) => {
   const today = toSastDate(context.now());
   for (const { tier, horseIndex, dayCount, ...values } of OUTINGS) {
-    const { api } = accounts[tier];
-    const outingId = randomUUID();
-    await api.post('/api/outings', {
-      id: outingId,
+    const outing = await createRecord(accounts[tier], 'outings', {
       horseId: horses[tier][horseIndex].id,
       date: addDaysToDate(today, dayCount),
       ...values,
     });
-    await api.post('/api/packing-items', {
-      id: randomUUID(),
-      outingId,
+    await createRecord(accounts[tier], 'packing-items', {
+      outingId: outing.id,
       category: 'horse',
       label: 'Carrots',
       isChecked: true,

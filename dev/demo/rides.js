@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   MINUTE_MS,
   addDaysToDate,
@@ -8,6 +7,7 @@ import {
 import { encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { createRandom } from '../simulation/random.js';
 import { simulateTrack } from '../simulation/simulateTrack.js';
+import { createRecord } from './createRecord.js';
 
 const HISTORY_DAY_COUNT = 84;
 // Older rides are manual, because simulating their tracks would slow the first start.
@@ -52,7 +52,7 @@ const buildRideFigures = ({ daysAgo, seed, startT, durationS, random }) =>
       };
 
 const seedAccountRides = async ({
-  api,
+  account,
   horses,
   daysBetweenRides,
   accountSeed,
@@ -71,8 +71,7 @@ const seedAccountRides = async ({
       minutes * 60 * random.sampleBetween(0.85, 1.15),
     );
     if (startT + durationS * 1000 < Date.now()) {
-      const { body } = await api.post('/api/rides', {
-        id: randomUUID(),
+      const ride = await createRecord(account, 'rides', {
         horseId: horses[index % horses.length].id,
         ...details,
         ...buildRideFigures({
@@ -83,7 +82,7 @@ const seedAccountRides = async ({
           random,
         }),
       });
-      rides.push(body.record);
+      rides.push(ride);
     }
   }
   return rides;
@@ -94,7 +93,7 @@ export const seedRides = async ({ accounts, horses }) => {
   const rides = {};
   for (const [index, tier] of Object.keys(DAYS_BETWEEN_RIDES).entries()) {
     rides[tier] = await seedAccountRides({
-      api: accounts[tier].api,
+      account: accounts[tier],
       horses: horses[tier],
       daysBetweenRides: DAYS_BETWEEN_RIDES[tier],
       accountSeed: index + 1,

@@ -1,21 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import { WRITE_HEADERS } from '@hoofspoor/shared/recordType.js';
+import { createRecord } from './createRecord.js';
 
-const inviteMember = async (owner, horse, member, role) => {
-  const id = randomUUID();
-  await owner.api.post('/api/horse-shares', {
-    id,
+const inviteMember = (owner, horse, member, role) =>
+  createRecord(owner, 'horse-shares', {
     horseId: horse.id,
     email: member.email,
     role,
   });
-  return id;
-};
 
 const addMember = async (owner, horse, member, role) => {
-  const shareId = await inviteMember(owner, horse, member, role);
-  await member.api.post(`/api/horse-shares/${shareId}/accept`);
+  const share = await inviteMember(owner, horse, member, role);
+  await member.api.post(`/api/horse-shares/${share.id}/accept`);
 };
 
 const addNote = (author, { ageDays, ...values }) =>

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   addDaysToDate,
   getWeekStart,
   toSastDate,
 } from '@hoofspoor/shared/dates.js';
+import { createRecord } from './createRecord.js';
 
 const SHOW_NAMES = [
   'Midlands Riding Club Show',
@@ -86,8 +86,7 @@ export const seedShows = async ({ accounts, horses, context }) => {
     for (const [index, result] of results.entries()) {
       const weekOffset =
         lastWeekOffset - (results.length - 1 - index) * weeksBetweenShows;
-      await accounts.professional.api.post('/api/show-entries', {
-        id: randomUUID(),
+      await createRecord(accounts.professional, 'show-entries', {
         horseId: horses.professional[horseIndex].id,
         showName: SHOW_NAMES[Math.abs(weekOffset) % SHOW_NAMES.length],
         date: addDaysToDate(sunday, 7 * weekOffset),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toSastDate } from '@hoofspoor/shared/dates.js';
+import { createRecord } from './createRecord.js';
 import { seedFeed } from './stable/feed.js';
 import { seedLivery } from './stable/livery.js';
 import { seedSchedule } from './stable/schedule.js';
@@ -19,18 +20,8 @@ const STABLE_VALUES = {
 /** A 40-horse yard run by the Premium account. The Free account is its first client. */
 export const seedStable = async demo => {
   const stableId = randomUUID();
-  const addRecord = async (
-    typeName,
-    values,
-    account = demo.accounts.premium,
-  ) => {
-    const { body } = await account.api.post(`/api/${typeName}`, {
-      id: randomUUID(),
-      stableId,
-      ...values,
-    });
-    return body.record;
-  };
+  const addRecord = (typeName, values, account = demo.accounts.premium) =>
+    createRecord(account, typeName, { stableId, ...values });
   const options = { ...demo, addRecord, today: toSastDate(demo.context.now()) };
 
   const stable = await addRecord('stables', { ...STABLE_VALUES, id: stableId });

@@ -4,12 +4,11 @@ import {
   waitForCode,
 } from '../support/accounts.js';
 import { expect, test } from '../support/flows.js';
+import { getButton } from '../support/flows/controls.js';
 
 const PASSWORD = 'a long canter home';
 
 const getField = (page, label) => page.getByLabel(label, { exact: true });
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 const expectSignedIn = page =>
   expect(page.getByRole('tab', { name: 'Week' })).toBeVisible();
 

@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton } from '../support/flows/controls.js';
 import { DRIVING, TROT, createGaitFixes } from '../support/gaitFixtures.js';
 import {
-  clickButton,
   createRecordedRide,
   createRider,
   listServerRides,

@@ -1,11 +1,11 @@
 import { expect, test } from '../support/flows.js';
+import { clickButton } from '../support/flows/controls.js';
 import {
   createOwnerAndMember,
   createSharedHorse,
   inviteToHorse,
 } from '../support/horseShares.js';
 import { postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
 import { openHorseProfile } from '../support/sharingFlows.js';
 
 test('the Horses tab leads to a waiting invitation', async ({

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/flows.js';
+import { clickButton } from '../support/flows/controls.js';
 import { buildManualRide, createSharedHorse } from '../support/horseShares.js';
 import { postRecord } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
 
 test('the Dashboard leads an unverified user to verification', async ({
   server,

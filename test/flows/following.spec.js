@@ -1,7 +1,7 @@
 import { expect, test } from '../support/flows.js';
 import { checkScreen } from '../support/flows/checkScreen.js';
+import { clickButton } from '../support/flows/controls.js';
 import {
-  clickButton,
   createRider,
   finishRecording,
   startRecording,

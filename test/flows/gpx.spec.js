@@ -4,9 +4,9 @@ import { getTimedRoute } from '@hoofspoor/shared/track/profile.js';
 import { DEMO_TRAILS } from '../../dev/simulation/demoTrails.js';
 import { simulateTrack } from '../../dev/simulation/simulateTrack.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton } from '../support/flows/controls.js';
 import { listRecords } from '../support/records.js';
 import {
-  clickButton,
   createRider,
   listServerRides,
   openNewestRide,

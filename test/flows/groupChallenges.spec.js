@@ -1,13 +1,9 @@
 import { joinBoard, postCurrentRide } from '../support/challenges.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import { createTestGroup } from '../support/groups.js';
 import { listRecords } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
-
-const openGroup = async phone => {
-  await phone.openTab('Groups');
-  await clickButton(phone.page, 'Sunday Outriders');
-};
+import { openGroup } from '../support/sharingFlows.js';
 
 const openGroupChallenges = async phone => {
   await openGroup(phone);
@@ -50,7 +46,7 @@ test('a group joins a challenge, follows its board and withdraws', async ({
   await phone.checkScreen('challenge-board');
 
   await clickButton(page, 'Withdraw the group');
-  await clickButton(page.getByRole('alertdialog'), 'Withdraw');
+  await confirmDialog(page, 'Withdraw');
   await expect(page.getByTestId('board-row')).toHaveCount(0);
 });
 
@@ -106,7 +102,7 @@ test('an admin creates a challenge offline, then edits and deletes it', async ({
 
   await clickButton(page, 'Edit challenge');
   await clickButton(page, 'Delete challenge');
-  await clickButton(page.getByRole('alertdialog'), 'Delete');
+  await confirmDialog(page, 'Delete');
   await expect(page.getByText('No challenges yet')).toBeVisible();
 });
 

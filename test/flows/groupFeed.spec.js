@@ -1,5 +1,6 @@
 import { FEED_PAGE_SIZE } from '@hoofspoor/shared/feed.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createTestGroup,
   getMemberPath,
@@ -7,11 +8,11 @@ import {
 } from '../support/groups.js';
 import { postRecord } from '../support/records.js';
 import {
-  clickButton,
   createRecordedRide,
   createRider,
   openRideHistory,
 } from '../support/rideFlows.js';
+import { openGroup } from '../support/sharingFlows.js';
 
 /** A group with an `admin`, a `member` and a `rider` who owns horses. */
 const createGroupWithRider = async server => {
@@ -21,11 +22,6 @@ const createGroupWithRider = async server => {
   });
   await joinGroup(rider, fixture.group.inviteCode);
   return { ...fixture, rider };
-};
-
-const openGroup = async phone => {
-  await phone.openTab('Groups');
-  await clickButton(phone.page, 'Sunday Outriders');
 };
 
 const readPersistedCache = ({ page }) =>
@@ -82,7 +78,7 @@ test('an announcement and a shared ride arrive without a refresh', async ({
   await clickButton(adminPage, 'Back');
   await clickButton(adminPage, 'Post options');
   await clickButton(adminPage, 'Remove from this group');
-  await clickButton(adminPage.getByRole('alertdialog'), 'Remove');
+  await confirmDialog(adminPage, 'Remove');
   await expect(riderPage.getByText('Nothing shared yet')).toBeVisible();
 });
 

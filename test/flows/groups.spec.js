@@ -1,6 +1,6 @@
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import { createTestGroup } from '../support/groups.js';
-import { clickButton } from '../support/rideFlows.js';
 
 test('a rider creates a group offline, and a friend joins, is promoted and removes them', async ({
   server,
@@ -52,20 +52,17 @@ test('a rider creates a group offline, and a friend joins, is promoted and remov
 
   await clickButton(otherUser.page, 'Members and invite code');
   await clickButton(otherUser.page, 'Renew code');
-  await clickButton(otherUser.page.getByRole('alertdialog'), 'Renew code');
+  await confirmDialog(otherUser.page, 'Renew code');
   await expect(founder.page.getByTestId('invite-code')).not.toHaveText(
     inviteCode,
   );
   await clickButton(otherUser.page, 'Annelie van der Merwe');
   await clickButton(otherUser.page, 'Remove from group');
-  await clickButton(
-    otherUser.page.getByRole('alertdialog'),
-    'Remove from group',
-  );
+  await confirmDialog(otherUser.page, 'Remove from group');
   await expect(founder.page.getByText('Sunday Outriders')).toBeHidden();
 
   await clickButton(otherUser.page, 'Delete group');
-  await clickButton(otherUser.page.getByRole('alertdialog'), 'Delete');
+  await confirmDialog(otherUser.page, 'Delete');
   await expect(otherUser.page.getByText('Ride in good company')).toBeVisible();
 });
 
@@ -88,7 +85,7 @@ test('a member leaves offline, in Afrikaans with large text', async ({
   await clickButton(page, 'Lede en uitnodigingskode');
   await phone.checkScreen('group-members-large-text');
   await clickButton(page, 'Verlaat groep');
-  await clickButton(page.getByRole('alertdialog'), 'Verlaat groep');
+  await confirmDialog(page, 'Verlaat groep');
   await expect(page.getByText('Ry in goeie geselskap')).toBeVisible();
 
   await phone.setAirplaneMode(false);

@@ -1,18 +1,15 @@
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
-import {
-  chooseOption,
-  getAlertInstant,
-  listAlertInstants,
-} from '../support/careFlows.js';
+import { getAlertInstant, listAlertInstants } from '../support/careFlows.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
 import {
-  FLU_BOOSTER,
-  getRelativeDate,
-  postHealthRecord,
-} from '../support/health.js';
+  chooseOption,
+  clickButton,
+  confirmDialog,
+} from '../support/flows/controls.js';
+import { FLU_BOOSTER, postHealthRecord } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
-import { confirmDialog, openHorseProfile } from '../support/sharingFlows.js';
+import { openHorseProfile } from '../support/sharingFlows.js';
 
 test('acceptance 8: a vaccination due in 8 days schedules a reminder for 7 days before', async ({
   server,

@@ -181,9 +181,7 @@ test('after a downgrade the books stay readable, and writing opens the Paywall',
 }) => {
   const { yard, books } = await createBooksYard(server);
   await books.addSentInvoice();
-  await server.database.query("UPDATE users SET tier = 'basic' WHERE id = $1", [
-    yard.manager.id,
-  ]);
+  await server.setTier(yard.manager, 'basic');
   const phone = await openHubTab(openPhone, yard, 'Invoices');
   await expect(phone.getButton('See plans')).toBeVisible();
   await phone.checkScreen('invoices-locked');

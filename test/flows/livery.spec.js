@@ -1,5 +1,5 @@
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import { getRelativeDate } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
 import { createYard } from '../support/yard.js';
 import { openYardPhone } from '../support/yardFlows.js';

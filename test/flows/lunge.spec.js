@@ -1,10 +1,8 @@
 import { addDaysToDate, toSastInstant } from '@hoofspoor/shared/dates.js';
 import { expect, test } from '../support/flows.js';
+import { getButton } from '../support/flows/controls.js';
 import { listRecords, postHorse, postRecord } from '../support/records.js';
 import { postLungeLog } from '../support/training.js';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const openTimer = async ({ page, openTab }) => {
   await openTab('Ride');

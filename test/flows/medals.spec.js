@@ -3,12 +3,12 @@ import { extent } from 'd3-array';
 import {
   MIDWEEK_INSTANT,
   listMedalLevels,
-  postManualRide,
+  postDistanceRide,
 } from '../support/challenges.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton } from '../support/flows/controls.js';
 import { postRecord } from '../support/records.js';
 import {
-  clickButton,
   createRecordedRide,
   createRider,
   finishRecording,
@@ -170,7 +170,7 @@ test('a new phone shows past medals without a dialog, and achievements offline',
   const user = await createRider(server, { tier: 'basic' });
   const midweekT = Date.parse(MIDWEEK_INSTANT);
   for (const [weeksAgo, distanceKm] of [24, 80, 52, 21].entries()) {
-    await postManualRide(
+    await postDistanceRide(
       user,
       distanceKm,
       new Date(midweekT - weeksAgo * 7 * DAY_MS).toISOString(),

@@ -1,15 +1,11 @@
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createOwnerAndMember,
   createSharedHorse,
 } from '../support/horseShares.js';
 import { listRecords, postRecord } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
-import {
-  confirmDialog,
-  openHorseProfile,
-  openInbox,
-} from '../support/sharingFlows.js';
+import { openHorseProfile, openInbox } from '../support/sharingFlows.js';
 
 const NOTES_LINK_NAME = 'Private until you share them';
 const NOTE_BODY = 'Stiff on the left rein.\nAsk the physio about the saddle.';

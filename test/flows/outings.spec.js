@@ -1,15 +1,14 @@
 import { updateTier } from '../../server/queries/users.js';
-import { chooseOption } from '../support/careFlows.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
 import {
-  FLU_BOOSTER,
-  getRelativeDate,
-  postHealthRecord,
-} from '../support/health.js';
+  chooseOption,
+  clickButton,
+  confirmDialog,
+} from '../support/flows/controls.js';
+import { FLU_BOOSTER, postHealthRecord } from '../support/health.js';
 import { postOuting } from '../support/outings.js';
 import { listRecords, postHorse, postRecord } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
-import { confirmDialog } from '../support/sharingFlows.js';
 
 const answerQuestion = (page, name, answer) =>
   chooseOption(page.getByRole('radiogroup', { name }), answer);

@@ -1,5 +1,6 @@
 import { deleteUser } from '../../server/queries/users.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createReceipt,
   getTier,
@@ -8,7 +9,6 @@ import {
   revokePurchases,
 } from '../support/plans.js';
 import { listHorseNames, postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
 
 const openPlans = async phone => {
   await phone.openTab('You');
@@ -90,7 +90,7 @@ test('acceptance plans: a purchase restores only once its first account is delet
   await clickButton(page, 'Back');
   await clickButton(page, 'Settings');
   await clickButton(page, 'Sign out');
-  await clickButton(page.getByRole('alertdialog'), 'Sign out');
+  await confirmDialog(page, 'Sign out');
   await page.getByLabel('E-mail').fill(secondUser.email);
   await page.getByLabel('Password', { exact: true }).fill(secondUser.password);
   await clickButton(page, 'Sign in');

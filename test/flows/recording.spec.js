@@ -1,6 +1,6 @@
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
-  clickButton,
   createRider,
   finishRecording,
   listServerRides,
@@ -200,7 +200,7 @@ test('finishing an eleventh ride asks to save or discard one first', async ({
 
   await clickButton(page, 'Open unsaved rides');
   await clickButton(page.getByTestId('ride-draft').first(), 'Discard ride');
-  await clickButton(page.getByRole('alertdialog'), 'Discard');
+  await confirmDialog(page, 'Discard');
   await clickButton(page, 'Ride paused');
   await finishRecording(phone);
   await expect(page.getByTestId('ride-draft').first()).toContainText(
@@ -225,7 +225,7 @@ test('a ride can be recorded and saved in Afrikaans with large text', async ({
   await phone.checkScreen('record-large-text');
 
   await clickButton(page, 'Voltooi');
-  await clickButton(page.getByRole('alertdialog'), 'Voltooi rit');
+  await confirmDialog(page, 'Voltooi rit');
   await expect(page.getByTestId('ride-draft')).toBeVisible();
   await phone.checkScreen('unsaved-rides-large-text');
   await clickButton(page, 'Stoor by ’n perd');

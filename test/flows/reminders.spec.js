@@ -1,13 +1,10 @@
 import { range } from 'd3-array';
 import { getAlertInstant, listAlertInstants } from '../support/careFlows.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import {
-  FLU_BOOSTER,
-  getRelativeDate,
-  postHealthRecord,
-} from '../support/health.js';
+import { clickButton } from '../support/flows/controls.js';
+import { FLU_BOOSTER, postHealthRecord } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
 
 /** `entries` are health records of one horse, each with `dueInDays`. */
 const createUserWithCare = async (server, entries) => {

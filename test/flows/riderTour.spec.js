@@ -1,6 +1,7 @@
 import { postChallenge } from '../support/challenges.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import { postHealthRecord } from '../support/health.js';
 import { inviteToHorse, shareHorse } from '../support/horseShares.js';
 import { postOuting } from '../support/outings.js';
 import { postHorse, postRecord } from '../support/records.js';

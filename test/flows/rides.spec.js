@@ -1,7 +1,7 @@
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
-  clickButton,
   createRecordedRide,
   createRider,
   listServerRides,
@@ -203,7 +203,7 @@ test('a deleted ride leaves the list and the server', async ({
   await openRideHistory(phone);
   await phone.page.getByTestId('ride-row').click();
   await clickButton(phone.page, 'Delete ride');
-  await clickButton(phone.page.getByRole('alertdialog'), 'Delete');
+  await confirmDialog(phone.page, 'Delete');
 
   await expect(phone.page.getByText('No rides yet')).toBeVisible();
   await expect.poll(() => listServerRides(user)).toEqual([]);

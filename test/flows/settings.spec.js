@@ -5,10 +5,11 @@ import {
   postTrackedRide,
 } from '../support/accountData.js';
 import { createEmail, waitForCode } from '../support/accounts.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import { clickButton } from '../support/flows/controls.js';
+import { postHealthRecord } from '../support/health.js';
 import { postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
 import { createYard } from '../support/yard.js';
 
 const openSettings = async phone => {

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/flows.js';
 import { attachPhoto } from '../support/accountData.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createOwnerAndMember,
   createSharedHorse,
@@ -7,12 +8,11 @@ import {
 } from '../support/horseShares.js';
 import { listRecords, postHorse } from '../support/records.js';
 import {
-  clickButton,
   openNewestDraft,
   recordRide,
   saveNewestDraft,
 } from '../support/rideFlows.js';
-import { confirmDialog, openHorseProfile } from '../support/sharingFlows.js';
+import { openHorseProfile } from '../support/sharingFlows.js';
 
 const editHorseNotesOffline = async (phone, notes) => {
   await openHorseProfile(phone, 'Storm');

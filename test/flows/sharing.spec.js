@@ -1,5 +1,6 @@
 import { waitForCode } from '../support/accounts.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createOwnerAndMember,
   createSharedHorse,
@@ -8,12 +9,7 @@ import {
   offerHorse,
 } from '../support/horseShares.js';
 import { listHorseNames, listRecords, postHorse } from '../support/records.js';
-import { clickButton } from '../support/rideFlows.js';
-import {
-  confirmDialog,
-  openHorseProfile,
-  openInbox,
-} from '../support/sharingFlows.js';
+import { openHorseProfile, openInbox } from '../support/sharingFlows.js';
 import { createYard } from '../support/yard.js';
 
 test('an invitation and its change of role are queued offline', async ({

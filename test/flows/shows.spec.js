@@ -1,12 +1,10 @@
 import { DAY_MS } from '@hoofspoor/shared/dates.js';
 import { expect, test } from '../support/flows.js';
+import { getButton } from '../support/flows/controls.js';
 import { listRecords, postHorse } from '../support/records.js';
 import { postLungeLog, postShowEntry } from '../support/training.js';
 
 const START_TIME = '2025-03-11T08:00:00Z';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const openShows = async ({ page, openTab }) => {
   await openTab('You');

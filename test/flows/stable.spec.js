@@ -1,6 +1,7 @@
 import { seedStable } from '../../dev/demo/stable.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import { postHealthRecord } from '../support/health.js';
 import { listRecords, postHorse } from '../support/records.js';
 import { createYard } from '../support/yard.js';
 import { openYardPhone } from '../support/yardFlows.js';
@@ -143,9 +144,7 @@ test('after a downgrade the hub stays readable and adding opens the Paywall', as
 }) => {
   const yard = await createYard(server);
   await yard.addContract(await yard.addClient());
-  await server.database.query("UPDATE users SET tier = 'free' WHERE id = $1", [
-    yard.manager.id,
-  ]);
+  await server.setTier(yard.manager, 'free');
   const phone = await openYardPhone(openPhone, yard.manager);
   await phone.tapButton(/Stable hub/);
   await phone.selectHubTab('Livery');

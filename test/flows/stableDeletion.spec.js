@@ -1,6 +1,6 @@
 import { createBooksYard, openHubTab } from '../support/booksFlows.js';
+import { getRelativeDate } from '../support/dates.js';
 import { expect, test } from '../support/flows.js';
-import { getRelativeDate } from '../support/health.js';
 import { listRecords } from '../support/records.js';
 import { buildBookingValues } from '../support/yard.js';
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/flows.js';
-import { clickButton } from '../support/rideFlows.js';
+import { clickButton } from '../support/flows/controls.js';
 
 const openSyncScreen = async ({ page, openTab }) => {
   await openTab('You');

@@ -1,8 +1,8 @@
 import { DEMO_TRAILS } from '../../dev/simulation/demoTrails.js';
 import { expect, test } from '../support/flows.js';
+import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import { listRecords } from '../support/records.js';
 import {
-  clickButton,
   createRecordedRide,
   createRider,
   finishRecording,
@@ -52,7 +52,7 @@ test('a rider saves a ride as a trail, renames, exports and deletes it', async (
     .toMatchObject([{ filename: 'Dam-koppie.gpx' }]);
 
   await clickButton(page, 'Delete trail');
-  await clickButton(page.getByRole('alertdialog'), 'Delete');
+  await confirmDialog(page, 'Delete');
   await expect.poll(() => listRecords(user, 'trails')).toEqual([]);
 });
 

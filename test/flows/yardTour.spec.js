@@ -1,7 +1,7 @@
 import { getDueMonth } from '@hoofspoor/shared/books/monthEnd.js';
 import { createBooksYard } from '../support/booksFlows.js';
+import { getRelativeDate } from '../support/dates.js';
 import { test } from '../support/flows.js';
-import { getRelativeDate } from '../support/health.js';
 import {
   createCoachingGroup,
   PHONE_OPTIONS,

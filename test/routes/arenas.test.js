@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listNoticeKinds } from '../support/horseShares.js';
-import { listRecords, postHorse, postRecord } from '../support/records.js';
-import { buildBookingValues } from '../support/yard.js';
 import {
   assertRefused,
   attemptCreate,
-  setUpYardSuite,
-} from '../support/yardSuite.js';
+  listRecords,
+  postHorse,
+  postRecord,
+} from '../support/records.js';
+import { buildBookingValues } from '../support/yard.js';
+import { setUpYardSuite } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 
@@ -161,7 +163,7 @@ test('a booking outside the opening hours is refused', async () => {
 
 test('a yard whose owner has downgraded takes no bookings', async () => {
   const { arena, rider } = await createBooking();
-  await suite.setTier(suite.yard.manager, 'basic');
+  await suite.server.setTier(suite.yard.manager, 'basic');
   assertRefused(
     await attemptBooking(rider, arena, '12:00', '13:00'),
     'yard_bookings_closed',

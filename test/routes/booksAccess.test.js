@@ -4,9 +4,14 @@ import { beforeEach, test } from 'node:test';
 import { requestDeletion } from '../support/accountData.js';
 import { buildLine } from '../support/books.js';
 import { setUpBooksSuite } from '../support/booksSuite.js';
-import { listRecords, postHorse } from '../support/records.js';
+import {
+  assertRefused,
+  attemptCreate,
+  listRecords,
+  postHorse,
+} from '../support/records.js';
 import { createYard } from '../support/yard.js';
-import { assertRefused, attemptCreate, TODAY } from '../support/yardSuite.js';
+import { TODAY } from '../support/yardSuite.js';
 
 const suite = setUpBooksSuite();
 let client;
@@ -90,7 +95,7 @@ test('a client cannot export the CSV', async () => {
 });
 
 test('a Premium client cannot write to the books', async () => {
-  await suite.setTier(clientUser, 'premium');
+  await suite.server.setTier(clientUser, 'premium');
   assert.deepEqual(await listWriteErrorCodes(clientUser), ['forbidden']);
 });
 
@@ -150,7 +155,7 @@ test('an expense cannot be moved to a horse that the manager cannot see', async 
 });
 
 test('a downgraded manager cannot write to the books', async () => {
-  await suite.setTier(suite.yard.manager, 'basic');
+  await suite.server.setTier(suite.yard.manager, 'basic');
   assert.deepEqual(await listWriteErrorCodes(suite.yard.manager), [
     'tier_required',
   ]);
@@ -158,7 +163,7 @@ test('a downgraded manager cannot write to the books', async () => {
 
 test('a downgraded manager still reads and exports the books', async () => {
   const { manager } = suite.yard;
-  await suite.setTier(manager, 'free');
+  await suite.server.setTier(manager, 'free');
   assert.deepEqual(await listVisibleIds(manager), [invoice.id]);
   assert.match((await manager.api.get(getCsvPath())).body, /INV-0001/);
 });

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { after, before, mock, test } from 'node:test';
 import { range } from 'd3-array';
 import { createBooksApi } from '../support/books.js';
+import { getRelativeDate } from '../support/dates.js';
 import { joinGroup } from '../support/groups.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
 import {
   createCoachingGroup,
   postBooking,
@@ -22,6 +22,7 @@ before(async () => {
   // Queued jobs would run their own queries during a count.
   await server.context.jobs.stop();
   mock.method(server.context.jobs, 'stop', async () => {});
+});
 after(() => server.stop());
 
 const repeatAsync = (count, operation) =>
@@ -118,14 +119,9 @@ const countQueries = async sendRequest => {
 
 for (const [operationName, buildRequest] of Object.entries(REQUEST_BUILDERS)) {
   test(`${operationName} takes as many queries for four rows as for one`, async () => {
-    const baselineCount = await countQueries(
-      await buildRequest(1),
-    );
+    const baselineCount = await countQueries(await buildRequest(1));
 
     assert.ok(baselineCount > 0);
-    assert.equal(
-      await countQueries( await buildRequest(4)),
-      baselineCount,
-    );
+    assert.equal(await countQueries(await buildRequest(4)), baselineCount);
   });
 }

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { postFeedUsageJob } from '../../server/jobs/postFeedUsage.js';
 import { listNoticeKinds } from '../support/horseShares.js';
-import { listRecords, postHorse } from '../support/records.js';
-import { createYard } from '../support/yard.js';
 import {
   assertRefused,
   attemptCreate,
-  setUpYardSuite,
-  TODAY,
-} from '../support/yardSuite.js';
+  listRecords,
+  postHorse,
+} from '../support/records.js';
+import { createYard } from '../support/yard.js';
+import { setUpYardSuite, TODAY } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 

@@ -5,7 +5,6 @@ import {
   getBoardPath,
   listStandardChallenges,
 } from '@hoofspoor/shared/challenges.js';
-import { addDaysToDate, toSastDate } from '@hoofspoor/shared/dates.js';
 import { deleteOrphanedChallenges } from '../../server/queries/challenges.js';
 import {
   buildChallengeValues,
@@ -14,8 +13,9 @@ import {
   postChallenge,
   postChallengeEntry,
   postCurrentRide,
-  postManualRide,
+  postDistanceRide,
 } from '../support/challenges.js';
+import { getRelativeDate } from '../support/dates.js';
 import {
   createTestGroup,
   getMemberPath,
@@ -33,9 +33,6 @@ beforeEach(async () => {
 });
 after(() => server.stop());
 
-const getDateFromToday = dayCount =>
-  addDaysToDate(toSastDate(Date.now()), dayCount);
-
 const requestChallenge = (user, values) =>
   user.api.post('/api/challenges', {
     id: randomUUID(),
@@ -50,7 +47,7 @@ const requestEntry = (user, metric) =>
     metric,
   });
 
-const requestBoard = (user, startDate = getDateFromToday(0)) =>
+const requestBoard = (user, startDate = getRelativeDate(0)) =>
   user.api.get(
     getBoardPath(group.id, { period: 'weekly', metric: 'distance', startDate }),
   );
@@ -78,21 +75,21 @@ describe("a group's own challenge", () => {
   });
 
   test('cannot take the id of a standard challenge', async () => {
-    const [{ id }] = listStandardChallenges(getDateFromToday(14));
+    const [{ id }] = listStandardChallenges(getRelativeDate(14));
     const { body } = await requestChallenge(admin, { id });
     assert.deepEqual(body.error.fields, { id: 'invalid_choice' });
   });
 
   test('cannot start far in the past', async () => {
     const { body } = await requestChallenge(admin, {
-      startDate: getDateFromToday(-100),
+      startDate: getRelativeDate(-100),
     });
     assert.deepEqual(body.error.fields, { startDate: 'invalid_date' });
   });
 
   test('cannot be deleted after it ends', async () => {
     const { id } = await postChallenge(admin, group, {
-      startDate: getDateFromToday(-7),
+      startDate: getRelativeDate(-7),
     });
     const { body } = await admin.api.delete(`/api/challenges/${id}`);
     assert.equal(body.error.code, 'challenge_ended');
@@ -176,7 +173,7 @@ describe('the board', () => {
   test("ranks members by this week's total", async () => {
     await joinBoard(member, group);
     await postCurrentRide(member, 12.5);
-    await postManualRide(admin, 40);
+    await postDistanceRide(admin, 40);
     assert.deepEqual((await requestBoard(member)).body, {
       total: 20.5,
       rows: [
@@ -212,10 +209,7 @@ describe('the board', () => {
   });
 
   test('is not found for a week before the group joined', async () => {
-    assert.equal(
-      (await requestBoard(member, getDateFromToday(-7))).status,
-      404,
-    );
+    assert.equal((await requestBoard(member, getRelativeDate(-7))).status, 404);
   });
 
   test('is not found after the group withdraws', async () => {

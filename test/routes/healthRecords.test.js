@@ -2,11 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { updateTier } from '../../server/queries/users.js';
-import {
-  FLU_BOOSTER,
-  getRelativeDate,
-  postHealthRecord,
-} from '../support/health.js';
+import { getRelativeDate } from '../support/dates.js';
+import { FLU_BOOSTER, postHealthRecord } from '../support/health.js';
 import {
   createOwnerAndMember,
   createSharedHorse,

@@ -6,8 +6,8 @@ import {
   shareHorse,
   transferHorse,
 } from '../support/horseShares.js';
-import { listRecords, postHorse } from '../support/records.js';
-import { assertRefused, setUpYardSuite } from '../support/yardSuite.js';
+import { assertRefused, listRecords, postHorse } from '../support/records.js';
+import { setUpYardSuite } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 

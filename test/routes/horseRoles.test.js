@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { SHARE_ROLES } from '@hoofspoor/shared/horseShares.js';
 import { createEmail } from '../support/accounts.js';
-import { getRelativeDate, postHealthRecord } from '../support/health.js';
+import { getRelativeDate } from '../support/dates.js';
+import { postHealthRecord } from '../support/health.js';
 import { attachPhoto } from '../support/accountData.js';
 import {
   buildManualRide,
@@ -22,7 +23,7 @@ const ROLES = [
   'stable',
   'pending',
   'revoked',
-  'stranger',
+  'unrelated user',
 ];
 
 // One HTTP status for each of ROLES, in the same order.

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { range, sort } from 'd3-array';
 import { buildLine, createBooksApi } from '../support/books.js';
 import { setUpBooksSuite } from '../support/booksSuite.js';
+import { assertRefused, attemptCreate } from '../support/records.js';
 import { createYard } from '../support/yard.js';
-import { assertRefused, attemptCreate, TODAY } from '../support/yardSuite.js';
+import { TODAY } from '../support/yardSuite.js';
 
 const suite = setUpBooksSuite();
 

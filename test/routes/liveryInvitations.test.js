@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listRecords, postHorse } from '../support/records.js';
 import {
   assertRefused,
   attemptCreate,
-  setUpYardSuite,
-} from '../support/yardSuite.js';
+  listRecords,
+  postHorse,
+} from '../support/records.js';
+import { setUpYardSuite } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 

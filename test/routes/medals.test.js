@@ -8,7 +8,7 @@ import {
   getHorseId,
   listMedalLevels,
   postCurrentRide,
-  postManualRide,
+  postDistanceRide,
 } from '../support/challenges.js';
 import { listRecords, postHorse, postRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
@@ -55,9 +55,9 @@ describe('awarding', () => {
 
   test('a higher threshold raises the same medal', async () => {
     const user = await server.createUser();
-    await postManualRide(user, 21);
+    await postDistanceRide(user, 21);
     const [bronzeMedal] = await listMedals(user);
-    await postManualRide(user, 30);
+    await postDistanceRide(user, 30);
     assert.deepEqual(
       (await listMedals(user)).map(({ id, level }) => [id, level]),
       [[bronzeMedal.id, 'gold']],
@@ -66,16 +66,16 @@ describe('awarding', () => {
 
   test('a ride that keeps the level keeps awardedAt', async () => {
     const user = await server.createUser();
-    await postManualRide(user, 21);
+    await postDistanceRide(user, 21);
     const [{ awardedAt }] = await listMedals(user);
-    await postManualRide(user, 1);
+    await postDistanceRide(user, 1);
     assert.equal((await listMedals(user))[0].awardedAt, awardedAt);
   });
 
   test('Sunday 23:59 and Monday 00:01 SAST fall in different weeks', async () => {
     const user = await server.createUser();
-    await postManualRide(user, 21, '2026-03-15T23:59:00+02:00');
-    await postManualRide(user, 22, '2026-03-16T00:01:00+02:00');
+    await postDistanceRide(user, 21, '2026-03-15T23:59:00+02:00');
+    await postDistanceRide(user, 22, '2026-03-16T00:01:00+02:00');
     assert.deepEqual(await listWeekTotals(user), [
       ['2026-03-09', 21],
       ['2026-03-16', 22],
@@ -84,14 +84,14 @@ describe('awarding', () => {
 
   test('a ride synced after its week closed earns a medal dated in that week', async () => {
     const user = await server.createUser();
-    await postManualRide(user, 21, MIDWEEK_INSTANT);
+    await postDistanceRide(user, 21, MIDWEEK_INSTANT);
     assert.equal((await listMedals(user))[0].earnedAt, MIDWEEK_INSTANT);
   });
 
   test('two concurrent saves that each reach bronze award one medal', async () => {
     const user = await server.createUser();
     await postHorse(user);
-    await Promise.all([postManualRide(user, 21), postManualRide(user, 21)]);
+    await Promise.all([postDistanceRide(user, 21), postDistanceRide(user, 21)]);
     assert.deepEqual(await listWeekTotals(user), [['2026-03-09', 42]]);
   });
 
@@ -99,7 +99,7 @@ describe('awarding', () => {
     const user = await server.createUser();
     await postHorse(user);
     await Promise.all(
-      [5, 5, 5, 5].map(distanceKm => postManualRide(user, distanceKm)),
+      [5, 5, 5, 5].map(distanceKm => postDistanceRide(user, distanceKm)),
     );
     assert.deepEqual(await listWeekTotals(user), [['2026-03-09', 20]]);
   });
@@ -108,14 +108,14 @@ describe('awarding', () => {
 describe('recomputing', () => {
   test('shortening a ride lowers the medal', async () => {
     const user = await server.createUser();
-    const ride = await postManualRide(user, 36);
+    const ride = await postDistanceRide(user, 36);
     await user.api.patch(`/api/rides/${ride.id}`, { distanceM: 25_000 });
     assert.deepEqual(await listMedalLevels(user), ['bronze']);
   });
 
   test('moving a ride to another week moves the medal', async () => {
     const user = await server.createUser();
-    const ride = await postManualRide(user, 21);
+    const ride = await postDistanceRide(user, 21);
     await user.api.patch(`/api/rides/${ride.id}`, {
       startedAt: '2026-02-04T08:00:00Z',
     });
@@ -133,7 +133,7 @@ describe('recomputing', () => {
 
   test('deleting a ride removes the medal', async () => {
     const user = await server.createUser();
-    const ride = await postManualRide(user, 21);
+    const ride = await postDistanceRide(user, 21);
     await user.api.delete(`/api/rides/${ride.id}`);
     assert.deepEqual(await listMedals(user), []);
   });
@@ -183,7 +183,7 @@ describe('access', () => {
       await server.createUser(),
       await server.createUser(),
     ];
-    await postManualRide(user, 21);
+    await postDistanceRide(user, 21);
     const [medal] = await listMedals(user);
     assert.equal(
       (await unrelatedUser.api.get(`/api/medals/${medal.id}`)).status,
@@ -196,7 +196,7 @@ describe('GET /api/achievements', () => {
   test('sums tracked rides and excludes manual ones', async () => {
     const user = await server.createUser({ tier: 'basic' });
     const { distanceM } = await postRecordedRide(user, { durationS: 600 });
-    await postManualRide(user, 10);
+    await postDistanceRide(user, 10);
     const { body } = await user.api.get('/api/achievements');
     assert.deepEqual(body.totals, { rideCount: 1, distanceM, durationS: 600 });
   });

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { updateTier } from '../../server/queries/users.js';
+import { downloadFile } from '../support/downloadFile.js';
 import { FLU_BOOSTER, postHealthRecord } from '../support/health.js';
 import { createOwnerAndMember } from '../support/horseShares.js';
-import { downloadFile, extractPdfText } from '../support/pdf.js';
+import { extractPdfText } from '../support/pdf.js';
 import { startTestServer } from '../support/testServer.js';
 
 let server;

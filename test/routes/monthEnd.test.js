@@ -6,7 +6,8 @@ import { range, sort } from 'd3-array';
 import { collectStatuses } from '../support/accounts.js';
 import { addLiveryHorses, buildLine } from '../support/books.js';
 import { setUpBooksSuite } from '../support/booksSuite.js';
-import { assertRefused, TODAY } from '../support/yardSuite.js';
+import { assertRefused } from '../support/records.js';
+import { TODAY } from '../support/yardSuite.js';
 
 const MONTH = '2030-03';
 

@@ -7,7 +7,8 @@ import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { collectStatuses } from '../support/accounts.js';
 import { setUpBooksSuite } from '../support/booksSuite.js';
-import { assertRefused, TODAY } from '../support/yardSuite.js';
+import { assertRefused } from '../support/records.js';
+import { TODAY } from '../support/yardSuite.js';
 
 const suite = setUpBooksSuite();
 let invoice;

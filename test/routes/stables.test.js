@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listRecords } from '../support/records.js';
-import { STABLE_VALUES } from '../support/yard.js';
 import {
   assertRefused,
   attemptCreate,
-  setUpYardSuite,
-  TODAY,
-} from '../support/yardSuite.js';
+  listRecords,
+} from '../support/records.js';
+import { STABLE_VALUES } from '../support/yard.js';
+import { setUpYardSuite, TODAY } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 
@@ -38,7 +37,7 @@ test('a user owns at most one stable', async () => {
 test('after a downgrade a record can be read and deleted, but not edited', async () => {
   const { manager, addClient } = suite.yard;
   const path = `/api/livery-clients/${(await addClient()).id}`;
-  await suite.setTier(manager, 'free');
+  await suite.server.setTier(manager, 'free');
   assert.equal((await manager.api.get(path)).status, 200);
   assertRefused(
     await manager.api.patch(path, { name: 'Renamed' }),

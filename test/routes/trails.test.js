@@ -37,9 +37,7 @@ const createOwnedTrail = async values => {
 
 const createDowngradedTrail = async () => {
   const created = await createOwnedTrail();
-  await server.database.query("UPDATE users SET tier = 'free' WHERE id = $1", [
-    created.owner.id,
-  ]);
+  await server.setTier(created.owner, 'free');
   return created;
 };
 

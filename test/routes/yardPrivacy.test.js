@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listRecords, postRecord } from '../support/records.js';
+import {
+  assertRefused,
+  attemptCreate,
+  listRecords,
+  postRecord,
+} from '../support/records.js';
 import {
   buildBookingValues,
   createYard,
   STABLE_VALUES,
 } from '../support/yard.js';
-import {
-  assertRefused,
-  attemptCreate,
-  setUpYardSuite,
-  TODAY,
-} from '../support/yardSuite.js';
+import { setUpYardSuite, TODAY } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
 
@@ -111,7 +111,7 @@ test("a client cannot fetch another client's records by id", async () => {
 
 test('a client cannot edit or delete the yard records that they see, even with Premium', async () => {
   const { own, arena } = await createTwoClients();
-  await suite.setTier(own.user, 'premium');
+  await suite.server.setTier(own.user, 'premium');
   for (const path of [
     `stables/${arena.stableId}`,
     `livery-clients/${own.client.id}`,

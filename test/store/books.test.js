@@ -17,14 +17,12 @@ beforeEach(async () => {
   books = createBooksApi(yard);
 });
 
-const openSyncedPhone = async (user = yard.manager) => {
-  const phone = await suite.openPhone(user);
-  await phone.sync();
-  return phone;
-};
-
 const loadPhoneMonthEnd = async () =>
-  loadMonthEnd((await openSyncedPhone()).store, yard.stable.id, MONTH);
+  loadMonthEnd(
+    (await suite.openSyncedPhone(yard.manager)).store,
+    yard.stable.id,
+    MONTH,
+  );
 
 test('the phone previews exactly the lines that the server drafts', async () => {
   const client = await yard.addClient();
@@ -65,7 +63,7 @@ test('drafts and void invoices are not income', async () => {
   await books.sendAllDrafts();
   await books.postAction((await books.listInvoices())[0], 'void');
   await books.runMonthEnd(MONTH);
-  const { store } = await openSyncedPhone();
+  const { store } = await suite.openSyncedPhone(yard.manager);
   const { monthTotals } = await loadCostAnalysis(store, yard.stable.id, [
     MONTH,
   ]);
@@ -79,7 +77,7 @@ test("a client's phone receives nothing of the books but their own sent invoice"
   await books.addExpense();
   await books.addSentInvoice();
   await books.runMonthEnd(MONTH);
-  const { store } = await openSyncedPhone(user);
+  const { store } = await suite.openSyncedPhone(user);
   const rows = await store.database.query(
     "SELECT id FROM records WHERE type IN ('invoices', 'livery-extras', 'expenses')",
     [],
@@ -92,7 +90,7 @@ test("a client's phone receives nothing of the books but their own sent invoice"
 
 test('a payment that another phone has already recorded is refused and kept', async () => {
   const invoice = await books.addSentInvoice();
-  const { store } = await openSyncedPhone();
+  const { store } = await suite.openSyncedPhone(yard.manager);
   await books.recordPayment(invoice);
   await store.runAction(invoiceType, invoice, 'record-payment', {
     body: {

@@ -23,12 +23,6 @@ import { setUpStoreSuite } from '../support/storeSuite.js';
 
 const suite = setUpStoreSuite();
 
-const openSyncedPhone = async (user, options) => {
-  const phone = await suite.openPhone(user, options);
-  await phone.sync();
-  return phone;
-};
-
 const reconnectPhone = async phone => {
   await phone.sync();
   phone.network.mode = 'online';
@@ -46,7 +40,7 @@ const listRefusalCodes = async phone =>
 test('accepting brings rides that are older than the last sync', async () => {
   const { owner, member, horse } = await createOwnerAndMember(suite.server);
   const ride = await postManualRide(owner, horse);
-  const phone = await openSyncedPhone(member);
+  const phone = await suite.openSyncedPhone(member);
 
   await shareHorse(owner, horse, member);
   await phone.sync();
@@ -56,7 +50,7 @@ test('accepting brings rides that are older than the last sync', async () => {
 
 test('a change of role reaches the horse record on the phone', async () => {
   const { owner, member, share } = await createSharedHorse(suite.server);
-  const phone = await openSyncedPhone(member);
+  const phone = await suite.openSyncedPhone(member);
 
   await owner.api.patch(`/api/horse-shares/${share.id}`, { role: 'stable' });
   await phone.sync();
@@ -68,7 +62,7 @@ test('a revoked rider keeps only their own rides', async () => {
   const { owner, member, horse, share } = await createSharedHorse(suite.server);
   await postManualRide(owner, horse);
   const ownRide = await postManualRide(member, horse);
-  const phone = await openSyncedPhone(member);
+  const phone = await suite.openSyncedPhone(member);
 
   await revokeShare(owner, share);
   await phone.sync();
@@ -79,7 +73,7 @@ test('a revoked rider keeps only their own rides', async () => {
 test('revoking deletes the downloaded photo files', async () => {
   const { owner, member, horse, share } = await createSharedHorse(suite.server);
   const photoKey = await attachPhoto(owner, 'horses', horse);
-  const phone = await openSyncedPhone(member);
+  const phone = await suite.openSyncedPhone(member);
   await phone.store.photos.loadPhotoUri(photoKey, 'full');
   assert.equal(phone.services.files.contents.size, 1);
 
@@ -92,7 +86,7 @@ test('revoking deletes the downloaded photo files', async () => {
 test('a queued acceptance of a withdrawn invitation is listed as refused', async () => {
   const { owner, member, horse } = await createOwnerAndMember(suite.server);
   const share = await inviteToHorse(owner, horse, member.email);
-  const phone = await openSyncedPhone(member);
+  const phone = await suite.openSyncedPhone(member);
   phone.network.mode = 'offline';
   await phone.store.runAction(horseShareType, share, 'accept');
 
@@ -108,7 +102,7 @@ test('an invitation over the rate limit does not block later writes', async () =
   for (let index = 0; index < INVITATION_RATE_LIMIT.limit; index += 1) {
     await rateLimits.consume(INVITATION_RATE_LIMIT, owner.id);
   }
-  const phone = await openSyncedPhone(owner);
+  const phone = await suite.openSyncedPhone(owner);
 
   await phone.store.createRecord(horseShareType, {
     horseId: horse.id,
@@ -127,7 +121,7 @@ test('a transfer makes the read-only horse of a Free seller writable', async () 
   await postHorse(owner);
   const { id: overLimitHorseId } = await postHorse(owner);
   await updateTier(suite.server.database, owner.id, { tier: 'free' });
-  const phone = await openSyncedPhone(owner);
+  const phone = await suite.openSyncedPhone(owner);
 
   await transferHorse(owner, horse, member);
   await phone.sync();
@@ -141,7 +135,7 @@ test('a transfer makes the read-only horse of a Free seller writable', async () 
 
 test('marking a notice read after its deletion leaves nothing in the outbox', async () => {
   const { owner } = await createSharedHorse(suite.server);
-  const phone = await openSyncedPhone(owner, {
+  const phone = await suite.openSyncedPhone(owner, {
     storeModules: [inboxStoreModule],
   });
   const [notice] = await phone.store.listRecords(noticeType);

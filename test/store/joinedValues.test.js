@@ -20,8 +20,7 @@ const suite = setUpStoreSuite();
 
 /** Returns the records on a phone of `user` that synced before and after `applyChange`. */
 const syncAroundChange = async (user, recordType, applyChange) => {
-  const phone = await suite.openPhone(user);
-  await phone.sync();
+  const phone = await suite.openSyncedPhone(user);
   await applyChange();
   await phone.sync();
   return phone.store.listRecords(recordType);

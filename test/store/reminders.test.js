@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { healthRecordType } from '@hoofspoor/shared/health/records.js';
 import { horseType } from '@hoofspoor/shared/horses.js';
 import { listReminders } from '../../app/src/store/health/careQueries.js';
+import { getRelativeDate } from '../support/dates.js';
 import {
   AHS_SECOND_BOTTLE,
   FLU_BOOSTER,
-  getRelativeDate,
   postHealthRecord,
 } from '../support/health.js';
 import { postHorse } from '../support/records.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { arenaBookingType } from '@hoofspoor/shared/arenas.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { stableType } from '@hoofspoor/shared/stables.js';
-import { getRelativeDate } from '../support/health.js';
+import { getRelativeDate } from '../support/dates.js';
 import { setUpStoreSuite } from '../support/storeSuite.js';
 import {
   buildBookingValues,

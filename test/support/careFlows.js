@@ -1,8 +1,5 @@
 import { toSastInstant } from '@hoofspoor/shared/dates.js';
-import { getRelativeDate } from './health.js';
-
-export const chooseOption = (scope, name) =>
-  scope.getByRole('radio', { name, exact: true }).click();
+import { getRelativeDate } from './dates.js';
 
 export const listAlertInstants = async phone =>
   (await phone.listScheduledAlerts()).map(alert =>

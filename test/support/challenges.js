@@ -10,7 +10,7 @@ export const getHorseId = async user =>
   ((await listRecords(user, 'horses'))[0] ?? (await postHorse(user))).id;
 
 /** Saves a manual ride at 15 km/h. */
-export const postManualRide = async (
+export const postDistanceRide = async (
   user,
   distanceKm,
   startedAt = MIDWEEK_INSTANT,
@@ -23,7 +23,7 @@ export const postManualRide = async (
   });
 
 export const postCurrentRide = (user, distanceKm) =>
-  postManualRide(user, distanceKm, new Date().toISOString());
+  postDistanceRide(user, distanceKm, new Date().toISOString());
 
 export const buildChallengeValues = (group, values) => ({
   groupId: group.id,

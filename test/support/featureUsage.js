@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { attachPhoto, postTrackedRide } from './accountData.js';
-import { getRelativeDate, postHealthRecord } from './health.js';
+import { getRelativeDate } from './dates.js';
+import { postHealthRecord } from './health.js';
 import { inviteToHorse, offerHorse, shareHorse } from './horseShares.js';
 import { postOuting } from './outings.js';
 import {

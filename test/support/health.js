@@ -1,9 +1,5 @@
-import { addDaysToDate, toSastDate } from '@hoofspoor/shared/dates.js';
+import { getRelativeDate } from './dates.js';
 import { postRecord } from './records.js';
-
-/** Returns the South African date that is `dayCount` days from now. */
-export const getRelativeDate = dayCount =>
-  addDaysToDate(toSastDate(Date.now()), dayCount);
 
 export const postHealthRecord = (user, horse, values) =>
   postRecord(user, 'health-records', {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toSastInstant } from '@hoofspoor/shared/dates.js';
+import { getRelativeDate } from './dates.js';
 import { joinGroup } from './groups.js';
-import { getRelativeDate } from './health.js';
 import { listRecords, postRecord } from './records.js';
 
 // The phones run on tomorrow morning, so that no slot is in the server's past at any hour.

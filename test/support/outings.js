@@ -1,4 +1,4 @@
-import { getRelativeDate } from './health.js';
+import { getRelativeDate } from './dates.js';
 import { postRecord } from './records.js';
 
 export const buildAnswers = (

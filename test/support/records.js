@@ -4,10 +4,7 @@ import { sort } from 'd3-array';
 
 /** Creates a record through the API and returns it. */
 export const postRecord = async (user, typeName, values) => {
-  const { status, body } = await user.api.post(`/api/${typeName}`, {
-    id: randomUUID(),
-    ...values,
-  });
+  const { status, body } = await attemptCreate(user, typeName, values);
   assert.equal(status, 201, JSON.stringify(body));
   return body.record;
 };
@@ -33,3 +30,10 @@ export const listRecordsByResource = async (server, user) => {
 
 export const listHorseNames = async user =>
   (await listRecords(user, 'horses')).map(horse => horse.name).sort();
+
+/** Like `postRecord`, but resolves with the response whatever its status. */
+export const attemptCreate = (user, typeName, values) =>
+  user.api.post(`/api/${typeName}`, { id: randomUUID(), ...values });
+
+export const assertRefused = ({ body }, expectedCode) =>
+  assert.equal(body.error?.code, expectedCode);

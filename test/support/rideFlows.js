@@ -2,6 +2,7 @@ import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { simulateTrack } from '../../dev/simulation/simulateTrack.js';
 import { expect } from './flows.js';
+import { clickButton, confirmDialog } from './flows/controls.js';
 import { postHorse, postRecord } from './records.js';
 
 /** Creates a user who owns Storm and Pepper; `horseIds` is keyed by name. */
@@ -27,9 +28,6 @@ export const createRecordedRide = async (
 export const listServerRides = async user =>
   (await user.api.get('/api/rides')).body.records;
 
-export const clickButton = (scope, name) =>
-  scope.getByRole('button', { name }).click();
-
 export const startRecording = async phone => {
   await phone.openTab('Ride');
   await clickButton(phone.page, 'Record ride');
@@ -38,7 +36,7 @@ export const startRecording = async phone => {
 
 export const finishRecording = async ({ page }) => {
   await clickButton(page, 'Finish');
-  await clickButton(page.getByRole('alertdialog'), 'Finish ride');
+  await confirmDialog(page, 'Finish ride');
 };
 
 /** Takes the options of `phone.simulateRide`, and ends on the Unsaved rides screen. */

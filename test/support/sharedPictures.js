@@ -3,7 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { SCREENSHOT_DIRECTORY } from '../../dev/paths.js';
 import { expect } from './flows.js';
-import { clickButton } from './rideFlows.js';
+import { clickButton } from './flows/controls.js';
 
 /** Presses "Share as picture" and returns the shared file as a sharp image. */
 export const sharePicture = async (phone, screenshotName) => {

@@ -1,8 +1,5 @@
 import { expect } from './flows.js';
-import { clickButton } from './rideFlows.js';
-
-export const confirmDialog = (page, name) =>
-  clickButton(page.getByRole('alertdialog'), name);
+import { clickButton } from './flows/controls.js';
 
 export const openHorseProfile = async ({ page, openTab }, horseName) => {
   await openTab('Horses');
@@ -13,4 +10,10 @@ export const openHorseProfile = async ({ page, openTab }, horseName) => {
 export const openInbox = async ({ page, openTab }) => {
   await openTab('Week');
   await clickButton(page, 'Inbox');
+};
+
+/** Opens the group of `createTestGroup`. */
+export const openGroup = async phone => {
+  await phone.openTab('Groups');
+  await clickButton(phone.page, 'Sunday Outriders');
 };

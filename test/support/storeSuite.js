@@ -12,6 +12,12 @@ export const setUpStoreSuite = serverOptions => {
       );
       return phones.at(-1);
     },
+    async openSyncedPhone(user, options) {
+      const phone = await suite.openPhone(user, options);
+      await phone.sync();
+      return phone;
+    },
+
     async createUserWithPhone({ tier = 'basic', ...options } = {}) {
       const user = await suite.server.createUser({ tier });
       return { user, phone: await suite.openPhone(user, options) };

@@ -1,20 +1,8 @@
 import { createSession } from '../../app/src/store/session.js';
 import { startFaultProxy } from './faultProxy.js';
 import { createMemoryFiles } from './memoryFiles.js';
+import { createMemoryKeychain } from './memoryKeychain.js';
 import { createMemorySqlite } from './memorySqlite.js';
-
-const createMemoryKeychain = () => {
-  let secret = null;
-  return {
-    readSecret: async () => secret,
-    writeSecret: async value => {
-      secret = value;
-    },
-    clearSecret: async () => {
-      secret = null;
-    },
-  };
-};
 
 /**
  * Runs the app's real session, store and sync in Node against `server`, through
@@ -32,7 +20,7 @@ export const startTestPhone = async ({
   const reportedErrors = [];
   const services = {
     config: { apiUrl: network.url, requestTimeoutMs },
-    keychain: createMemoryKeychain(),
+    keychain: createMemoryKeychain({ token: user.token, user: user.user }),
     sqlite: createMemorySqlite(),
     files: createMemoryFiles(),
     crashReports: {
@@ -71,9 +59,6 @@ export const startTestPhone = async ({
       }
     },
   };
-  await services.keychain.writeSecret(
-    JSON.stringify({ token: user.token, user: user.user }),
-  );
   await launchApp(serverRecordTypes);
   return phone;
 };

@@ -77,6 +77,11 @@ export const startTestServer = async ({
     anonymousApi: createApiClient(server.url),
     createApi: token => createApiClient(server.url, token),
     createUser: options => createTestUser(server, options),
+    setTier: (user, tier) =>
+      server.context.database.query(
+        'UPDATE users SET tier = $2 WHERE id = $1',
+        [user.id, tier],
+      ),
     stop: async () => {
       await server.stop();
       await releaseResources();

@@ -1,3 +1,5 @@
+import { confirmDialog } from './flows/controls.js';
+
 /** Opens a phone for `user`, with shorthands for the controls that the yard's flows use. */
 export const openYardPhone = async (openPhone, user, options) => {
   const phone = await openPhone({ user, ...options });
@@ -11,8 +13,7 @@ export const openYardPhone = async (openPhone, user, options) => {
         .getByRole('dialog')
         .getByRole('button', { name, exact: true })
         .click(),
-    confirmDialog: name =>
-      page.getByRole('alertdialog').getByRole('button', { name }).click(),
+    confirmDialog: name => confirmDialog(page, name),
     selectOption: name => page.getByRole('radio', { name }).click(),
     selectHubTab: name => page.getByRole('tab', { name, exact: true }).click(),
     fillField: (label, text) =>

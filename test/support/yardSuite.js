@@ -1,5 +1,3 @@
-import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach } from 'node:test';
 import { toSastInstant } from '@hoofspoor/shared/dates.js';
 import { startTestServer } from './testServer.js';
@@ -14,11 +12,6 @@ export const setUpYardSuite = () => {
     setDate(date) {
       currentDate = date;
     },
-    setTier: (user, tier) =>
-      suite.server.database.query('UPDATE users SET tier = $2 WHERE id = $1', [
-        user.id,
-        tier,
-      ]),
   };
   before(async () => {
     suite.server = await startTestServer({
@@ -32,10 +25,3 @@ export const setUpYardSuite = () => {
   after(() => suite.server.stop());
   return suite;
 };
-
-/** Like `postRecord`, but resolves with the response whatever its status. */
-export const attemptCreate = (user, typeName, values) =>
-  user.api.post(`/api/${typeName}`, { id: randomUUID(), ...values });
-
-export const assertRefused = ({ body }, expectedCode) =>
-  assert.equal(body.error?.code, expectedCode);

@@ -1,6 +1,6 @@
 // The stable's part of featureUsage.js.
 import { createBooksApi } from './books.js';
-import { getRelativeDate } from './health.js';
+import { getRelativeDate } from './dates.js';
 import { listRecords, postRecord } from './records.js';
 import {
   buildBookingValues,

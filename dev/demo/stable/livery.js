@@ -93,7 +93,7 @@ const linkAccount = async ({ api }, contracts, horses) => {
 
 export const seedLivery = async ({ accounts, horses, addRecord, today }) => {
   const { api } = accounts.premium;
-  const roster = [
+  const clientEntries = [
     [
       accounts.free.user.displayName,
       horses.free.map(horse => horse.name),
@@ -102,7 +102,7 @@ export const seedLivery = async ({ accounts, horses, addRecord, today }) => {
     ...Object.entries(HORSE_NAMES_BY_CLIENT),
   ];
   const contracts = [];
-  for (const [index, [name, horseNames, email]] of roster.entries()) {
+  for (const [index, [name, horseNames, email]] of clientEntries.entries()) {
     const client = await addRecord('livery-clients', {
       name,
       email: email ?? buildEmail(name),

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createLocalBilling } from '../../../dev/standIns/localBilling.js';
 import { createLocalPush } from '../../../dev/standIns/localPush.js';
+import { createMemoryKeychain } from '../memoryKeychain.js';
 import { createMemoryRealtime } from '../memoryRealtime.js';
 import { createMemorySqlite } from '../memorySqlite.js';
 
@@ -18,18 +19,6 @@ const createSubscription = (...initialValues) => {
   };
   subscribe.emit = value => listeners.forEach(listener => listener(value));
   return subscribe;
-};
-
-const createKeychain = initialSecret => {
-  let secret = initialSecret;
-  const writeSecret = async value => {
-    secret = value;
-  };
-  return {
-    readSecret: async () => secret,
-    writeSecret,
-    clearSecret: () => writeSecret(null),
-  };
 };
 
 const createPermissionMocks = () => ({
@@ -85,7 +74,7 @@ const DateTimePicker = props => <View testID="date-time-picker" {...props} />;
  */
 export const createMemoryServices = ({ session, ...overrides } = {}) => ({
   config: { apiUrl: 'https://api.example.test', appVersion: '1.0.0' },
-  keychain: createKeychain(session ? JSON.stringify(session) : null),
+  keychain: createMemoryKeychain(session),
   sqlite: createMemorySqlite(),
   connectivity: { subscribe: createSubscription(false) },
   realtime: createMemoryRealtime(),
