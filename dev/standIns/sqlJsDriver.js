@@ -1,4 +1,6 @@
 const MAX_PARAMETER_COUNT = 999;
+// A shorter journal is cheaper to replay than the whole database is to export.
+const MAX_JOURNAL_VALUE_COUNT = 1000;
 
 // sql.js accepts this syntax, but Android 7 ships SQLite 3.9, which does not.
 const UNSUPPORTED_SYNTAX =
@@ -63,8 +65,8 @@ export const createSqlJsDriver = ({ SQL, storage }) => {
   const loadDatabase = async name => {
     const { snapshot, batches = [] } = (await storage?.load(name)) ?? {};
     const database = new SQL.Database(snapshot);
-    if (batches.length > 0) {
-      batches.forEach(statements => runTransaction(database, statements));
+    batches.forEach(statements => runTransaction(database, statements));
+    if (batches.flat(Infinity).length > MAX_JOURNAL_VALUE_COUNT) {
       await storage.saveSnapshot(name, database.export());
     }
     return database;
