@@ -11,5 +11,9 @@ export const emitSharedRideUpdate = async (transaction, context, rideId) => {
   for (const groupId of groupIds) {
     emitGroupEvent(transaction, context, groupId, 'group:update');
   }
-  emitUserEvent(transaction, context, recipientIds, 'share:update', { rideId });
+  if (recipientIds.length > 0) {
+    emitUserEvent(transaction, context, recipientIds, 'share:update', {
+      rideId,
+    });
+  }
 };
