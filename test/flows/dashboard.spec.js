@@ -1,7 +1,9 @@
 import { expect, test } from '../support/flows.js';
 import { clickButton } from '../support/flows/controls.js';
+import { getRelativeDate } from '../support/dates.js';
+import { postHealthRecord } from '../support/health.js';
 import { buildManualRide, createSharedHorse } from '../support/horseShares.js';
-import { postRecord } from '../support/records.js';
+import { postHorse, postRecord } from '../support/records.js';
 
 test('the Dashboard leads an unverified user to verification', async ({
   server,
@@ -30,4 +32,24 @@ test('the week totals say when they include another rider', async ({
   await expect(page.getByTestId('week-totals')).toContainText(
     'Includes 1 ride by someone else',
   );
+});
+
+test('a day with ten items shows eight until it is expanded', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser({ tier: 'basic' });
+  for (let index = 0; index < 10; index++) {
+    const horse = await postHorse(user, { name: `Horse ${index}` });
+    await postHealthRecord(user, horse, { date: getRelativeDate(0) });
+  }
+  const phone = await openPhone({ user });
+  const rows = phone.page.getByRole('button', { name: /^Farrier/ });
+  await expect(rows).toHaveCount(8);
+  await phone.page.getByText('Show 2 more').scrollIntoViewIfNeeded();
+  await phone.checkScreen('dashboard-collapsed-day');
+
+  await clickButton(phone.page, 'Show 2 more');
+
+  await expect(rows).toHaveCount(10);
 });

@@ -37,6 +37,7 @@ export { HorseIcon } from './display/HorseIcon.js';
 export { TintedIcon } from './display/TintedIcon.js';
 export { ListGroup } from './display/ListGroup.js';
 export { ListRow } from './display/ListRow.js';
+export { PagedListGroup } from './display/PagedListGroup.js';
 export { RowText } from './display/RowText.js';
 export { StatusTile } from './display/StatusTile.js';
 export { TextCard } from './display/TextCard.js';

@@ -1,19 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { groups } from 'd3-array';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useHorses } from '../../hooks/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../../utils/format.js';
-import { AgendaDay, AgendaRow } from '../index.js';
+import { AgendaDay, AgendaRow, TextButton } from '../index.js';
 
-/** Renders the sorted items of `useAgenda`, grouped by day. */
-export const AgendaList = ({ items }) => {
+// A farrier's day at a large yard has a row for every horse.
+const COLLAPSED_ROW_COUNT = 8;
+
+const AgendaListDay = ({ date, items, horsesById, isToday }) => {
+  const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const { horsesById } = useHorses();
-  const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
 
-  return groups(items, item => item.date).map(([date, dayItems]) => (
-    <AgendaDay key={date} date={date}>
-      {dayItems.map(item => (
+  return (
+    <AgendaDay date={date}>
+      {visibleItems.map(item => (
         <AgendaRow
           key={item.id}
           kind={item.kind}
@@ -25,10 +30,34 @@ export const AgendaList = ({ items }) => {
           ])}
           badge={item.badge}
           isDone={item.isDone}
-          isToday={date === today}
+          isToday={isToday}
           onPress={() => navigation.navigate(item.screen, item.params)}
         />
       ))}
+      {visibleItems.length < items.length ? (
+        <TextButton
+          label={t('showMoreItems', {
+            count: items.length - visibleItems.length,
+          })}
+          onPress={() => setIsExpanded(true)}
+        />
+      ) : null}
     </AgendaDay>
+  );
+};
+
+/** Renders the sorted items of `useAgenda`, grouped by day. */
+export const AgendaList = ({ items }) => {
+  const { horsesById } = useHorses();
+  const today = useToday();
+
+  return groups(items, item => item.date).map(([date, dayItems]) => (
+    <AgendaListDay
+      key={date}
+      date={date}
+      items={dayItems}
+      horsesById={horsesById}
+      isToday={date === today}
+    />
   ));
 };

@@ -5,8 +5,8 @@ import {
   AppText,
   DetailRow,
   Divider,
-  ListGroup,
   ListRow,
+  PagedListGroup,
   Section,
   Sheet,
 } from '../index.js';
@@ -43,8 +43,9 @@ export const HorseCostsSection = ({ horseTotals }) => {
       <AppText variant="detail" tone="secondary">
         {t('horse.hint')}
       </AppText>
-      <ListGroup>
-        {horseTotals.map(({ id, name, costCents, incomeCents }) => (
+      <PagedListGroup
+        items={horseTotals}
+        renderItem={({ id, name, costCents, incomeCents }) => (
           <ListRow
             key={id}
             title={name}
@@ -52,8 +53,8 @@ export const HorseCostsSection = ({ horseTotals }) => {
             value={formatRand(costCents)}
             onPress={() => setSelectedId(id)}
           />
-        ))}
-      </ListGroup>
+        )}
+      />
       {selectedHorse ? (
         <HorseCostSheet
           horse={selectedHorse}

@@ -14,13 +14,13 @@ import {
   Avatar,
   EmptyState,
   ListRow,
+  PagedListGroup,
   PillButton,
   SearchInput,
   SegmentedControl,
 } from '../index.js';
 import { ChangeFeesButton } from './ChangeFeesButton.js';
 import { ContractRow } from './ContractRow.js';
-import { PagedListGroup } from './PagedListGroup.js';
 
 const NoMatches = () => {
   const { t } = useTranslation('livery');

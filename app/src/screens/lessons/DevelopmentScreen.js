@@ -60,6 +60,9 @@ export const DevelopmentScreen = ({ route }) => {
       }
       data={groups(visibleItems, item => getMonthStart(item.date))}
       keyExtractor={([monthStart]) => monthStart}
+      // An item is a whole month of rows.
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
       renderItem={({ item: [monthStart, monthItems] }) => (
         <Section title={formatMonth(monthStart)}>
           <AgendaList items={monthItems} />

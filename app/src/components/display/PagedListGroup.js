@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, TextButton } from '../index.js';
+import { TextButton } from '../controls/TextButton.js';
+import { ListGroup } from './ListGroup.js';
 
 const PAGE_SIZE = 50;
 
-/** The hub's scroll view is not virtualised, so a long list renders a page at a time. */
+/** For a scroll view, which is not virtualised: renders `items` a page at a time. */
 export const PagedListGroup = ({ title, items, renderItem }) => {
-  const { t } = useTranslation('livery');
+  const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   return (
     <>
@@ -15,7 +16,7 @@ export const PagedListGroup = ({ title, items, renderItem }) => {
       </ListGroup>
       {items.length > limit ? (
         <TextButton
-          label={t('list.showMore')}
+          label={t('actions.showMore')}
           onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       ) : null}
