@@ -173,3 +173,19 @@ test('month-end points to a month that was skipped', async ({
   await expect(phone.getButton('still has livery to invoice')).toBeHidden();
   await expect(phone.getButton('Draft 1 invoice')).toBeVisible();
 });
+
+test('an extra that missed the sent invoices does not prompt for that month again', async ({
+  server,
+  openPhone,
+}) => {
+  const { yard, books } = await createBooksYard(server);
+  const [contract] = await addLiveryHorses(server, yard, 2);
+  await books.runMonthEnd(getDueMonth(toSastDate(Date.now())));
+  const phone = await openHubTab(openPhone, yard, 'Overview');
+  await expect(phone.getButton('Time for month-end')).toBeVisible();
+
+  await books.addExtra(contract);
+  await books.sendAllDrafts();
+
+  await expect(phone.getButton('Time for month-end')).toBeHidden();
+});

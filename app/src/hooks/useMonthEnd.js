@@ -28,11 +28,16 @@ export const useMonthEnd = (stableId, month) => {
   return { ...data, isLoading };
 };
 
+const hasLiveryLine = ({ lines }) => lines.some(line => line.source?.period);
+
 /** The month whose run is due and not finished, or null. */
 export const useUnbilledMonth = stableId => {
   const month = getDueMonth(useSastToday());
-  const { changes, drafts } = useMonthEnd(stableId, month);
-  return changes.length + drafts.length > 0 ? month : null;
+  const { changes, drafts, sentInvoices } = useMonthEnd(stableId, month);
+  // Extras logged after the invoices were sent are billed by the next month's run.
+  const dueChanges =
+    sentInvoices.length > 0 ? changes.filter(hasLiveryLine) : changes;
+  return dueChanges.length + drafts.length > 0 ? month : null;
 };
 
 /** The month before `month` if it has livery that is on no sent invoice, or null. */
@@ -40,9 +45,7 @@ export const useSkippedMonth = (stableId, month) => {
   const stable = useStable(stableId);
   const previousMonth = shiftMonth(month, -1);
   const { changes, drafts } = useMonthEnd(stableId, previousMonth);
-  const hasUnsentLivery = [...changes, ...drafts].some(({ lines }) =>
-    lines.some(line => line.source?.period),
-  );
+  const hasUnsentLivery = [...changes, ...drafts].some(hasLiveryLine);
   // Months before the stable was created were billed outside the app.
   const isManagedMonth =
     stable && previousMonth >= getMonth(toSastDate(stable.createdAt));
