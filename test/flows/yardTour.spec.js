@@ -111,7 +111,21 @@ const COACH_PATHS = {
     BACK,
     'Prestasie',
   ],
-  training: [/^Ry$/, 'Longeerklok', BACK, 'Oefeninge', 'Trot poles'],
+  training: [
+    /^Perde$/,
+    HORSE_NAME,
+    /^Ry$/,
+    'Oefeninge',
+    'Trot poles',
+    BACK,
+    BACK,
+    'Longeerklok',
+    'Longeerlogboek',
+    HORSE_NAME,
+    BACK,
+    BACK,
+    /^Begin$/,
+  ],
 };
 const PUPIL_PATH = [
   /Jy$/,
@@ -163,7 +177,9 @@ const createLessonsWithLongNames = async server => {
   await postLungeLog(pupil, await postHorse(pupil, { name: HORSE_NAME }), {
     date,
   });
-  await postShowEntry(coach, await postHorse(coach, { name: HORSE_NAME }), {
+  const coachHorse = await postHorse(coach, { name: HORSE_NAME });
+  await postLungeLog(coach, coachHorse, { date });
+  await postShowEntry(coach, coachHorse, {
     date,
     showName: SHOW_NAME,
     score: 67.5,

@@ -18,7 +18,7 @@ import { ShortcutBar } from '../invoices/ShortcutBar.js';
 import { ExpenseRow } from './ExpenseRow.js';
 
 const CHART_MONTH_COUNT = 6;
-const CHART_HEIGHT = 110;
+const CHART_HEIGHT = 140;
 
 export const ExpensesTab = ({ stable }) => {
   const { t } = useTranslation('expenses');

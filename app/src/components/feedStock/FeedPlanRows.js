@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRecipientPlans } from '../../hooks/useFeedStock.js';
 import { describeMeals, formatKilograms } from '../../utils/feedStockText.js';
+import { joinDetails } from '../../utils/format.js';
 import { AppText, ListGroup, ListRow } from '../index.js';
 
 /** One horse's plan. The rows are read-only without `onSelect(plan)`. */
@@ -16,10 +17,12 @@ export const FeedPlanRows = ({ recipientId, onSelect }) => {
         <ListRow
           key={plan.id}
           title={plan.feedName}
-          subtitle={describeMeals(plan.meals)}
-          value={t('plan.perFeed', {
-            amount: formatKilograms(plan.amountPerFeedKg),
-          })}
+          subtitle={joinDetails([
+            t('plan.perFeed', {
+              amount: formatKilograms(plan.amountPerFeedKg),
+            }),
+            describeMeals(plan.meals),
+          ])}
           onPress={onSelect && (() => onSelect(plan))}
         />
       ))}

@@ -76,18 +76,11 @@ const FeedItem = ({ item, navigation }) => {
       <ListScreen
         title={item.name}
         actions={
-          <>
-            <IconButton
-              icon={Trash}
-              label={t('item.delete')}
-              onPress={deleteItem}
-            />
-            <IconButton
-              icon={Pencil}
-              label={t('item.edit')}
-              onPress={guardAction(() => setIsEditing(true))}
-            />
-          </>
+          <IconButton
+            icon={Pencil}
+            label={t('item.edit')}
+            onPress={guardAction(() => setIsEditing(true))}
+          />
         }
         header={
           <>
@@ -102,6 +95,14 @@ const FeedItem = ({ item, navigation }) => {
         isLoading={isLoading}
         onEndReached={loadMore}
         emptyState={<AppText tone="secondary">{t('item.noHistory')}</AppText>}
+        listFooter={
+          <PillButton
+            variant="danger"
+            icon={Trash}
+            label={t('item.delete')}
+            onPress={deleteItem}
+          />
+        }
         footer={
           <Row>
             {renderMovementButton('stocktake', 'secondary')}

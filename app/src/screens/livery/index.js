@@ -5,6 +5,7 @@ import {
 } from '@hoofspoor/shared/livery.js';
 import Link from 'lucide-react-native/icons/link';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import { FirstHorseAlert } from '../../components/livery/FirstHorseAlert.js';
 import { HorseContractRows } from '../../components/livery/HorseContractRows.js';
 import { InvitationAlert } from '../../components/livery/InvitationAlert.js';
 import { LiveryTab } from '../../components/livery/LiveryTab.js';
@@ -45,6 +46,7 @@ export const liveryFeature = {
         Footer: OnboardButton,
       },
     ],
+    'stable.alerts': [{ order: 10, Component: FirstHorseAlert }],
     'stable.overview': [{ order: 40, Component: LiveryTile }],
     'stable.agenda': [arrivalsSource, departuresSource],
     'horse.sections': [{ order: 40, Component: HorseContractRows }],
