@@ -16,7 +16,7 @@ const TRAIL_SPECS = [
 ];
 
 /** Returns an irregular closed route of `lengthM` that starts at KYALAMI. */
-export const createLoopRoute = ({ seed, lengthM }) => {
+const createLoopRoute = ({ seed, lengthM }) => {
   const random = createRandom(seed);
   const phases = HARMONICS.map(() => random.sampleBetween(0, 2 * Math.PI));
   const outline = Array.from({ length: POINT_COUNT + 1 }, (_, index) => {

@@ -8,7 +8,7 @@ import { createCorrelatedNoise, createRandom } from './random.js';
 export const KYALAMI = { lat: -25.9712, lng: 28.0487 };
 
 /** `harmonics` holds amplitudes in m/s² at multiples of the bounce rate. */
-export const GAIT_PROFILES = {
+const GAIT_PROFILES = {
   halt: { speedKmh: 0, stridesPerMin: 0, bouncesPerStride: 0, harmonics: [] },
   walk: {
     speedKmh: 5.6,

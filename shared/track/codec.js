@@ -30,7 +30,7 @@ const COLUMNS = [
 ];
 
 /** `code` is 'track_too_large' or 'invalid_track'. */
-export class TrackError extends Error {
+class TrackError extends Error {
   constructor(code, message) {
     super(message);
     this.code = code;

@@ -4,7 +4,7 @@ import { createMovementEstimator } from './movementEstimator.js';
 import { createOutlierFilter } from './outlierFilter.js';
 import { createPositionSmoother } from './positionSmoother.js';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 const MAX_ALTITUDE_M = 9000;
 const MAX_REPORTED_SPEED_MS = 25;
 const MAX_STRIDES_PER_MIN = 200;

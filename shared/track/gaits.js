@@ -14,7 +14,7 @@ export const GAITS = Object.keys(GAIT_SPEEDS_KMH);
 export const MAX_HORSE_SPEED_KMH = 80;
 
 const MIN_RUN_S = 5;
-const MIN_BORDERLINE_RUN_S = 20;
+const MIN_NEAR_THRESHOLD_RUN_S = 20;
 const HYSTERESIS_RATIO = 0.12;
 
 export const classifyGait = speedMs =>
@@ -42,15 +42,15 @@ const isTransition = (currentGait, run) => {
   }
   const { min, max } = GAIT_SPEEDS_KMH[currentGait];
   const speedKmh = (run.distanceM / run.durationS) * KMH_PER_MS;
-  const isBorderline =
+  const isNearThreshold =
     speedKmh > min * (1 - HYSTERESIS_RATIO) &&
     speedKmh < max * (1 + HYSTERESIS_RATIO);
-  return !isBorderline || run.durationS >= MIN_BORDERLINE_RUN_S;
+  return !isNearThreshold || run.durationS >= MIN_NEAR_THRESHOLD_RUN_S;
 };
 
 /**
  * Returns a gait for each `{speedMs, stepS}` sample of one segment. A brief
- * or borderline change of speed continues the previous gait.
+ * or near-threshold change of speed continues the previous gait.
  */
 export const classifySamples = samples => {
   const runs = groupRuns(samples);

@@ -39,18 +39,18 @@ const findWindowEnds = (samples, index, halfWindowMs) => {
  * are measured along its chord, because a chord cuts across circles.
  */
 export const measureStepSpeeds = samples => {
-  const noiseProneIndexes = [];
+  const noiseSensitiveIndexes = [];
   const speeds = samples.map((sample, index) => {
     if (isShortStep(sample)) {
       const previous = samples[index - 1];
       if (previous.speedMs > 0 && sample.speedMs > 0) {
         return (previous.speedMs + sample.speedMs) / 2;
       }
-      noiseProneIndexes.push(index);
+      noiseSensitiveIndexes.push(index);
     }
     return sample.stepS > 0 ? sample.stepM / sample.stepS : 0;
   });
-  const speedJitter = measureSpeedJitter(speeds, noiseProneIndexes);
+  const speedJitter = measureSpeedJitter(speeds, noiseSensitiveIndexes);
   if (speedJitter > MAX_CLEAN_SPEED_JITTER) {
     const halfWindowS = Math.min(
       MAX_HALF_WINDOW_S,
@@ -60,7 +60,7 @@ export const measureStepSpeeds = samples => {
       speedJitter > MAX_UNBIASED_SPEED_JITTER
         ? measureSpeedMs
         : measurePathSpeedMs;
-    for (const index of noiseProneIndexes) {
+    for (const index of noiseSensitiveIndexes) {
       speeds[index] = measureWindowSpeedMs(
         ...findWindowEnds(samples, index, halfWindowS * 1000),
       );

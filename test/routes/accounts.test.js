@@ -73,15 +73,15 @@ test('sign-in ignores case and outer spaces in the address', async () => {
 
 test('a wrong password and an unknown address get the same answer', async () => {
   const { email } = await server.createUser();
-  const wrongPassword = await signIn(email, 'not the password');
+  const invalidPasswordResponse = await signIn(email, 'not the password');
   const unknownAddress = await signIn(
     'nobody@example.test',
     'not the password',
   );
-  assert.equal(wrongPassword.body.error.code, 'invalid_credentials');
+  assert.equal(invalidPasswordResponse.body.error.code, 'invalid_credentials');
   assert.deepEqual(
     [unknownAddress.status, unknownAddress.body],
-    [400, wrongPassword.body],
+    [400, invalidPasswordResponse.body],
   );
 });
 

@@ -64,13 +64,13 @@ test('a wrong code is reported at its field', async () => {
   assert.deepEqual(body.error.fields, { code: 'invalid_code' });
 });
 
-for (const [wrongAttemptCount, expectedStatus] of [
+for (const [failedAttemptCount, expectedStatus] of [
   [MAX_CODE_ATTEMPTS - 1, 200],
   [MAX_CODE_ATTEMPTS, 400],
 ]) {
-  test(`the right code gets ${expectedStatus} after ${wrongAttemptCount} wrong ones`, async () => {
+  test(`the right code gets ${expectedStatus} after ${failedAttemptCount} wrong ones`, async () => {
     const { api, code } = await signUp();
-    await collectStatuses(wrongAttemptCount, () =>
+    await collectStatuses(failedAttemptCount, () =>
       submitCode(api, getDifferentCode(code)),
     );
     assert.equal((await submitCode(api, code)).status, expectedStatus);

@@ -100,10 +100,10 @@ test('a reset request for an unknown address succeeds and mails nothing', async 
 
 test('a wrong code and an unknown address get the same answer', async () => {
   const { email, code } = await createUserWithResetCode();
-  const wrongCode = await submitReset(email, getDifferentCode(code));
+  const invalidCodeResponse = await submitReset(email, getDifferentCode(code));
   const unknownAddress = await submitReset(createEmail(), code);
-  assert.equal(wrongCode.body.error.code, 'invalid_code');
-  assert.deepEqual(unknownAddress.body, wrongCode.body);
+  assert.equal(invalidCodeResponse.body.error.code, 'invalid_code');
+  assert.deepEqual(unknownAddress.body, invalidCodeResponse.body);
 });
 
 test('a reset lifts the block from failed sign-ins', async () => {

@@ -8,6 +8,7 @@ import {
   addPositionNoise,
   buildTrackFromFixes,
   createFixes,
+  summarizeFixes,
 } from '../support/trackFixtures.js';
 
 const SEEDS = [1, 2, 3, 4, 5];
@@ -17,8 +18,6 @@ const NOISES = {
   '3 m of drift': { deviation: 3, timeConstantS: 60 },
   '3 m of uncorrelated noise': { deviation: 3, timeConstantS: 0.1 },
 };
-
-const summarizeFixes = fixes => summarizeTrack(buildTrackFromFixes(fixes));
 
 /** Rides a circle of `diameterM`, or a straight line without it. */
 const createPathFixes = ({ speedMs, diameterM, isSpeedReported = true }) =>

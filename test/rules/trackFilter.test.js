@@ -5,7 +5,6 @@ import {
   createLiveTrack,
 } from '@hoofspoor/shared/track/liveTrack.js';
 import { countRoutePoints } from '@hoofspoor/shared/track/route.js';
-import { summarizeTrack } from '@hoofspoor/shared/track/summary.js';
 import { assertNear } from '../support/assertNear.js';
 import {
   START_T,
@@ -13,12 +12,10 @@ import {
   buildTrackFromFixes,
   createFixes,
   project,
+  summarizeFixes,
 } from '../support/trackFixtures.js';
 
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
-
-const summarizeFixes = (...fixLists) =>
-  summarizeTrack(buildTrackFromFixes(...fixLists));
 
 const recordLiveTrack = fixes => {
   const liveTrack = createLiveTrack();

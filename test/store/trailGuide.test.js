@@ -2,10 +2,8 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { trailType } from '@hoofspoor/shared/trails.js';
-import {
-  OFF_ROUTE_SETTING,
-  createTrailGuideModule,
-} from '../../app/src/store/trailGuide.js';
+import { OFF_ROUTE_SETTING } from '../../app/src/store/offRouteAlarm.js';
+import { createTrailGuideModule } from '../../app/src/store/trailGuide.js';
 import { assertNear } from '../support/assertNear.js';
 import { RECORDING_OPTIONS, startRidePhone } from '../support/ridePhone.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,6 +1,7 @@
 import { buildTrack } from '@hoofspoor/shared/track/buildTrack.js';
 import { encodeTrack } from '@hoofspoor/shared/track/codec.js';
 import { createProjection } from '@hoofspoor/shared/track/geometry.js';
+import { summarizeTrack } from '@hoofspoor/shared/track/summary.js';
 import {
   createCorrelatedNoise,
   createRandom,
@@ -68,3 +69,6 @@ export const buildTrackFromFixes = (...fixLists) =>
 /** Takes the options of createFixes. */
 export const createEncodedTrack = options =>
   encodeTrack(buildTrackFromFixes(createFixes(options)));
+
+export const summarizeFixes = (...fixLists) =>
+  summarizeTrack(buildTrackFromFixes(...fixLists));

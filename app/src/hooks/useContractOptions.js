@@ -7,12 +7,12 @@ import { useSastToday } from './useToday.js';
 import { useStoreQuery } from './useStoreQuery.js';
 
 // A supplier's bill may arrive after the horse has left.
-const DEPARTED_MONTH_COUNT = 2;
+const LOOKBACK_MONTH_COUNT = 2;
 
 /** A SelectField's options for the livery horses that a cost can belong to. */
 export const useContractOptions = stableId => {
   const { t } = useTranslation('invoices');
-  const firstDate = addMonthsToDate(useSastToday(), -DEPARTED_MONTH_COUNT);
+  const firstDate = addMonthsToDate(useSastToday(), -LOOKBACK_MONTH_COUNT);
   const { data: contracts = [] } = useStoreQuery({
     key: ['recentContracts', stableId, firstDate],
     topics: [liveryContractType],

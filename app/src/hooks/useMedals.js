@@ -39,7 +39,7 @@ export const useUnseenMedals = () => {
     );
   }, [store]);
 
-  // The first sync downloads the account's whole cabinet, none of which is new.
+  // The first sync downloads all of the account's medals, none of which is new.
   const isFirstSync = hasSynced && !isLoading && seenUntil === null;
   useEffect(() => {
     if (isFirstSync) {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { loadRecordStates } from './recordStates.js';
+import { buildPlaceholders, loadRecordStates } from './recordStates.js';
 import { buildSettingStatement, readSetting } from './settings.js';
 import { buildStateStatements } from './stateStatements.js';
 
@@ -32,7 +32,7 @@ export const createReplica = ({ database, recordTypes, notifyChange }) => {
       return;
     }
     const references = await database.query(
-      `SELECT type, id FROM records WHERE type IN (${outdatedTypes.map(() => '?')})`,
+      `SELECT type, id FROM records WHERE type IN (${buildPlaceholders(outdatedTypes)})`,
       outdatedTypes.map(recordType => recordType.name),
     );
     const { states } = await loadRecordStates(database, references);

@@ -1,11 +1,8 @@
 import { createTrailFollower } from '@hoofspoor/shared/track/trailFollower.js';
 import { decodeTrailRoute } from '@hoofspoor/shared/track/trailRoute.js';
 import { trailType } from '@hoofspoor/shared/trails.js';
-import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-
-export const OFF_ROUTE_SETTING = 'notifications.offRoute';
-const NOTIFICATION_ID = 'off-route';
+import { createOffRouteAlarm } from './offRouteAlarm.js';
 
 const INACTIVE_STATE = {
   /** Null without a trail, and otherwise as in trailFollower.js. */
@@ -14,34 +11,6 @@ const INACTIVE_STATE = {
   remainingM: null,
   /** Null until there is a position. */
   offsetM: null,
-};
-
-const createOffRouteAlarm = ({ store, services, buildNotification }) => {
-  const { crashReports, haptics, notifications, sound } = services;
-  // Keeps a dismissal from overtaking the notification that it dismisses.
-  const mutex = new Mutex();
-  const enqueueTask = task =>
-    mutex.runExclusive(task).catch(crashReports.recordError);
-
-  return {
-    raiseAlert: () =>
-      enqueueTask(async () => {
-        if ((await store.readSetting(OFF_ROUTE_SETTING)) === false) {
-          return;
-        }
-        haptics.playWarning();
-        // A locked iPhone plays no haptics, but vibrates for a notification.
-        await Promise.all([
-          sound.playTone(),
-          notifications.display({
-            id: NOTIFICATION_ID,
-            ...buildNotification(),
-          }),
-        ]);
-      }),
-    dismissAlert: () =>
-      enqueueTask(() => notifications.cancel([NOTIFICATION_ID])),
-  };
 };
 
 const createTrailGuide = async ({ store, services, buildNotification }) => {

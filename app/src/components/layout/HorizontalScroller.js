@@ -2,12 +2,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 
 /** A row that scrolls under the page's side margins. */
-export const HorizontalScroller = ({ style, children, ...scrollViewProps }) => (
+export const HorizontalScroller = ({ children, ...scrollViewProps }) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
-    style={[styles.scroller, style]}
+    style={styles.scroller}
     contentContainerStyle={styles.content}
     {...scrollViewProps}
   >

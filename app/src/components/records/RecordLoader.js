@@ -6,7 +6,7 @@ import { EmptyState, LoadingState, Screen } from '../index.js';
 
 /**
  * Wraps a whole screen: calls `children(record)` once the record has loaded, and
- * says so when it is gone. Without an `id` (a form that creates) `record` is null.
+ * shows a message if it does not exist. Without an `id` (a form that creates) `record` is null.
  */
 export const RecordLoader = ({ recordType, id, isDark, children }) => {
   const { t } = useTranslation('sync');

@@ -7,7 +7,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { joinDetails } from '../../utils/format.js';
 import { AppText } from '../index.js';
 
-/** Appears only when work is held up, so that an ordinary save does not shift the layout. */
+/** Appears only when offline or when sync fails, so that an ordinary save does not shift the layout. */
 export const SyncStrip = () => {
   const { t } = useTranslation('sync');
   const { isOnline, errorCode, queuedWriteCount, queuedPhotoCount } =

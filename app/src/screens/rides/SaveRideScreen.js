@@ -15,7 +15,7 @@ import { formatRideStart, formatRideTotals } from '../../utils/rideText.js';
 
 const DRAFT_ROUTE_NAMES = ['UnsavedRides', 'SaveRide'];
 
-// After the last draft, Back from the ride skips the empty tray.
+// After the last draft, Back from the ride skips the empty UnsavedRides screen.
 const replaceDraftRoutes = (navigation, rideId) => {
   const keptRoutes = navigation
     .getState()

@@ -1,4 +1,4 @@
-// A draft is 'unsaved' (in the tray) or 'uploading' (queued as a ride). It is
+// A draft is 'unsaved' or 'uploading' (queued as a ride). It is
 // deleted only when the server accepts that ride.
 import {
   DRAFT_LIMIT_ERROR_CODE,
@@ -48,7 +48,7 @@ const createRideDrafts = ({ store }) => {
   const { database } = store;
   const mutex = new Mutex();
 
-  /** Returns the tray, newest first. Changes notify the topic `rideType.name`. */
+  /** Returns the unsaved drafts, newest first. Changes notify the topic `rideType.name`. */
   const listDrafts = async () => {
     const rows = await database.query(
       "SELECT data FROM ride_drafts WHERE status = 'unsaved' ORDER BY started_at DESC",
