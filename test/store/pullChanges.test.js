@@ -90,3 +90,18 @@ test('an index added by a new release covers stored records', async () => {
     ['Bles'],
   );
 });
+
+test('the first page after a long gap gets a longer timeout', async testContext => {
+  const { phone } = await suite.createUserWithPhone();
+  await phone.sync();
+  const requestSpy = testContext.mock.method(phone.store.api, 'sendRequest');
+
+  await phone.sync();
+  await phone.store.writeSetting('lastSyncedAt', '2020-01-01T00:00:00.000Z');
+  await phone.sync();
+
+  assert.deepEqual(
+    requestSpy.mock.calls.map(call => call.arguments[0].extraTimeoutMs > 0),
+    [false, true],
+  );
+});

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { PROVISIONAL_SCOPE } from './outbox.js';
 import { loadRecordStates } from './recordStates.js';
 import { buildSettingStatement, readSetting } from './settings.js';
@@ -78,9 +79,18 @@ const getNextRange = scopeRows => {
   return { since, until, scopes };
 };
 
+/** After an unfinished first sync or a long gap, even the first page may be full. */
+const isBacklogLikely = async database => {
+  const lastSyncedAt = await readSetting(database, 'lastSyncedAt');
+  return lastSyncedAt
+    ? Date.now() - Date.parse(lastSyncedAt) > HOUR_MS
+    : (await readSetting(database, 'scopeDigest')) !== null;
+};
+
 /** Fetches what changed since the last pull. Returns whether anything did. */
 export const pullChanges = async ({ api, replica, onUserLoaded }) => {
   const { database } = replica;
+  const hasBacklog = await isBacklogLikely(database);
   let hasChanges = false;
   let isComplete = false;
   while (!isComplete) {
@@ -96,7 +106,7 @@ export const pullChanges = async ({ api, replica, onUserLoaded }) => {
         ...range,
         scopeDigest: await readSetting(database, 'scopeDigest'),
       },
-      extraTimeoutMs: hasChanges ? PAGE_EXTRA_TIMEOUT_MS : 0,
+      extraTimeoutMs: hasChanges || hasBacklog ? PAGE_EXTRA_TIMEOUT_MS : 0,
     });
     await onUserLoaded(page.user);
     if (page.scopes) {
