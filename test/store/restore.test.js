@@ -7,6 +7,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
 import { horseType } from '@hoofspoor/shared/horses.js';
+import { rideType } from '@hoofspoor/shared/rides.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { createTemporaryDatabase } from '../../dev/server/databases.js';
 import { loadConfig } from '../../server/config.js';
@@ -75,7 +76,8 @@ before(async () => {
   backupDirectory = await mkdtemp(path.join(tmpdir(), 'hoofspoor-backup-'));
   originalServer = await startTestServer();
   user = await originalServer.createUser({ tier: 'basic' });
-  const ride = await postTrackedRide(user, await postHorse(user));
+  const horse = await postHorse(user);
+  const ride = await postTrackedRide(user, horse);
   const photoKey = await attachPhoto(user, 'rides', ride);
   originalPhoto = (await user.api.get(`/api/photos/${photoKey}/full`)).body;
 
@@ -83,6 +85,7 @@ before(async () => {
   await postHorse(user, { name: 'Before backup' });
   await createBackup(originalServer.env);
   await postHorse(user, { name: 'After backup' });
+  await postTrackedRide(user, horse);
   phones.newer = await startSyncedPhone();
   await originalServer.stop();
 
@@ -148,3 +151,12 @@ for (const cursorAge of ['older', 'newer']) {
     assert.ok((await listHorseNames(user)).includes(name));
   });
 }
+
+test('a horse that the backup lacks leaves the phone', async () => {
+  assert.ok(!(await syncHorseNames(phones.newer)).includes('After backup'));
+});
+
+test('a ride that the backup lacks stays on the phone', async () => {
+  await phones.newer.sync();
+  assert.equal(await phones.newer.store.countRecords(rideType), 2);
+});
