@@ -2,7 +2,7 @@ import { lungeLogType } from '@hoofspoor/shared/lunge/logs.js';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { IconButton, PillButton, Row, Screen } from '../../components/index.js';
+import { IconButton, PillButton, Screen } from '../../components/index.js';
 import { LungeLogCard } from '../../components/lunge/LungeLogCard.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { useCurrentUser } from '../../hooks/useAccount.js';
@@ -20,41 +20,38 @@ const LungeLogDetail = ({ log, isNew, navigation }) => {
       onDeleted: () => navigation.goBack(),
     });
 
-  const footer = (
-    <Row gap="md">
-      <PillButton
-        isFlexible
-        variant="secondary"
-        icon={Pencil}
-        label={t('log.edit')}
-        onPress={() => navigation.navigate('LungeLogForm', { logId: log.id })}
-      />
-      {isNew ? (
-        <PillButton
-          isFlexible
-          label={t('actions.done')}
-          onPress={() => navigation.goBack()}
-        />
-      ) : null}
-    </Row>
-  );
-
   return (
     <Screen
       title={t(isNew ? 'log.savedTitle' : 'lunging')}
       actions={
         isOwnLog ? (
           <IconButton
-            variant="danger"
-            icon={Trash}
-            label={t('delete.action')}
-            onPress={deleteLog}
+            icon={Pencil}
+            label={t('log.edit')}
+            onPress={() =>
+              navigation.navigate('LungeLogForm', { logId: log.id })
+            }
           />
         ) : null
       }
-      footer={isOwnLog ? footer : null}
+      footer={
+        isNew ? (
+          <PillButton
+            label={t('actions.done')}
+            onPress={() => navigation.goBack()}
+          />
+        ) : null
+      }
     >
       <LungeLogCard log={log} />
+      {isOwnLog ? (
+        <PillButton
+          variant="danger"
+          icon={Trash}
+          label={t('delete.action')}
+          onPress={deleteLog}
+        />
+      ) : null}
     </Screen>
   );
 };
