@@ -9,6 +9,7 @@ import {
   postHorse,
 } from '../support/records.js';
 import { createYard } from '../support/yard.js';
+import { extractPdfText } from '../support/pdf.js';
 import { setUpYardSuite, TODAY } from '../support/yardSuite.js';
 
 const suite = setUpYardSuite();
@@ -136,4 +137,20 @@ test('a Free client downloads their contract as a PDF', async () => {
   );
   assert.equal(headers['content-type'], 'application/pdf');
   assert.equal(body.subarray(0, 5).toString(), '%PDF-');
+});
+
+test('the PDF gives the current fee, then a later one', async () => {
+  const contract = await suite.yard.addContract(await suite.yard.addClient(), {
+    monthlyFeeCents: 6650_00,
+    previousRates: [
+      { type: 'full', monthlyFeeCents: 6200_00, lastMonth: '2030-03' },
+    ],
+  });
+  const { body } = await suite.yard.manager.api.get(
+    `/api/livery-contracts/${contract.id}/pdf`,
+  );
+  assert.match(
+    extractPdfText(body),
+    /R6,200.*From 1 April 2030: Full livery at R6,650/s,
+  );
 });
