@@ -107,7 +107,7 @@ test('payments and a reversal recorded offline reach the server once', async ({
   await phone.tapSheetButton('Share CSV');
   await expect.poll(phone.listShares).toHaveLength(2);
   const [pdf, csv] = await phone.listShares();
-  expect(extractPdfText(pdf.buffer)).toMatch(/Balance due\s+R0\.00/);
+  expect(await extractPdfText(pdf.buffer)).toMatch(/Balance due\s+R0\.00/);
   expect(csv.buffer.toString()).toContain('Zoë le Roux,Reversal,EFT,,-40.00');
 });
 

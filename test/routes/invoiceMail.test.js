@@ -43,7 +43,7 @@ test('sending mails the PDF to the client', async () => {
   );
   assert.match(text, /R1,000 is due by 17 March 2030/);
   assert.equal(attachments[0].filename, 'INV-0001.pdf');
-  assert.match(extractPdfText(attachments[0].content), /Tax Invoice/);
+  assert.match(await extractPdfText(attachments[0].content), /Tax Invoice/);
 });
 
 test('a replayed send leaves one notice in the inbox of a linked client', async () => {

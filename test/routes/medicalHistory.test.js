@@ -31,7 +31,7 @@ test('a vaccination is listed with its date, disease, dose and practitioner', as
   ]);
 
   assert.match(
-    extractPdfText(content),
+    await extractPdfText(content),
     /1 May 2024\s+Equine influenza · Booster\s+Dr Müller/,
   );
 });
@@ -42,7 +42,7 @@ test("only the latest record's due date is listed", async () => {
     { date: '2024-03-01', nextDue: '2024-04-12' },
   ]);
 
-  assert.deepEqual(extractPdfText(content).match(/\d+ April 2024/g), [
+  assert.deepEqual((await extractPdfText(content)).match(/\d+ April 2024/g), [
     '12 April 2024',
   ]);
 });
@@ -52,7 +52,10 @@ test('notes longer than a page are printed in full', async () => {
     { notes: 'Sound at trot.\n'.repeat(200) },
   ]);
 
-  assert.equal(extractPdfText(content).match(/Sound at trot/g).length, 200);
+  assert.equal(
+    (await extractPdfText(content)).match(/Sound at trot/g).length,
+    200,
+  );
 });
 
 test('records entered before a downgrade can still be exported', async () => {

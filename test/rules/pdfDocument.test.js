@@ -10,5 +10,5 @@ const renderText = text =>
 // All documents share one parsed font, and with it one glyph cache.
 test('a letter stays searchable after an earlier PDF embedded it within an accented glyph', async () => {
   await renderText('Ñ Ž');
-  assert.match(extractPdfText(await renderText('NZ')), /NZ/);
+  assert.match(await extractPdfText(await renderText('NZ')), /NZ/);
 });
