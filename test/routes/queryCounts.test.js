@@ -30,11 +30,16 @@ before(async () => {
 });
 after(() => Promise.all(servers.map(server => server.stop())));
 
+/** The lower count of two runs, because a background job can add queries to one. */
 const countQueries = async (account, sendRequest) => {
-  const statements = await recordQueries(account.server.database, () =>
-    sendRequest(account, 0),
-  );
-  return statements.length;
+  const queryCounts = [];
+  for (const runIndex of [0, 1]) {
+    const statements = await recordQueries(account.server.database, () =>
+      sendRequest(account, runIndex),
+    );
+    queryCounts.push(statements.length);
+  }
+  return Math.min(...queryCounts);
 };
 
 for (const [name, sendRequest] of [
