@@ -1,4 +1,6 @@
+import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { expect, test } from '../support/flows.js';
+import { SMALL_VIEWPORT } from '../support/flows/checkScreen.js';
 import { clickButton, confirmDialog } from '../support/flows/controls.js';
 import {
   createRider,
@@ -233,4 +235,22 @@ test('a ride can be recorded and saved in Afrikaans with large text', async ({
   await clickButton(page, 'Stoor rit');
   await expect(page.getByTestId('ride-figures')).toContainText('1:05:');
   await phone.checkScreen('ride-detail-large-text');
+});
+
+test('Time and Distance share a row in the eleventh hour on a small phone', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    user: await createRider(server),
+    viewport: SMALL_VIEWPORT,
+  });
+  const figures = phone.page.getByTestId('live-figures');
+  await startRecording(phone);
+
+  await phone.advanceClock(10 * HOUR_MS);
+
+  const timeBox = await figures.getByText(/^10:\d\d:\d\d$/).boundingBox();
+  const distanceBox = await figures.getByText(/\d km$/).boundingBox();
+  expect(timeBox.y).toBe(distanceBox.y);
 });
