@@ -53,3 +53,22 @@ test('a day with ten items shows eight until it is expanded', async ({
 
   await expect(rows).toHaveCount(10);
 });
+
+test('the agenda lists today before earlier days', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser();
+  const ride = buildManualRide(await postHorse(user));
+  const mondayMorning = '2024-05-06T06:00:00.000Z';
+  const fridayAfternoon = '2024-05-10T12:00:00.000Z';
+  await postRecord(user, 'rides', { ...ride, startedAt: mondayMorning });
+  await postRecord(user, 'rides', { ...ride, startedAt: fridayAfternoon });
+
+  const { page } = await openPhone({ user, startTime: fridayAfternoon });
+
+  await expect(page.getByText(/^(Morning|Afternoon) ride$/)).toHaveText([
+    'Afternoon ride',
+    'Morning ride',
+  ]);
+});

@@ -2,7 +2,7 @@ import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AgendaList } from '../../components/dashboard/AgendaList.js';
+import { WeekAgenda } from '../../components/dashboard/WeekAgenda.js';
 import { WeekGrid } from '../../components/dashboard/WeekGrid.js';
 import { WeekPager } from '../../components/dashboard/WeekPager.js';
 import { WeekTotalsCard } from '../../components/dashboard/WeekTotalsCard.js';
@@ -12,7 +12,6 @@ import {
   EmptyState,
   HorseIcon,
   Screen,
-  Section,
 } from '../../components/index.js';
 import { useAgenda } from '../../hooks/useAgenda.js';
 import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
@@ -28,7 +27,7 @@ const WEEK_NAME_KEYS = { [-1]: 'lastWeek', 0: 'thisWeek', 1: 'nextWeek' };
 const matchesFilter = (item, { date, horseId }) =>
   (!date || item.date === date) && (!horseId || item.horseId === horseId);
 
-export const DashboardScreen = ({ navigation }) => {
+export const DashboardScreen = () => {
   const { t } = useTranslation('dashboard');
   const [weekOffset, setWeekOffset] = useState(0);
   const [filter, setFilter] = useState(NO_FILTER);
@@ -97,24 +96,12 @@ export const DashboardScreen = ({ navigation }) => {
           )}
         />
       ) : null}
-      <ExtensionSlot slot="dashboard.shortcuts" />
+      {isFiltered ? null : <ExtensionSlot slot="dashboard.shortcuts" />}
       {(horses.length > 0 || items.length > 0) && !isLoading ? (
-        <Section
-          title={t('agenda')}
-          actionLabel={isFiltered ? t('clearFilter') : undefined}
-          onAction={() => setFilter(NO_FILTER)}
-        >
-          <AgendaList items={visibleItems} />
-          {visibleItems.length === 0 ? (
-            <EmptyState
-              isCompact
-              title={t('noItems.title')}
-              message={t('noItems.message')}
-              actionLabel={t('noItems.action')}
-              onAction={() => navigation.navigate('RideTab')}
-            />
-          ) : null}
-        </Section>
+        <WeekAgenda
+          items={visibleItems}
+          onClearFilter={isFiltered ? () => setFilter(NO_FILTER) : undefined}
+        />
       ) : null}
     </Screen>
   );
