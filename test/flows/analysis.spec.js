@@ -72,12 +72,14 @@ test('Free sees a locked preview once the track has downloaded', async ({
   openPhone,
 }) => {
   const user = await createRider(server, { tier: 'free' });
-  await createRecordedRide(user);
   const phone = await openPhone({ user });
   const { page } = phone;
+  await page.route('**/track', route => route.abort());
+  await createRecordedRide(user);
   await phone.openTab('Ride');
   await expect(page.getByTestId('ride-row')).toBeVisible();
   await phone.setAirplaneMode(true);
+  await page.unroute('**/track');
   await openAnalysis(phone);
   await expect(page.getByText('This needs signal')).toBeVisible();
   await phone.checkScreen('analysis-offline');
