@@ -28,16 +28,6 @@ const loadCounts = async store => {
   };
 };
 
-const loadLatestQueuedWrites = async store => {
-  const writes = await store.outbox.listQueuedWrites(LISTED_WRITE_COUNT);
-  return Promise.all(
-    writes.map(async write => ({
-      ...write,
-      record: await store.getRecord({ name: write.type }, write.id),
-    })),
-  );
-};
-
 export const useIsOnline = () => {
   const hasNetwork = useSyncExternalStore(onlineManager.subscribe, () =>
     onlineManager.isOnline(),
@@ -82,12 +72,12 @@ export const useRefusedWrites = () => {
   return { writes, retryWrites, discardWrite: outbox.discardWrite };
 };
 
-/** Each write's `record` is null once it has been deleted on this phone. */
+/** Each write's `record` is null if it was deleted before it reached the server. */
 export const useLatestQueuedWrites = () => {
   const { data: writes = [] } = useStoreQuery({
     key: ['queuedWrites'],
     topics: [OUTBOX_TOPIC],
-    load: loadLatestQueuedWrites,
+    load: store => store.outbox.listQueuedWrites(LISTED_WRITE_COUNT),
   });
   return writes;
 };

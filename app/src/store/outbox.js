@@ -164,12 +164,22 @@ export const createOutbox = ({ replica, writeHandlers, notifyChange }) => {
   };
 
   /** Newest first. Leaves out the bodies, which may hold whole tracks. */
-  const listQueuedWrites = limit =>
-    database.query(
+  const listQueuedWrites = async limit => {
+    const writes = await database.query(
       `SELECT sequence, type, id, effect, queued_at AS queuedAt FROM outbox
        WHERE ${IS_SENDABLE} ORDER BY sequence DESC LIMIT ${Number(limit)}`,
       [],
     );
+    return Promise.all(
+      writes.map(async write => {
+        const state = await loadRecordState(database, write);
+        return {
+          ...write,
+          record: getVisibleRecord(state) ?? state.serverData,
+        };
+      }),
+    );
+  };
 
   const countWrites = async () => {
     const [counts] = await database.query(

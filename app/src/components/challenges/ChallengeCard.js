@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme.js';
 import {
   useChallengeProgress,
   useIsChallengeLocked,
@@ -47,7 +48,12 @@ export const ChallengeCard = ({ challenge, caption, onPress, children }) => {
               {caption}
             </AppText>
           ) : null}
-          <Row justify="space-between" isWrapping style={styles.heading}>
+          <Row
+            gap="none"
+            justify="space-between"
+            isWrapping
+            style={styles.heading}
+          >
             <AppText variant="button">
               {formatChallengeTitle(challenge)}
             </AppText>
@@ -79,4 +85,4 @@ export const ChallengeCard = ({ challenge, caption, onPress, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ heading: { rowGap: 0 } });
+const styles = StyleSheet.create({ heading: { columnGap: spacing.sm } });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/theme.js';
 import { AppText } from '../layout/AppText.js';
 import { Row } from '../layout/Row.js';
 
@@ -7,7 +8,7 @@ export const DetailRow = ({ label, value, tone, isStrong = false }) => {
     return null;
   }
   return (
-    <Row gap="lg" align="baseline" isWrapping style={styles.row}>
+    <Row gap="none" align="baseline" isWrapping style={styles.row}>
       <AppText
         variant={isStrong ? 'button' : 'body'}
         tone={isStrong ? 'primary' : 'secondary'}
@@ -29,7 +30,7 @@ export const DetailRow = ({ label, value, tone, isStrong = false }) => {
 
 // A value that does not fit beside its label moves to the next line.
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { columnGap: spacing.lg },
   label: { maxWidth: '100%' },
   value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

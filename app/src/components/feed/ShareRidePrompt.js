@@ -5,7 +5,9 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useHorses } from '../../hooks/useHorses.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { joinDetails } from '../../utils/format.js';
 import { formatRideStart, formatRideTotals } from '../../utils/rideText.js';
 import { ListRow, OptionSheet } from '../index.js';
 import { RouteThumbnail } from '../rides/RouteThumbnail.js';
@@ -17,6 +19,7 @@ export const ShareRidePrompt = ({ groupId }) => {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { horsesById } = useHorses();
   const { records: rides } = useRecords(rideType, {
     index: 'byRider',
     prefix: [useCurrentUser().id],
@@ -26,7 +29,10 @@ export const ShareRidePrompt = ({ groupId }) => {
 
   const rideOptions = rides.map(ride => ({
     label: formatRideStart(ride),
-    subtitle: formatRideTotals(ride),
+    subtitle: joinDetails([
+      horsesById.get(ride.horseId)?.name,
+      formatRideTotals(ride),
+    ]),
     leading: <RouteThumbnail polylines={ride.route} size={40} />,
     onPress: () =>
       navigation.navigate('ShareToGroups', { rideId: ride.id, groupId }),

@@ -2,11 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
 import { AppText } from './AppText.js';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+const getTitleVariant = title =>
+  title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+
 export const ScreenTitle = ({ title, subtitle, isCompact = false, style }) => (
   <View style={style}>
     {title ? (
       <AppText
-        variant={isCompact ? 'cardTitle' : 'title'}
+        variant={isCompact ? 'cardTitle' : getTitleVariant(title)}
         isHeading
         numberOfLines={isCompact ? 2 : undefined}
       >
