@@ -142,3 +142,29 @@ test('a refused write is listed with its reason and can be retried', async ({
 
   await expect.poll(() => listHorseNames(user)).toEqual(['Bles', 'Laatlam']);
 });
+
+test('horses added between several offline restarts are all kept', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    user: await server.createUser({ tier: 'basic' }),
+    isAirplaneMode: true,
+  });
+  const { page } = phone;
+  const names = ['Bles', 'Kolbooi', 'Vonk'];
+
+  for (const name of names) {
+    await phone.openTab('Horses');
+    await page
+      .getByRole('button', { name: /^Add (a|your first) horse$/ })
+      .click();
+    await fillHorseForm(page, name);
+    await saveForm(page);
+    await expect(page.getByRole('button', { name })).toBeVisible();
+    await phone.restartApp();
+  }
+
+  await phone.openTab('Horses');
+  await expect(page.getByText(/^(Bles|Kolbooi|Vonk)$/)).toHaveText(names);
+});

@@ -14,7 +14,7 @@ const getJournal = name => {
   if (!journals.has(name)) {
     journals.set(name, {
       withStore: createStore(`preview.sqlite.${name}`, 'journal'),
-      batchCount: 0,
+      lastBatchKey: SNAPSHOT_KEY,
     });
   }
   return journals.get(name);
@@ -34,15 +34,17 @@ const storage = {
   load: name =>
     getJournal(name).withStore('readonly', async store => {
       const batchRange = IDBKeyRange.lowerBound(SNAPSHOT_KEY, true);
-      const [snapshot, batches] = await Promise.all([
+      const [snapshot, batches, keys] = await Promise.all([
         promisifyRequest(store.get(SNAPSHOT_KEY)),
         promisifyRequest(store.getAll(batchRange)),
+        promisifyRequest(store.getAllKeys()),
       ]);
+      getJournal(name).lastBatchKey = keys.at(-1) ?? SNAPSHOT_KEY;
       return { snapshot, batches };
     }),
   appendBatch: (name, statements) => {
     const journal = getJournal(name);
-    const key = ++journal.batchCount;
+    const key = ++journal.lastBatchKey;
     return writeJournal(journal, store => store.put(statements, key));
   },
   saveSnapshot: (name, bytes) =>
