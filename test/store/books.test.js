@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
-import { loadCostAnalysis, loadMonthEnd } from '../../app/src/store/books.js';
+import {
+  loadCostAnalysis,
+  loadMonthEnd,
+} from '../../app/src/store/stable/books.js';
 import { createBooksApi } from '../support/books.js';
 import { setUpStoreSuite } from '../support/storeSuite.js';
 import { createYard } from '../support/yard.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { followingModule } from '../../app/src/store/following.js';
+import { followingModule } from '../../app/src/store/rides/following.js';
 import { rideStoreModules } from '../../app/src/store/rides/index.js';
 import { createManualSensors } from '../../dev/simulation/manualSensors.js';
 import { createRideSimulator } from '../../dev/simulation/rideSimulator.js';

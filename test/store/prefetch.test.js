@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { decodeTrack } from '@hoofspoor/shared/track/codec.js';
-import { thumbnailPrefetchModule } from '../../app/src/store/prefetch.js';
+import { thumbnailPrefetchModule } from '../../app/src/store/sync/prefetch.js';
 import { rideStoreModules } from '../../app/src/store/rides/index.js';
 import { trackPrefetchModule } from '../../app/src/store/rides/trackPrefetch.js';
 import { uploadPhoto } from '../../dev/server/uploadPhoto.js';

@@ -1,9 +1,9 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState } from 'react';
-import { useQueryInvalidation } from '../hooks/useQueryInvalidation.js';
-import { useRealtimeConnection } from '../hooks/useRealtimeConnection.js';
-import { useSession } from '../hooks/useSession.js';
-import { useSyncTriggers } from '../hooks/useSyncTriggers.js';
+import { useQueryInvalidation } from '../hooks/sync/useQueryInvalidation.js';
+import { useRealtimeConnection } from '../hooks/sync/useRealtimeConnection.js';
+import { useSession } from '../hooks/account/useSession.js';
+import { useSyncTriggers } from '../hooks/sync/useSyncTriggers.js';
 import { createQueryCache } from '../store/queryCache.js';
 import { AccountContext } from './AccountContext.js';
 

@@ -1,9 +1,9 @@
 import { addDaysToDate, toLocalInstant } from '@hoofspoor/shared/dates.js';
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from './useAccount.js';
+import { useCurrentUser } from './account/useAccount.js';
 import { useExtensions } from './useExtensions.js';
-import { useStoreQuery } from './useStoreQuery.js';
+import { useStoreQuery } from './data/useStoreQuery.js';
 import { useToday } from './useToday.js';
 
 const NO_ITEMS = [];

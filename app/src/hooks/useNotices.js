@@ -1,6 +1,6 @@
 import { noticeType } from '@hoofspoor/shared/notices.js';
-import { useAccountStore } from './useAccount.js';
-import { usePagedRecords, useRecordCount } from './useRecords.js';
+import { useAccountStore } from './account/useAccount.js';
+import { usePagedRecords, useRecordCount } from './data/useRecords.js';
 
 const UNREAD_QUERY = { index: 'unread' };
 

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { ExtensionSlot } from '../components/extensions/ExtensionSlot.js';
 import { AccountProvider } from '../contexts/AccountProvider.js';
-import { useSession } from '../hooks/useSession.js';
+import { useSession } from '../hooks/account/useSession.js';
 import { LaunchScreen } from '../screens/sync/LaunchScreen.js';
 import { listScreens } from './features.js';
 import { navigationRef, openDeferredScreen } from './openScreen.js';

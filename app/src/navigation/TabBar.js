@@ -5,7 +5,7 @@ import { ExtensionSlot } from '../components/extensions/ExtensionSlot.js';
 import { AppText, Surface, Touchable } from '../components/index.js';
 import { PhotoImage } from '../components/photos/PhotoImage.js';
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
-import { useOwnProfile } from '../hooks/useOwnProfile.js';
+import { useOwnProfile } from '../hooks/account/useOwnProfile.js';
 import { TABS } from './tabs.js';
 
 const TAB_ICON_SIZE = 22;

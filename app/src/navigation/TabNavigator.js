@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { TabBarVisibleContext } from '../components/index.js';
-import { useRefresh } from '../hooks/useSyncStatus.js';
+import { useRefresh } from '../hooks/sync/useSyncStatus.js';
 import { listScreens } from './features.js';
 import { SCREEN_OPTIONS } from './navigationTheme.js';
 import { ScreenStack } from './ScreenStack.js';

@@ -1,6 +1,6 @@
 /**
  * Remote notifications, passed to `App` as `services.push`. It is optional:
- * every notice also arrives through sync. hooks/usePushMessages.js consumes it.
+ * every notice also arrives through sync. hooks/sync/usePushMessages.js consumes it.
  *
  * @typedef {object} PushService
  * @property {() => Promise<unknown>} register Registers this phone with the

@@ -1,11 +1,11 @@
 import { CORE_MIGRATIONS, migrateDatabase } from './migrations.js';
-import { createOutbox } from './outbox.js';
+import { createOutbox } from './sync/outbox.js';
 import { createPhotoStore } from './photoStore.js';
-import { createRecordReader } from './recordReader.js';
-import { createRecordWriter } from './recordWriter.js';
-import { createReplica } from './replica.js';
+import { createRecordReader } from './records/recordReader.js';
+import { createRecordWriter } from './records/recordWriter.js';
+import { createReplica } from './records/replica.js';
 import { buildSettingStatement, readSetting } from './settings.js';
-import { createSyncEngine } from './syncEngine.js';
+import { createSyncEngine } from './sync/syncEngine.js';
 
 export const getSettingTopic = name => `setting:${name}`;
 

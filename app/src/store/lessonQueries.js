@@ -14,7 +14,7 @@ import {
 } from '@hoofspoor/shared/lessons.js';
 import { getNameKey } from '@hoofspoor/shared/recordType.js';
 import { sort } from 'd3-array';
-import { listLatestRecords } from './latestRecords.js';
+import { listLatestRecords } from './records/latestRecords.js';
 
 const MAX_OPEN_REPORT_COUNT = 5;
 

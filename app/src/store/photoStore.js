@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import {
   IS_PHOTO_REFERENCED,
   SELECT_REFERENCED_PHOTO_KEYS,
-} from './recordKeys.js';
+} from './records/recordKeys.js';
 
 export const PHOTOS_TOPIC = 'photos';
 const MAX_UPLOAD_ATTEMPTS = 3;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { Banner } from '../index.js';
 
 export const VerifyEmailBanner = () => {

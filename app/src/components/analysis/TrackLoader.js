@@ -2,7 +2,7 @@ import { rideType } from '@hoofspoor/shared/rides.js';
 import { getTrackRoute } from '@hoofspoor/shared/track/route.js';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
-import { useRideTrack } from '../../hooks/useRideTrack.js';
+import { useRideTrack } from '../../hooks/rides/useRideTrack.js';
 import { EmptyState, ErrorState, LoadingState, Screen } from '../index.js';
 import { RecordLoader } from '../records/RecordLoader.js';
 

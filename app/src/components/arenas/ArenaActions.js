@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useArenas } from '../../hooks/useArenas.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useArenas } from '../../hooks/stable/useArenas.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
 import { PillButton, Row } from '../index.js';
 

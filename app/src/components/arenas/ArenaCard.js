@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { kindColors, toneColors } from '../../constants/theme.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { describeBooking, getBookingBadge } from '../../utils/arenaText.js';
 import { AgendaRow, AppText, Card, IconButton, Row, Stack } from '../index.js';

@@ -1,7 +1,7 @@
 import { arenaType } from '@hoofspoor/shared/arenas.js';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { FieldRow, EditorSheet, TextField, TimeField } from '../index.js';
 
 const DEFAULT_HOURS = { openingTime: '06:00', closingTime: '19:00' };

@@ -1,8 +1,8 @@
 import { toSastTime } from '@hoofspoor/shared/dates.js';
 import Fence from 'lucide-react-native/icons/fence';
 import { useTranslation } from 'react-i18next';
-import { useDayBookings } from '../../hooks/useArenas.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useDayBookings } from '../../hooks/stable/useArenas.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { StatusTile } from '../index.js';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   useCustomChallenges,
   useStandardChallenges,
-} from '../../hooks/useChallenges.js';
-import { useGroups } from '../../hooks/useGroups.js';
+} from '../../hooks/challenges/useChallenges.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
 import { AppText, Section } from '../index.js';
 import { ChallengeCard } from './ChallengeCard.js';
 

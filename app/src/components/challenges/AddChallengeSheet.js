@@ -8,9 +8,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { useStandardChallenges } from '../../hooks/useChallenges.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useStandardChallenges } from '../../hooks/challenges/useChallenges.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { formatChallengeTitle } from '../../utils/challengeText.js';
 import { OptionSheet } from '../index.js';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useBoard } from '../../hooks/useChallenges.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useBoard } from '../../hooks/challenges/useChallenges.js';
 import { formatAmount } from '../../utils/challengeText.js';
 import {
   AppText,

@@ -1,8 +1,8 @@
 import { challengeEntryType } from '@hoofspoor/shared/challenges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParticipatingGroups } from '../../hooks/useChallenges.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useParticipatingGroups } from '../../hooks/challenges/useChallenges.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 import { FilterChips, Section, TextButton } from '../index.js';
 import { Board } from './Board.js';
 import { BoardSwitch } from './BoardSwitch.js';

@@ -1,7 +1,7 @@
 import { groupMemberType } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../hooks/useGroups.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useMembership } from '../../hooks/groups/useGroups.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { ListGroup, SwitchRow, useAsyncAction } from '../index.js';
 
 export const BoardSwitch = ({ groupId }) => {

@@ -6,7 +6,7 @@ import {
   useChallengeProgress,
   useIsChallengeLocked,
   useOpenChallenge,
-} from '../../hooks/useChallenges.js';
+} from '../../hooks/challenges/useChallenges.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,

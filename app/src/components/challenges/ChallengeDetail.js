@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import {
   useChallengeProgress,
   useIsChallengeLocked,
-} from '../../hooks/useChallenges.js';
-import { useChallengeMedal } from '../../hooks/useMedals.js';
+} from '../../hooks/challenges/useChallenges.js';
+import { useChallengeMedal } from '../../hooks/challenges/useMedals.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useStandardChallenges } from '../../hooks/useChallenges.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useRecordCount } from '../../hooks/useRecords.js';
+import { useStandardChallenges } from '../../hooks/challenges/useChallenges.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useRecordCount } from '../../hooks/data/useRecords.js';
 import { ListGroup, ListRow, Section } from '../index.js';
 import { ChallengeCard } from './ChallengeCard.js';
 

@@ -1,12 +1,12 @@
 import { ACHIEVEMENTS_PATH } from '@hoofspoor/shared/achievements.js';
 import { getBoardPath } from '@hoofspoor/shared/challenges.js';
 import { hasFeature } from '@hoofspoor/shared/tiers.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import {
   useCustomChallenges,
   useJoinedChallenges,
-} from '../../hooks/useChallenges.js';
-import { usePrefetchedViews } from '../../hooks/useServerView.js';
+} from '../../hooks/challenges/useChallenges.js';
+import { usePrefetchedViews } from '../../hooks/data/useServerView.js';
 
 export const ChallengeViewPrefetcher = () => {
   const { tier } = useCurrentUser();

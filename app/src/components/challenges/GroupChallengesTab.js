@@ -9,8 +9,8 @@ import {
   useCustomChallenges,
   useJoinedChallenges,
   useOpenChallenge,
-} from '../../hooks/useChallenges.js';
-import { usePagedRecords } from '../../hooks/useRecords.js';
+} from '../../hooks/challenges/useChallenges.js';
+import { usePagedRecords } from '../../hooks/data/useRecords.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatAmount,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { groups } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../../utils/format.js';
 import { AgendaDay, AgendaRow, TextButton } from '../index.js';

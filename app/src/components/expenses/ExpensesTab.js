@@ -8,7 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/theme.js';
-import { useExpenses } from '../../hooks/useExpenses.js';
+import { useExpenses } from '../../hooks/books/useExpenses.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatRandTick, listMonthGroups } from '../../utils/booksText.js';
 import { BarChart, Card, EmptyState, ListGroup, TextButton } from '../index.js';

@@ -3,9 +3,9 @@ import { getMonth } from '@hoofspoor/shared/books/months.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { useExpenses } from '../../hooks/useExpenses.js';
+import { useExpenses } from '../../hooks/books/useExpenses.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { StatusTile } from '../index.js';
 
 export const ExpensesTile = ({ stable }) => {

@@ -1,7 +1,7 @@
 import { hasFeature } from '@hoofspoor/shared/tiers.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { useExtensions } from '../../hooks/useExtensions.js';
 import { ListGroup, ListRow } from '../index.js';
 

@@ -2,8 +2,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupFeed } from '../../hooks/useGroupFeed.js';
-import { useMarkAsRead } from '../../hooks/useUnreadCounts.js';
+import { useGroupFeed } from '../../hooks/groups/useGroupFeed.js';
+import { useMarkAsRead } from '../../hooks/groups/useUnreadCounts.js';
 import {
   Banner,
   EmptyState,

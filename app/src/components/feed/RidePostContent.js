@@ -2,7 +2,7 @@ import { decodeRoute } from '@hoofspoor/shared/track/route.js';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
+import { useOpenSharedRide } from '../../hooks/groups/useSharedRides.js';
 import { formatHorseAndStart, formatRideTotals } from '../../utils/rideText.js';
 import { AppText, Card, Stack } from '../index.js';
 import { PlainRouteView } from '../rides/PlainRouteView.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useShareTargets } from '../../hooks/useShareTargets.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useShareTargets } from '../../hooks/groups/useShareTargets.js';
 import { ListGroup, ListRow } from '../index.js';
 
 /** Names who the user's own ride is shared with, and opens the sharing form. */

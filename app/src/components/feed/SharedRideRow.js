@@ -1,4 +1,4 @@
-import { useOpenSharedRide } from '../../hooks/useSharedRides.js';
+import { useOpenSharedRide } from '../../hooks/groups/useSharedRides.js';
 import { formatHorseAndStart, formatRideTotals } from '../../utils/rideText.js';
 import { ListRow } from '../index.js';
 import { RouteThumbnail } from '../rides/RouteThumbnail.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRidesSharedWithMe } from '../../hooks/useSharedRides.js';
+import { useRidesSharedWithMe } from '../../hooks/groups/useSharedRides.js';
 import { Section, Stack } from '../index.js';
 import { SharedRideRow } from './SharedRideRow.js';
 

@@ -5,8 +5,8 @@ import {
 } from '@hoofspoor/shared/feedStock.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddMovement } from '../../hooks/useFeedStock.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useAddMovement } from '../../hooks/stable/useFeedStock.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   EditorSheet,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRecipientPlans } from '../../hooks/useFeedStock.js';
+import { useRecipientPlans } from '../../hooks/stable/useFeedStock.js';
 import { describeMeals, formatKilograms } from '../../utils/feedStockText.js';
 import { joinDetails } from '../../utils/format.js';
 import { AppText, ListGroup, ListRow } from '../index.js';

@@ -1,7 +1,7 @@
 import { feedPlanType, MEALS } from '@hoofspoor/shared/feedStock.js';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { ChipsField, EditorSheet, NumberField } from '../index.js';
 
 const DEFAULT_MEALS = ['morning', 'evening'];

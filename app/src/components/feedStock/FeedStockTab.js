@@ -4,8 +4,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useFeedStock } from '../../hooks/useFeedStock.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useFeedStock } from '../../hooks/stable/useFeedStock.js';
 import { describeDaysLeft, formatPacks } from '../../utils/feedStockText.js';
 import {
   EmptyState,

@@ -1,9 +1,9 @@
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useFeedStock } from '../../hooks/useFeedStock.js';
-import { useStables } from '../../hooks/useStables.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useFeedStock } from '../../hooks/stable/useFeedStock.js';
+import { useStables } from '../../hooks/stable/useStables.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { Banner } from '../index.js';
 
 const LowStockBanner = ({ stable }) => {

@@ -1,7 +1,7 @@
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useTranslation } from 'react-i18next';
-import { useFeedStock } from '../../hooks/useFeedStock.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useFeedStock } from '../../hooks/stable/useFeedStock.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { StatusTile } from '../index.js';
 
 export const LowStockTile = ({ stable }) => {

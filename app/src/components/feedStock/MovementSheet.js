@@ -1,8 +1,8 @@
 import { expenseType } from '@hoofspoor/shared/books/expenses.js';
 import { movementFormSchema } from '@hoofspoor/shared/feedStock.js';
 import { useTranslation } from 'react-i18next';
-import { useAddMovement } from '../../hooks/useFeedStock.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useAddMovement } from '../../hooks/stable/useFeedStock.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   DateField,

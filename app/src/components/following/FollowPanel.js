@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFollowing } from '../../hooks/useFollowing.js';
-import { useRecording } from '../../hooks/useRecorder.js';
+import { useFollowing } from '../../hooks/rides/useFollowing.js';
+import { useRecording } from '../../hooks/rides/useRecorder.js';
 import { PillButton } from '../index.js';
 import { FollowSheet } from './FollowSheet.js';
 

@@ -1,6 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { useFollowing } from '../../hooks/useFollowing.js';
+import { useFollowing } from '../../hooks/rides/useFollowing.js';
 import { AppText, Banner, PillButton, Sheet, showToast } from '../index.js';
 
 const NOTICE_TONES = {

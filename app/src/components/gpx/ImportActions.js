@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRideDraftActions } from '../../hooks/useRideDrafts.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useRideDraftActions } from '../../hooks/rides/useRideDrafts.js';
 import { PillButton } from '../index.js';
 import { SaveTrailSheet } from '../trails/SaveTrailSheet.js';
 

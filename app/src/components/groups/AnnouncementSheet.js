@@ -1,7 +1,7 @@
 import { announcementType } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { EditorSheet, TextField } from '../index.js';
 
 export const AnnouncementSheet = ({ group, announcement, onClose }) => {

@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { usePagedRecords } from '../../hooks/useRecords.js';
-import { useMarkAsRead } from '../../hooks/useUnreadCounts.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { usePagedRecords } from '../../hooks/data/useRecords.js';
+import { useMarkAsRead } from '../../hooks/groups/useUnreadCounts.js';
 import {
   AppText,
   EmptyState,

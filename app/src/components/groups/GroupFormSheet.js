@@ -1,6 +1,6 @@
 import { GROUP_KINDS, groupType } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { EditorSheet, SegmentedField, TextField } from '../index.js';
 
 const getCreatorFields = () => ({

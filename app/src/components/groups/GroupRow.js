@@ -3,7 +3,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { useGroupSubtitle } from '../../hooks/useGroups.js';
+import { useGroupSubtitle } from '../../hooks/groups/useGroups.js';
 import { ListRow } from '../index.js';
 
 const GROUP_ICONS = {

@@ -1,6 +1,6 @@
-import { CONTACTS_PATH } from '../../hooks/useContacts.js';
-import { useFeedCache } from '../../hooks/useFeedPages.js';
-import { usePrefetchedViews } from '../../hooks/useServerView.js';
+import { CONTACTS_PATH } from '../../hooks/groups/useContacts.js';
+import { useFeedCache } from '../../hooks/groups/useFeedPages.js';
+import { usePrefetchedViews } from '../../hooks/data/useServerView.js';
 
 /** Keeps contacts and feeds up to date, so that they open offline. */
 export const GroupsBackground = () => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme.js';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useUnreadCounts } from '../../hooks/groups/useUnreadCounts.js';
 
 export const GroupsTabBadge = () => {
   const { groups } = useGroups();

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useInviteActions } from '../../hooks/useGroupActions.js';
+import { useInviteActions } from '../../hooks/groups/useGroupActions.js';
 import {
   AppText,
   Banner,

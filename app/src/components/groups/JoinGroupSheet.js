@@ -1,6 +1,6 @@
 import { joinGroupSchema } from '@hoofspoor/shared/groups.js';
 import { useTranslation } from 'react-i18next';
-import { useJoinGroup } from '../../hooks/useGroupActions.js';
+import { useJoinGroup } from '../../hooks/groups/useGroupActions.js';
 import { EditorSheet, TextField, useSchemaForm } from '../index.js';
 
 export const JoinGroupSheet = ({ onJoined, onClose }) => {

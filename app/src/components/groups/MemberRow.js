@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { Avatar, ListRow } from '../index.js';
 
 /** `onManage` is passed for admins, and does not apply to the user's own row. */

@@ -1,4 +1,4 @@
-import { useCareAlerts } from '../../hooks/useCareAlerts.js';
+import { useCareAlerts } from '../../hooks/health/useCareAlerts.js';
 
 export const CareAlertScheduler = () => {
   useCareAlerts();

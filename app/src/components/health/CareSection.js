@@ -5,8 +5,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useDueCare } from '../../hooks/useReminders.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useDueCare } from '../../hooks/health/useReminders.js';
 import { AppText, PillButton, Section, TileGrid } from '../index.js';
 import { CareTile } from './CareTile.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { useDueCare } from '../../hooks/useReminders.js';
+import { useDueCare } from '../../hooks/health/useReminders.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatReminderLine } from '../../utils/careText.js';
 import { Banner } from '../index.js';

@@ -6,8 +6,8 @@ import {
   DOSES_BY_DISEASE,
 } from '@hoofspoor/shared/health/vaccinations.js';
 import { useTranslation } from 'react-i18next';
-import { useWatchedEntry } from '../../hooks/useHealthForm.js';
-import { useCareSuggestions } from '../../hooks/useHealthRecords.js';
+import { useWatchedEntry } from '../../hooks/health/useHealthForm.js';
+import { useCareSuggestions } from '../../hooks/health/useHealthRecords.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatInterval } from '../../utils/careText.js';
 import { ChipsField, DateField, TextField } from '../index.js';

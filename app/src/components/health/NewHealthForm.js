@@ -4,7 +4,7 @@ import {
   useEntrySuggestions,
   useHealthForm,
   useReplacedDueDates,
-} from '../../hooks/useHealthForm.js';
+} from '../../hooks/health/useHealthForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../utils/format.js';
 import { HorseField } from '../horses/HorseField.js';

@@ -5,7 +5,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
-import { useVaccinationWarnings } from '../../hooks/useHealthRecords.js';
+import { useVaccinationWarnings } from '../../hooks/health/useHealthRecords.js';
 import { formatDate, formatMonth } from '../../utils/format.js';
 import { AppText, Banner, Section } from '../index.js';
 

@@ -5,8 +5,8 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useCareHorses } from '../../hooks/useHealthRecords.js';
-import { useSetReminderState } from '../../hooks/useReminders.js';
+import { useCareHorses } from '../../hooks/health/useHealthRecords.js';
+import { useSetReminderState } from '../../hooks/health/useReminders.js';
 import { showToast } from '../index.js';
 
 /** Returns the actions on `reminder` as `{label, subtitle, icon, onPress}`. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { FilterChips } from '../index.js';
 
 /** `value` is a horse id, or null for all. Hidden when there is nothing to choose. */

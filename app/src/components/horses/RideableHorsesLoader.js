@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useAddHorse, useHorses } from '../../hooks/horses/useHorses.js';
 import { EmptyState, LoadingState, Screen } from '../index.js';
 
 /**

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
-import { useInvitations } from '../../hooks/useInvitations.js';
+import { useInvitations } from '../../hooks/horses/useInvitations.js';
 import { useUnreadNoticeCount } from '../../hooks/useNotices.js';
 import { IconButton } from '../index.js';
 

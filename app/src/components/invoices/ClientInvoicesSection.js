@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useUnpaidInvoices } from '../../hooks/books/useInvoices.js';
 import { AppText, Section } from '../index.js';
 import { BalanceCard } from './BalanceCard.js';
 import { InvoiceList } from './InvoiceList.js';

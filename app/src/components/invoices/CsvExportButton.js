@@ -8,7 +8,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSastToday } from '../../hooks/useToday.js';
-import { useShareDownload } from '../../hooks/useShareDownload.js';
+import { useShareDownload } from '../../hooks/data/useShareDownload.js';
 import {
   DateField,
   EditorSheet,

@@ -1,7 +1,7 @@
 import { invoiceType } from '@hoofspoor/shared/books/invoices.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { ListGroup, PillButton } from '../index.js';
 import { InvoiceRow } from './InvoiceRow.js';

@@ -6,9 +6,9 @@ import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useInvoiceActions } from '../../hooks/books/useInvoiceActions.js';
 import { getInvoiceTitle } from '../../utils/booksText.js';
 import { confirmAction, ListGroup, ListRow, showToast } from '../index.js';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { PillButton, Row } from '../index.js';
 
 export const InvoicesFooter = ({ stable }) => {

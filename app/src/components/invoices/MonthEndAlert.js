@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useUnbilledMonth } from '../../hooks/useMonthEnd.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useUnbilledMonth } from '../../hooks/books/useMonthEnd.js';
 import { formatMonth } from '../../utils/format.js';
 import { Banner } from '../index.js';
 

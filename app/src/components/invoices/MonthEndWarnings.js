@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStable } from '../../hooks/useStables.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
-import { useIsOnline } from '../../hooks/useSyncStatus.js';
-import { useSkippedMonth } from '../../hooks/useMonthEnd.js';
+import { useStable } from '../../hooks/stable/useStables.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus.js';
+import { useSkippedMonth } from '../../hooks/books/useMonthEnd.js';
 import { formatMonth } from '../../utils/format.js';
 import { Banner } from '../index.js';
 

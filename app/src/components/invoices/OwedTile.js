@@ -2,9 +2,9 @@ import { sumBalances } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
-import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
+import { useUnpaidInvoices } from '../../hooks/books/useInvoices.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { StatusTile } from '../index.js';
 
 export const OwedTile = ({ stable }) => {

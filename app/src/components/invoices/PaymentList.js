@@ -2,8 +2,8 @@ import { isPaymentReversed } from '@hoofspoor/shared/books/payments.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useInvoiceActions } from '../../hooks/books/useInvoiceActions.js';
 import { formatDate, joinDetails } from '../../utils/format.js';
 import { confirmAction, IconButton, ListGroup, ListRow } from '../index.js';
 

@@ -7,7 +7,7 @@ import {
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
+import { useInvoiceActions } from '../../hooks/books/useInvoiceActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { getInvoiceTitle } from '../../utils/booksText.js';
 import { FieldError } from '../../utils/errors.js';

@@ -2,8 +2,8 @@ import { sumTotals } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useMonthEndActions } from '../../hooks/useMonthEnd.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useMonthEndActions } from '../../hooks/books/useMonthEnd.js';
 import { confirmAction, PillButton, showToast } from '../index.js';
 
 export const SendAllButton = ({ stableId, drafts, clientsById }) => {

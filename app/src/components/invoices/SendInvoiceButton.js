@@ -2,9 +2,9 @@ import { liveryClientType } from '@hoofspoor/shared/livery.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useInvoiceActions } from '../../hooks/books/useInvoiceActions.js';
+import { useRecord } from '../../hooks/data/useRecords.js';
 import { confirmAction, PillButton, showToast } from '../index.js';
 
 export const SendInvoiceButton = ({ draft, issuePreview }) => {

@@ -6,12 +6,12 @@ import { getNameKey } from '@hoofspoor/shared/recordType.js';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
+import { useLessonActions } from '../../hooks/lessons/useLessonActions.js';
 import {
   useBookablePupils,
   useLaterSlotCount,
-} from '../../hooks/useLessons.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+} from '../../hooks/lessons/useLessons.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { formatDateTime } from '../../utils/format.js';
 import { matchesSearch } from '../../utils/search.js';
 import { ListGroup, ListRow, SearchInput, Sheet, SwitchRow } from '../index.js';

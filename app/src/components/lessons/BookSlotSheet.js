@@ -1,7 +1,7 @@
 import { lessonHorseSchema } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
+import { useLessonActions } from '../../hooks/lessons/useLessonActions.js';
 import { formatShortDate, joinDetails } from '../../utils/format.js';
 import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';
 import { HorseField } from '../horses/HorseField.js';

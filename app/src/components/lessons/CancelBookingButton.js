@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
-import { useLaterBookingCount } from '../../hooks/useLessons.js';
+import { useLessonActions } from '../../hooks/lessons/useLessonActions.js';
+import { useLaterBookingCount } from '../../hooks/lessons/useLessons.js';
 import { getCounterpartName } from '../../utils/lessonText.js';
 import { confirmAction } from '../index.js';
 import { CancelWeeksButton } from './CancelWeeksButton.js';

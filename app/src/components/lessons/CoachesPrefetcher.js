@@ -1,5 +1,5 @@
-import { COACHES_PATH } from '../../hooks/useLessons.js';
-import { usePrefetchedViews } from '../../hooks/useServerView.js';
+import { COACHES_PATH } from '../../hooks/lessons/useLessons.js';
+import { usePrefetchedViews } from '../../hooks/data/useServerView.js';
 
 /** Keeps the open slots cached, so that a rider can book offline. */
 export const CoachesPrefetcher = () => {

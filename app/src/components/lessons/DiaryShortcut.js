@@ -2,8 +2,11 @@ import { getEndInstant } from '@hoofspoor/shared/lessons.js';
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useDiarySlots, useUnreportedLessons } from '../../hooks/useLessons.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import {
+  useDiarySlots,
+  useUnreportedLessons,
+} from '../../hooks/lessons/useLessons.js';
 import { useCurrentMinute, useToday } from '../../hooks/useToday.js';
 import { joinDetails } from '../../utils/format.js';
 import { ListRow } from '../index.js';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { rollups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { kindColors, toneColors } from '../../constants/theme.js';
-import { useDiarySlots } from '../../hooks/useLessons.js';
+import { useDiarySlots } from '../../hooks/lessons/useLessons.js';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
 import { joinDetails } from '../../utils/format.js';
 import {

@@ -1,8 +1,8 @@
 import { REPORT_DUE_DAY_COUNT } from '@hoofspoor/shared/lessons.js';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
-import { useUnreportedLessons } from '../../hooks/useLessons.js';
-import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
+import { useUnreportedLessons } from '../../hooks/lessons/useLessons.js';
+import { useOpenReportForm } from '../../hooks/lessons/useOpenReportForm.js';
 import { formatDateTime, joinDetails } from '../../utils/format.js';
 import {
   Avatar,

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 import { openDialer } from '../../utils/dialer.js';
 import { IconButton } from '../index.js';
 import { GuestPupilSheet } from './GuestPupilSheet.js';

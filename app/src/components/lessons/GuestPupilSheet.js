@@ -1,6 +1,6 @@
 import { guestPupilType } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { EditorSheet, TextField } from '../index.js';
 
 /** Adds a pupil without an account, or edits `guest`. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useTranslation } from 'react-i18next';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
+import { useLessonActions } from '../../hooks/lessons/useLessonActions.js';
 import { CheckRow, IconButton, ListGroup } from '../index.js';
 
 const ExerciseButton = ({ task }) => {

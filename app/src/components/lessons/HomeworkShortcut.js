@@ -2,7 +2,7 @@ import { listOpenTasks } from '@hoofspoor/shared/lessonReports.js';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { useLessonsWithHomework } from '../../hooks/useLessons.js';
+import { useLessonsWithHomework } from '../../hooks/lessons/useLessons.js';
 import { ListRow } from '../index.js';
 
 export const HomeworkShortcut = () => {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { ListGroup, ListRow } from '../index.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { HorseIcon, ListGroup, ListRow } from '../index.js';
 import { LessonHorseSheet } from './LessonHorseSheet.js';
 
 export const LessonDetailRows = ({ booking }) => {
@@ -26,7 +25,7 @@ export const LessonDetailRows = ({ booking }) => {
       <ListGroup>
         <ListRow icon={MapPin} title={booking.venue} />
         <ListRow
-          icon={ChessKnight}
+          icon={HorseIcon}
           title={booking.horseName ?? t('lesson.noHorse')}
           onPress={canChangeHorse ? () => setIsHorseSheetOpen(true) : undefined}
         />

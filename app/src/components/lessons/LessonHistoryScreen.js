@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useLessonHistory, useLessons } from '../../hooks/useLessons.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import {
+  useLessonHistory,
+  useLessons,
+} from '../../hooks/lessons/useLessons.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { useCurrentMinute } from '../../hooks/useToday.js';
 import { ListScreen, Section } from '../index.js';
 import { LessonCard } from './LessonCard.js';

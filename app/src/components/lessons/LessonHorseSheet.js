@@ -1,7 +1,7 @@
 import { lessonBookingType } from '@hoofspoor/shared/lessons.js';
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { HorseField } from '../horses/HorseField.js';
 import { EditorSheet } from '../index.js';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLessonsWithHomework } from '../../hooks/useLessons.js';
+import { useLessonsWithHomework } from '../../hooks/lessons/useLessons.js';
 import { formatShortDate, joinDetails } from '../../utils/format.js';
 import { Section } from '../index.js';
 import { HomeworkList } from './HomeworkList.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLessons } from '../../hooks/useLessons.js';
+import { useLessons } from '../../hooks/lessons/useLessons.js';
 import { formatShortDate } from '../../utils/format.js';
 import { AppText, Badge, Card, Row, RowText, Section } from '../index.js';
 

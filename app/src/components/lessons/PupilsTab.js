@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePupils } from '../../hooks/useLessons.js';
+import { usePupils } from '../../hooks/lessons/useLessons.js';
 import { matchesSearch } from '../../utils/search.js';
 import { AppText, EmptyState, LoadingState, SearchInput } from '../index.js';
 import { PupilList } from './PupilList.js';

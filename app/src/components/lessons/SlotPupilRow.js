@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
+import { useOpenReportForm } from '../../hooks/lessons/useOpenReportForm.js';
 import { getLessonBadge } from '../../utils/lessonText.js';
 import { AgendaRow, IconButton } from '../index.js';
 

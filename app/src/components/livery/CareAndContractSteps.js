@@ -6,9 +6,9 @@ import {
 } from '@hoofspoor/shared/liveryOnboarding.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useCurrentContracts } from '../../hooks/useLivery.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useCurrentContracts } from '../../hooks/stable/useLivery.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { useSuggestedValue } from '../../hooks/useSuggestedValue.js';
 import { FeedPlanEditor } from '../feedStock/FeedPlanEditor.js';
 import { useHasUnsavedChanges } from '../forms/unsavedChanges.js';

@@ -7,8 +7,8 @@ import {
 import { group, min, sort } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { formatRate } from '../../utils/liveryText.js';
 import {
   EditorSheet,

@@ -6,12 +6,12 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import {
   useCurrentContracts,
   useLiveryClients,
-} from '../../hooks/useLivery.js';
-import { useStartOnboarding } from '../../hooks/useStartOnboarding.js';
+} from '../../hooks/stable/useLivery.js';
+import { useStartOnboarding } from '../../hooks/stable/useStartOnboarding.js';
 import { useHasUnsavedChanges } from '../forms/unsavedChanges.js';
 import {
   SegmentedField,

@@ -1,10 +1,10 @@
 import { liveryInvitationType } from '@hoofspoor/shared/livery.js';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useUnlinkClient } from '../../hooks/useUnlinkClient.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
+import { useUnlinkClient } from '../../hooks/stable/useUnlinkClient.js';
 import { Banner } from '../index.js';
 
 /** Shows a manager whether the client's account is linked, invited or neither. */

@@ -2,7 +2,7 @@ import { addDaysToDate } from '@hoofspoor/shared/dates.js';
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { endContractSchema } from '@hoofspoor/shared/liveryOnboarding.js';
 import { useTranslation } from 'react-i18next';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { DateField, EditorSheet, useSchemaForm } from '../index.js';
 

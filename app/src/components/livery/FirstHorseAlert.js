@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useLiveryClients } from '../../hooks/useLivery.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useLiveryClients } from '../../hooks/stable/useLivery.js';
 import { Banner, HorseIcon } from '../index.js';
 
 export const FirstHorseAlert = ({ stable }) => {

@@ -7,10 +7,10 @@ import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useOwnedHorses } from '../../hooks/useHorses.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useOwnedHorses } from '../../hooks/horses/useHorses.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { Banner, confirmAction, HorseIcon, OptionSheet } from '../index.js';
 
 /** Lets the client grant or withdraw the yard's access to the contract's horse. */

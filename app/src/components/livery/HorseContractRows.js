@@ -2,7 +2,7 @@ import { liveryContractType } from '@hoofspoor/shared/livery.js';
 import { useNavigation } from '@react-navigation/native';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { ListRow } from '../index.js';
 
 /** Links a horse's profile to its current contracts, and discloses the yard's access. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { useReceivedInvitations } from '../../hooks/useLivery.js';
+import { useReceivedInvitations } from '../../hooks/stable/useLivery.js';
 import { Banner } from '../index.js';
 
 export const InvitationAlert = () => {

@@ -2,7 +2,7 @@ import { healthRecordType } from '@hoofspoor/shared/health/records.js';
 import { useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';

@@ -1,9 +1,9 @@
 import { liveryInvitationType } from '@hoofspoor/shared/livery.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useAccount.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useApi } from '../../hooks/account/useAccount.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import {
   AppText,
   Card,

@@ -3,11 +3,11 @@ import { group } from 'd3-array';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import {
   useCurrentContracts,
   useLiveryClients,
-} from '../../hooks/useLivery.js';
+} from '../../hooks/stable/useLivery.js';
 import { matchesSearch } from '../../utils/search.js';
 import {
   AppText,

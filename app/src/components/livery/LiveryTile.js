@@ -3,8 +3,8 @@ import { getRate } from '@hoofspoor/shared/liveryRates.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { useCurrentContracts } from '../../hooks/useLivery.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useCurrentContracts } from '../../hooks/stable/useLivery.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { HorseIcon, StatusTile } from '../index.js';
 

@@ -1,6 +1,6 @@
 import { getContractStatus } from '@hoofspoor/shared/livery.js';
 import { useTranslation } from 'react-i18next';
-import { useClientContracts } from '../../hooks/useLivery.js';
+import { useClientContracts } from '../../hooks/stable/useLivery.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { ExtensionSlot } from '../extensions/ExtensionSlot.js';
 import { FeedPlanRows } from '../feedStock/FeedPlanRows.js';

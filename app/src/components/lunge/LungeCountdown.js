@@ -4,8 +4,8 @@ import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useLungeTimer } from '../../hooks/useLungeTimer.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useLungeTimer } from '../../hooks/training/useLungeTimer.js';
 import { formatStopwatch, joinDetails } from '../../utils/format.js';
 import {
   Banner,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { formatRelativeDay, formatStopwatch } from '../../utils/format.js';
 import { formatLungeInterval } from '../../utils/lungeText.js';
 import { AppText, Card, DetailRow, Figure, TextCard } from '../index.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import {
   formatExactDuration,

@@ -3,7 +3,7 @@ import { lungeLogType } from '@hoofspoor/shared/lunge/logs.js';
 import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { buildHorseQuery } from '../../utils/horseQuery.js';
 import { ListGroup, ListRow, Section } from '../index.js';
 import { LungeLogRow } from './LungeLogRow.js';

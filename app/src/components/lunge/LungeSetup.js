@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../hooks/useSetting.js';
+import { useSetting } from '../../hooks/data/useSetting.js';
 import { RideableHorsesLoader } from '../horses/RideableHorsesLoader.js';
 import { LungeSetupForm } from './LungeSetupForm.js';
 

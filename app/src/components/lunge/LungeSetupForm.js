@@ -13,7 +13,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import { useTranslation } from 'react-i18next';
-import { useLungeTimer } from '../../hooks/useLungeTimer.js';
+import { useLungeTimer } from '../../hooks/training/useLungeTimer.js';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
 import { formatStopwatch } from '../../utils/format.js';
 import { HorseField } from '../horses/HorseField.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLungeState } from '../../hooks/useLungeTimer.js';
+import { useLungeState } from '../../hooks/training/useLungeTimer.js';
 import { formatStopwatch } from '../../utils/format.js';
 import { TabBarStrip } from '../extensions/TabBarStrip.js';
 

@@ -4,7 +4,7 @@ import { mean, sum } from 'd3-array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
-import { useWorkload } from '../../hooks/useWorkload.js';
+import { useWorkload } from '../../hooks/training/useWorkload.js';
 import {
   formatDateRange,
   formatDayMonth,

@@ -4,8 +4,8 @@ import {
 } from '@hoofspoor/shared/achievements.js';
 import { METRICS, getMetricValue } from '@hoofspoor/shared/metrics.js';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useServerView } from '../../hooks/useServerView.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useServerView } from '../../hooks/data/useServerView.js';
 import { formatRemainder } from '../../utils/challengeText.js';
 import { formatDecimal } from '../../utils/format.js';
 import {

@@ -4,7 +4,10 @@ import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { usePagedRecords, useRecordCount } from '../../hooks/useRecords.js';
+import {
+  usePagedRecords,
+  useRecordCount,
+} from '../../hooks/data/useRecords.js';
 import { formatChallengeTitle } from '../../utils/challengeText.js';
 import { formatDate } from '../../utils/format.js';
 import {

@@ -4,8 +4,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { Avatar, IconButton, ListGroup, ListRow } from '../index.js';
 
 /** Lists who can read the user's own note, each with a button to unshare it. */

@@ -4,7 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import { AppText, Badge, Card, ColorDot, Row, Stack } from '../index.js';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGroups } from '../../hooks/useGroups.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
 import { Avatar, SelectField } from '../index.js';
 
 /** `people` are the `{id, displayName}` that the note can be shared with. */

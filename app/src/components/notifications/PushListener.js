@@ -1,4 +1,4 @@
-import { usePushMessages } from '../../hooks/usePushMessages.js';
+import { usePushMessages } from '../../hooks/sync/usePushMessages.js';
 
 export const PushListener = () => {
   usePushMessages();

@@ -1,6 +1,6 @@
 import { OUTING_TYPES } from '@hoofspoor/shared/outings.js';
 import { useTranslation } from 'react-i18next';
-import { useRecentVenues } from '../../hooks/useOutings.js';
+import { useRecentVenues } from '../../hooks/outings/useOutings.js';
 import { HorseField } from '../horses/HorseField.js';
 import { ChipsField, DateField, TextField } from '../index.js';
 

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useSetItemChecked } from '../../hooks/usePackingList.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useSetItemChecked } from '../../hooks/outings/usePackingList.js';
 import { formatPackingItem } from '../../utils/outingText.js';
 import { CheckRow, IconButton, useAsyncAction } from '../index.js';
 

@@ -1,8 +1,8 @@
 import { packingItemType } from '@hoofspoor/shared/packing.js';
 import { PACKING_CATEGORIES } from '@hoofspoor/shared/packingTemplates.js';
 import { useTranslation } from 'react-i18next';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { ChipsField, EditorSheet, showToast, TextField } from '../index.js';
 
 /** Adds a custom item to the outing, or edits `item` if one is given. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePackingList } from '../../hooks/usePackingList.js';
+import { usePackingList } from '../../hooks/outings/usePackingList.js';
 import { AppText, ProgressBar, Stack } from '../index.js';
 
 export const PackingProgress = ({ outing }) => {

@@ -1,4 +1,4 @@
-import { usePhotoUri } from '../../hooks/usePhotos.js';
+import { usePhotoUri } from '../../hooks/data/usePhotos.js';
 import { Avatar } from '../index.js';
 
 export const PhotoAvatar = ({ photoKey, ...avatarProps }) => (

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme.js';
-import { usePhotoActions } from '../../hooks/usePhotos.js';
+import { usePhotoActions } from '../../hooks/data/usePhotos.js';
 import { translateError } from '../../i18n/i18n.js';
 import {
   AppText,

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { Image, StyleSheet, View } from 'react-native';
 import { sizes } from '../../constants/theme.js';
-import { usePhotoUri } from '../../hooks/usePhotos.js';
+import { usePhotoUri } from '../../hooks/data/usePhotos.js';
 import { useSurface } from '../index.js';
 
 /** With `isFullSize`, shows the thumbnail until the full photo is on the phone. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme.js';
-import { usePhotoActions, usePhotoStatus } from '../../hooks/usePhotos.js';
+import { usePhotoActions, usePhotoStatus } from '../../hooks/data/usePhotos.js';
 import { Badge, Banner, Sheet, Surface, Touchable } from '../index.js';
 import { PhotoImage } from './PhotoImage.js';
 

@@ -1,9 +1,9 @@
 import Crown from 'lucide-react-native/icons/crown';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useOwnedHorses } from '../../hooks/useHorses.js';
-import { useCurrentEntitlement } from '../../hooks/usePlans.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useOwnedHorses } from '../../hooks/horses/useHorses.js';
+import { useCurrentEntitlement } from '../../hooks/plans/usePlans.js';
 import { formatDate } from '../../utils/format.js';
 import { HorseIcon, ListGroup, ListRow } from '../index.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useOwnedHorses } from '../../hooks/useHorses.js';
+import { useOwnedHorses } from '../../hooks/horses/useHorses.js';
 import { Banner } from '../index.js';
 
 /** Shown after a downgrade, until the owner has chosen the active horses. */

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { EmptyState } from '../index.js';
 
 /** Replaces a gated screen's content. `message` says what the feature gives. */

@@ -3,11 +3,11 @@ import { computeAnnualSavingCents, findPlan } from '@hoofspoor/shared/plans.js';
 import { isTierAtLeast } from '@hoofspoor/shared/tiers.js';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import {
   useCurrentEntitlement,
   useHasPendingReceipt,
-} from '../../hooks/usePlans.js';
+} from '../../hooks/plans/usePlans.js';
 import { AppText, Banner, PillButton } from '../index.js';
 
 const SUBSCRIPTIONS_URL = Platform.select({

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { Banner } from '../index.js';
 
 /** Heads data that was entered before a downgrade. Renders nothing while unlocked. */

@@ -4,7 +4,7 @@ import { TIERS } from '@hoofspoor/shared/tiers.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import { AppText, Card, TileGrid } from '../index.js';
 
 export const TierPicker = ({ plans, period, value, onChange }) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRecord } from '../../hooks/data/useRecords.js';
 import { EmptyState, LoadingState, Screen } from '../index.js';
 
 /**

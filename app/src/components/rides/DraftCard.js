@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useRideDraftActions } from '../../hooks/useRideDrafts.js';
+import { useRideDraftActions } from '../../hooks/rides/useRideDrafts.js';
 import { translateError } from '../../i18n/i18n.js';
 import {
   formatDistance,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
-import { useRideDrafts } from '../../hooks/useRideDrafts.js';
+import { useRideDrafts } from '../../hooks/rides/useRideDrafts.js';
 import { Banner } from '../index.js';
 
 export const DraftsBanner = () => {

@@ -1,7 +1,10 @@
 import { isUsableFix } from '@hoofspoor/shared/track/fixFilter.js';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { useRecording, useRecordingTime } from '../../hooks/useRecorder.js';
+import {
+  useRecording,
+  useRecordingTime,
+} from '../../hooks/rides/useRecorder.js';
 import { Badge } from '../index.js';
 
 const MAX_FIX_AGE_MS = 10000;

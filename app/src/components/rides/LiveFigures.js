@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useRecording,
   useRecordingDurationS,
-} from '../../hooks/useRecorder.js';
+} from '../../hooks/rides/useRecorder.js';
 import { formatKilometres, formatStopwatch } from '../../utils/format.js';
 import { FigureRow } from '../index.js';
 

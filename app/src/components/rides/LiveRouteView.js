@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { colors } from '../../constants/theme.js';
 import { useExtensions } from '../../hooks/useExtensions.js';
-import { useRecording } from '../../hooks/useRecorder.js';
-import { useStoreQuery } from '../../hooks/useStoreQuery.js';
+import { useRecording } from '../../hooks/rides/useRecorder.js';
+import { useStoreQuery } from '../../hooks/data/useStoreQuery.js';
 import { buildMarker, buildRouteLines } from './routeLayers.js';
-import { useTrailMapRadiusM } from '../../hooks/useTrailGuide.js';
+import { useTrailMapRadiusM } from '../../hooks/rides/useTrailGuide.js';
 import { RouteView } from './RouteView.js';
 
 const NO_LINES = [];

@@ -3,7 +3,7 @@ import { rideType } from '@hoofspoor/shared/rides.js';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { buildHorseQuery } from '../../utils/horseQuery.js';
 import { AppText, PillButton, Section, Stack } from '../index.js';
 import { RideSummaryRow } from './RideSummaryRow.js';

@@ -1,6 +1,9 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { useRecording, useRecordingCommands } from '../../hooks/useRecorder.js';
+import {
+  useRecording,
+  useRecordingCommands,
+} from '../../hooks/rides/useRecorder.js';
 import { AppText, Card, PillButton, Stack } from '../index.js';
 import { LiveFigures } from './LiveFigures.js';
 

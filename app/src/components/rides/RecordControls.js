@@ -8,7 +8,10 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useRecorder, useRecordingCommands } from '../../hooks/useRecorder.js';
+import {
+  useRecorder,
+  useRecordingCommands,
+} from '../../hooks/rides/useRecorder.js';
 import { PillButton, Row, confirmAction } from '../index.js';
 
 export const RecordControls = ({ status }) => {

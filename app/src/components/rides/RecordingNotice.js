@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRecorder, useRecording } from '../../hooks/useRecorder.js';
+import { useRecorder, useRecording } from '../../hooks/rides/useRecorder.js';
 import { Banner } from '../index.js';
 
 const selectNoticeName = ({ status, hasStorageError, locationErrorCode }) => {

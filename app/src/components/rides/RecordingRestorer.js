@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useRecorder } from '../../hooks/useRecorder.js';
+import { useRecorder } from '../../hooks/rides/useRecorder.js';
 import { openScreen } from '../../navigation/openScreen.js';
 
 /** Opens the Record screen when the app starts with a ride in progress. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useRecording,
   useRecordingDurationS,
-} from '../../hooks/useRecorder.js';
+} from '../../hooks/rides/useRecorder.js';
 import { formatDistance, formatStopwatch } from '../../utils/format.js';
 import { TabBarStrip } from '../extensions/TabBarStrip.js';
 

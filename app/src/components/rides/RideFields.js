@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useAddHorse, useHorses } from '../../hooks/horses/useHorses.js';
 import { HorseField } from '../horses/HorseField.js';
 import { Banner, SwitchField, TextField } from '../index.js';
 import { PhotoField } from '../photos/PhotoField.js';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRideHorseName } from '../../hooks/useRides.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRideHorseName } from '../../hooks/rides/useRides.js';
 import {
   formatRideStart,
   formatRideTitle,

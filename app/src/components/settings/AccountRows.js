@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useOwnProfile } from '../../hooks/useOwnProfile.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useOwnProfile } from '../../hooks/account/useOwnProfile.js';
 import { ListGroup, ListRow } from '../index.js';
 import { PhotoAvatar } from '../photos/PhotoAvatar.js';
 

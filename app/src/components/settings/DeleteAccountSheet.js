@@ -1,7 +1,7 @@
 import { deleteAccountSchema } from '@hoofspoor/shared/accounts.js';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useSession } from '../../hooks/account/useSession.js';
 import {
   Banner,
   Form,

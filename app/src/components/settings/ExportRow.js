@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { useSettingsActions } from '../../hooks/useSettingsActions.js';
+import { useSettingsActions } from '../../hooks/account/useSettingsActions.js';
 import { ListRow } from '../index.js';
 
 export const ExportRow = () => {

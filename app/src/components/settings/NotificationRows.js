@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useExtensions } from '../../hooks/useExtensions.js';
-import { useSetting } from '../../hooks/useSetting.js';
+import { useSetting } from '../../hooks/data/useSetting.js';
 import { ListGroup, SwitchRow, useAsyncAction } from '../index.js';
 
 const NotificationSwitch = ({ settingName, titleKey, subtitleKey }) => {

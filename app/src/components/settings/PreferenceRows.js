@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguageChoice } from '../../hooks/useLanguageChoice.js';
+import { useLanguageChoice } from '../../hooks/account/useLanguageChoice.js';
 import { LANGUAGES } from '../../i18n/i18n.js';
 import {
   CheckRow,

@@ -11,7 +11,7 @@ import { Linking } from 'react-native';
 import {
   usePrefetchedViews,
   useServerView,
-} from '../../hooks/useServerView.js';
+} from '../../hooks/data/useServerView.js';
 import { openDialer } from '../../utils/dialer.js';
 import { formatWeekday } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';

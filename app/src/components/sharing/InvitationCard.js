@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import {
   AppText,
   Avatar,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
-import { useInvitations } from '../../hooks/useInvitations.js';
+import { useInvitations } from '../../hooks/horses/useInvitations.js';
 import { Banner } from '../index.js';
 
 export const InvitationsBanner = () => {

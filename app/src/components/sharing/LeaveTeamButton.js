@@ -2,7 +2,7 @@ import { horseShareType } from '@hoofspoor/shared/horseShares.js';
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 import { PillButton, showToast } from '../index.js';
 
 export const LeaveTeamButton = ({ share }) => {

@@ -1,8 +1,8 @@
 import { hasHorsePermission } from '@hoofspoor/shared/horses.js';
 import { horseShareType } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { EditorSheet, PillButton, Sheet } from '../index.js';
 import { RoleField } from './RoleField.js';
 

@@ -1,7 +1,7 @@
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useLiveryStables } from '../../hooks/useHorseTeam.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useLiveryStables } from '../../hooks/horses/useHorseTeam.js';
 import { Avatar, ListGroup, ListRow } from '../index.js';
 
 const MemberRow = ({ userId, displayName, role, onPress }) => {

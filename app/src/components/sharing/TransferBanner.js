@@ -1,7 +1,7 @@
 import { horseTransferType } from '@hoofspoor/shared/horseShares.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 import { Banner } from '../index.js';
 
 export const TransferBanner = ({ transfer }) => {

@@ -1,9 +1,9 @@
 import { canOwnAnotherHorse } from '@hoofspoor/shared/horses.js';
 import { horseTransferType } from '@hoofspoor/shared/horseShares.js';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useOwnedHorses } from '../../hooks/useHorses.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useOwnedHorses } from '../../hooks/horses/useHorses.js';
 import { PillButton } from '../index.js';
 import { InvitationCard } from './InvitationCard.js';
 

@@ -5,7 +5,7 @@ import {
 import { hasScores, SCORE_RULES } from '@hoofspoor/shared/shows/scores.js';
 import { groups, max } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { formatOrdinal, formatScore } from '../../utils/showText.js';
 import { FigureRow, ListGroup } from '../index.js';
 import { getDisciplineColor } from './disciplineColors.js';

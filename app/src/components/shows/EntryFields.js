@@ -2,7 +2,7 @@ import { CLASS_SUGGESTIONS } from '@hoofspoor/shared/shows/classes.js';
 import { DISCIPLINES } from '@hoofspoor/shared/shows/entries.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRecentShowEntries } from '../../hooks/useShows.js';
+import { useRecentShowEntries } from '../../hooks/training/useShows.js';
 import { HorseField } from '../horses/HorseField.js';
 import { ChipsField, DateField, TextField } from '../index.js';
 

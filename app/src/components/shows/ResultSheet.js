@@ -5,7 +5,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { kindColors } from '../../constants/theme.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatEntryTitle } from '../../utils/showText.js';
 import { EditorSheet, useSchemaForm } from '../index.js';

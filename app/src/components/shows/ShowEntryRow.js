@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { PillButton } from '../index.js';
 
 export const AddEventButton = ({ stable }) => {

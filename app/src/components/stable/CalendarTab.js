@@ -1,7 +1,7 @@
 import { addDaysToDate, getWeekStart } from '@hoofspoor/shared/dates.js';
 import { useTranslation } from 'react-i18next';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
-import { useStableAgenda } from '../../hooks/useStableAgenda.js';
+import { useStableAgenda } from '../../hooks/stable/useStableAgenda.js';
 import { groupColorsByDate } from '../../utils/agendaColors.js';
 import { AgendaList } from '../dashboard/AgendaList.js';
 import { EmptyState } from '../index.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
-import { useDueCare } from '../../hooks/useReminders.js';
-import { useYardHorseIds } from '../../hooks/useYardHorseIds.js';
+import { useDueCare } from '../../hooks/health/useReminders.js';
+import { useYardHorseIds } from '../../hooks/stable/useYardHorseIds.js';
 import { StatusTile } from '../index.js';
 
 export const CareDueTile = ({ stable }) => {

@@ -2,12 +2,12 @@ import { stableStaffType } from '@hoofspoor/shared/stables.js';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useGroupMembers } from '../../hooks/useGroups.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useGroupMembers } from '../../hooks/groups/useGroups.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import {
   Avatar,
   EditorSheet,

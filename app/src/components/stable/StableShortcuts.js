@@ -3,9 +3,9 @@ import { formatRand } from '@hoofspoor/shared/money.js';
 import { useNavigation } from '@react-navigation/native';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
-import { useUnpaidInvoices } from '../../hooks/useInvoices.js';
-import { useCurrentContracts } from '../../hooks/useLivery.js';
-import { useStables } from '../../hooks/useStables.js';
+import { useUnpaidInvoices } from '../../hooks/books/useInvoices.js';
+import { useCurrentContracts } from '../../hooks/stable/useLivery.js';
+import { useStables } from '../../hooks/stable/useStables.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { ListRow } from '../index.js';
 

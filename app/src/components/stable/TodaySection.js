@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useStableAgenda } from '../../hooks/useStableAgenda.js';
-import { useOpenStableTab } from '../../hooks/useStableTab.js';
+import { useStableAgenda } from '../../hooks/stable/useStableAgenda.js';
+import { useOpenStableTab } from '../../hooks/stable/useStableTab.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { AgendaList } from '../dashboard/AgendaList.js';
 import { AppText, Section } from '../index.js';

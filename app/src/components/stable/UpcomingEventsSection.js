@@ -1,7 +1,7 @@
 import { yardEventType } from '@hoofspoor/shared/yardEvents.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 import { AgendaRow, Section } from '../index.js';

@@ -2,9 +2,9 @@ import { stableType } from '@hoofspoor/shared/stables.js';
 import { useNavigation } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
-import { useApi } from '../../hooks/useAccount.js';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useApi } from '../../hooks/account/useAccount.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { ListRow } from '../index.js';
 
 /** Opens the yard's announcements. A manager who lost the group can restore it here. */

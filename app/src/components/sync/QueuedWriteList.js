@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   useLatestQueuedWrites,
   useSyncDescription,
-} from '../../hooks/useSyncStatus.js';
+} from '../../hooks/sync/useSyncStatus.js';
 import { formatDateTime } from '../../utils/format.js';
 import { ListGroup, ListRow } from '../index.js';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSyncDescription } from '../../hooks/useSyncStatus.js';
+import { useSyncDescription } from '../../hooks/sync/useSyncStatus.js';
 import { translateError } from '../../i18n/i18n.js';
 import { listEnteredValues } from '../../utils/enteredValues.js';
 import {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useAccountStore } from '../../hooks/useAccount.js';
-import { useUpgradeRetry } from '../../hooks/useUpgradeRetry.js';
+import { useAccountStore } from '../../hooks/account/useAccount.js';
+import { useUpgradeRetry } from '../../hooks/sync/useUpgradeRetry.js';
 import { i18n, translateError } from '../../i18n/i18n.js';
 import { showToast } from '../index.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.js';
 import { Banner } from '../index.js';
 
 export const SyncProblemBanner = () => {

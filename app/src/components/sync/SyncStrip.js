@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.js';
 import { joinDetails } from '../../utils/format.js';
 import { AppText } from '../index.js';
 

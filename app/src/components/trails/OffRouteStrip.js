@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../constants/theme.js';
-import { useTrailGuide } from '../../hooks/useTrailGuide.js';
+import { useTrailGuide } from '../../hooks/rides/useTrailGuide.js';
 import { openScreen } from '../../navigation/openScreen.js';
 import { formatShortDistance } from '../../utils/format.js';
 import { AppText, Surface, Touchable } from '../index.js';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCreateTrail } from '../../hooks/useCreateTrail.js';
+import { useCreateTrail } from '../../hooks/rides/useCreateTrail.js';
 import { TrailNameSheet } from './TrailNameSheet.js';
 
 export const SaveTrailSheet = ({ route, defaultName, onSaved, onClose }) => {

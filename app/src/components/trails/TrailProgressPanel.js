@@ -2,7 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useTrailGuide } from '../../hooks/useTrailGuide.js';
+import { useTrailGuide } from '../../hooks/rides/useTrailGuide.js';
 import { formatShortDistance } from '../../utils/format.js';
 import { AppText, TintedIcon, Row, Stack } from '../index.js';
 

@@ -1,6 +1,6 @@
 import { rideType } from '@hoofspoor/shared/rides.js';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { Section, Stack } from '../index.js';
 import { RideSummaryRow } from '../rides/RideSummaryRow.js';
 

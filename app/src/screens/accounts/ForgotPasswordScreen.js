@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/accounts/EmailField.js';
 import { getSubmitFieldProps } from '../../components/accounts/returnKeyProps.js';
 import { AppText, FormScreen, useSchemaForm } from '../../components/index.js';
-import { useAuthenticationActions } from '../../hooks/useAccountActions.js';
+import { useAuthenticationActions } from '../../hooks/account/useAccountActions.js';
 
 export const ForgotPasswordScreen = ({ navigation, route }) => {
   const { t } = useTranslation('accounts');

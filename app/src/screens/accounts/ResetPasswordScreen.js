@@ -13,7 +13,7 @@ import {
   showToast,
   useSchemaForm,
 } from '../../components/index.js';
-import { useAuthenticationActions } from '../../hooks/useAccountActions.js';
+import { useAuthenticationActions } from '../../hooks/account/useAccountActions.js';
 
 export const ResetPasswordScreen = ({ route }) => {
   const { t } = useTranslation('accounts');

@@ -15,8 +15,8 @@ import {
   TextButton,
   useSchemaForm,
 } from '../../components/index.js';
-import { useAuthenticationActions } from '../../hooks/useAccountActions.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useAuthenticationActions } from '../../hooks/account/useAccountActions.js';
+import { useSession } from '../../hooks/account/useSession.js';
 
 export const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation('accounts');

@@ -10,7 +10,7 @@ import {
   TextField,
   useSchemaForm,
 } from '../../components/index.js';
-import { useAuthenticationActions } from '../../hooks/useAccountActions.js';
+import { useAuthenticationActions } from '../../hooks/account/useAccountActions.js';
 
 export const SignUpScreen = ({ navigation, route }) => {
   const { t } = useTranslation('accounts');

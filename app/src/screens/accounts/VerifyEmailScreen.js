@@ -10,8 +10,8 @@ import {
   TextButton,
   useSchemaForm,
 } from '../../components/index.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useEmailVerificationActions } from '../../hooks/useAccountActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useEmailVerificationActions } from '../../hooks/account/useAccountActions.js';
 
 export const VerifyEmailScreen = ({ navigation }) => {
   const { t } = useTranslation('accounts');

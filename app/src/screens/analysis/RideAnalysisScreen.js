@@ -8,7 +8,7 @@ import {
   TrackLoader,
 } from '../../components/analysis/TrackLoader.js';
 import { Screen } from '../../components/index.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 
 const RideAnalysis = ({ track }) => {
   const { t } = useTranslation('analysis');

@@ -15,7 +15,7 @@ import {
   PillButton,
   Screen,
 } from '../../components/index.js';
-import { useTrimEditor } from '../../hooks/useTrimEditor.js';
+import { useTrimEditor } from '../../hooks/rides/useTrimEditor.js';
 import { formatStopwatch } from '../../utils/format.js';
 
 const CHART_HEIGHT = 64;

@@ -10,10 +10,10 @@ import {
   TimeField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useArenaBookingForm } from '../../hooks/useArenaBookingForm.js';
-import { useArenas } from '../../hooks/useArenas.js';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useArenaBookingForm } from '../../hooks/stable/useArenaBookingForm.js';
+import { useArenas } from '../../hooks/stable/useArenas.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { useSastToday } from '../../hooks/useToday.js';
 
 const ArenaBookingForm = ({ stableId, booking, defaultValues, navigation }) => {

@@ -11,7 +11,7 @@ import {
   Screen,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatShortDate } from '../../utils/format.js';
 

@@ -4,7 +4,7 @@ import { ArenaActions } from '../../components/arenas/ArenaActions.js';
 import { ArenaDayView } from '../../components/arenas/ArenaDayView.js';
 import { Screen } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const ArenasScreen = ({ route }) => {
   const { t } = useTranslation('arenas');

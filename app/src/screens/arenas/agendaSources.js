@@ -4,7 +4,7 @@ import {
   describeBookingOwner,
   getBookingBadge,
 } from '../../utils/arenaText.js';
-import { defineStableSource } from '../../hooks/useStableAgenda.js';
+import { defineStableSource } from '../../hooks/stable/useStableAgenda.js';
 
 const toAgendaItem = (booking, subtitle) => {
   const { date, startTime } = toBookingTimes(booking);

@@ -14,9 +14,9 @@ import {
   TextField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useStandardChallenges } from '../../hooks/useChallenges.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useStandardChallenges } from '../../hooks/challenges/useChallenges.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const ThresholdField = ({ level }) => {
   const { t } = useTranslation('challenges');

@@ -3,7 +3,7 @@ import { ActiveChallengesTab } from '../../components/challenges/ActiveChallenge
 import { Screen, TextTabs } from '../../components/index.js';
 import { AchievementsTab } from '../../components/medals/AchievementsTab.js';
 import { MedalsTab } from '../../components/medals/MedalsTab.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const TABS = ['active', 'medals', 'achievements'];
 

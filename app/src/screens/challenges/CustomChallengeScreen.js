@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ChallengeDetail } from '../../components/challenges/ChallengeDetail.js';
 import { IconButton, Screen } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatChallengeDates,

@@ -7,8 +7,8 @@ import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { PicturePreview } from '../../components/sharePictures/PicturePreview.js';
 import { RidePicture } from '../../components/sharePictures/RidePicture.js';
 import { SharePictureScreen } from '../../components/sharePictures/SharePictureScreen.js';
-import { useRideHorseName } from '../../hooks/useRides.js';
-import { useRideRoute } from '../../hooks/useRideTrack.js';
+import { useRideHorseName } from '../../hooks/rides/useRides.js';
+import { useRideRoute } from '../../hooks/rides/useRideTrack.js';
 
 const RidePictureDetail = ({ ride }) => {
   const { t } = useTranslation('challenges');

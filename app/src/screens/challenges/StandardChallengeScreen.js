@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChallengeDetail } from '../../components/challenges/ChallengeDetail.js';
 import { PeriodPager, Screen } from '../../components/index.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import {
   formatChallengeDates,

@@ -14,11 +14,11 @@ import {
   Screen,
 } from '../../components/index.js';
 import { useAgenda } from '../../hooks/useAgenda.js';
-import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useAddHorse, useHorses } from '../../hooks/horses/useHorses.js';
 import {
   useIsFirstSyncRunning,
   useRefresh,
-} from '../../hooks/useSyncStatus.js';
+} from '../../hooks/sync/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const NO_FILTER = { date: null, horseId: null };

@@ -11,7 +11,7 @@ import {
   PillButton,
   Screen,
 } from '../../components/index.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 
 /** `isHomework` opens the exercise on any tier, because a Free pupil reads homework. */
 export const ExerciseScreen = ({ navigation, route }) => {

@@ -16,7 +16,7 @@ import {
   Stack,
   TextTabs,
 } from '../../components/index.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { searchExercises } from '../../utils/exerciseSearch.js';
 
 const NO_FILTERS = { searchText: '', category: null, level: null };

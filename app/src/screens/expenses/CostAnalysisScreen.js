@@ -12,9 +12,9 @@ import {
   Screen,
 } from '../../components/index.js';
 import { MonthPager } from '../../components/invoices/MonthPager.js';
-import { useCostAnalysis } from '../../hooks/useExpenses.js';
+import { useCostAnalysis } from '../../hooks/books/useExpenses.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatMonth } from '../../utils/format.js';
 
 const MONTH_COUNTS = [1, 3, 6, 12];

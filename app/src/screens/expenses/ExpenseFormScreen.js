@@ -15,7 +15,7 @@ import {
 } from '../../components/index.js';
 import { PhotoField } from '../../components/photos/PhotoField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useExpenseForm } from '../../hooks/useExpenseForm.js';
+import { useExpenseForm } from '../../hooks/books/useExpenseForm.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatMonth } from '../../utils/format.js';
 

@@ -12,8 +12,8 @@ import {
 } from '../../components/index.js';
 import { PhotoGrid } from '../../components/photos/PhotoGrid.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
 import { formatDate } from '../../utils/format.js';
 
 const ExpenseDetail = ({ expense, navigation }) => {

@@ -20,8 +20,8 @@ import {
   showToast,
   useSchemaForm,
 } from '../../components/index.js';
-import { useShareTargets } from '../../hooks/useShareTargets.js';
-import { useIsOnline } from '../../hooks/useSyncStatus.js';
+import { useShareTargets } from '../../hooks/groups/useShareTargets.js';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus.js';
 
 const ShareForm = ({ title, targets, params, navigation }) => {
   const { t } = useTranslation('feed');

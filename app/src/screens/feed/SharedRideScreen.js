@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { SharedRideDetail } from '../../components/feed/SharedRideDetail.js';
 import { IconButton } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeedPages } from '../../hooks/useFeedPages.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeedPages } from '../../hooks/groups/useFeedPages.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 
 const GroupRide = ({ rideId, groupId }) => {
   const { posts, isLoading } = useFeedPages(groupId);

@@ -2,8 +2,8 @@ import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { SharedRideRow } from '../../components/feed/SharedRideRow.js';
 import { EmptyState, ListScreen } from '../../components/index.js';
-import { useRidesSharedWithMe } from '../../hooks/useSharedRides.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRidesSharedWithMe } from '../../hooks/groups/useSharedRides.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const SharedRidesScreen = () => {
   const { t } = useTranslation('feed');

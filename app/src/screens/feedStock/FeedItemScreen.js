@@ -18,10 +18,10 @@ import {
   Section,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useFeedStock } from '../../hooks/useFeedStock.js';
-import { usePagedRecords } from '../../hooks/useRecords.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useFeedStock } from '../../hooks/stable/useFeedStock.js';
+import { usePagedRecords } from '../../hooks/data/useRecords.js';
 import { formatPacks } from '../../utils/feedStockText.js';
 import { formatShortDate } from '../../utils/format.js';
 

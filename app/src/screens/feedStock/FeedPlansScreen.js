@@ -8,9 +8,9 @@ import {
   ListScreen,
   SearchInput,
 } from '../../components/index.js';
-import { useCurrentPlans } from '../../hooks/useFeedStock.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useCurrentContracts } from '../../hooks/useLivery.js';
+import { useCurrentPlans } from '../../hooks/stable/useFeedStock.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useCurrentContracts } from '../../hooks/stable/useLivery.js';
 import { matchesSearch } from '../../utils/search.js';
 
 export const FeedPlansScreen = ({ navigation, route }) => {

@@ -13,7 +13,7 @@ import {
   ListScreen,
 } from '../../components/index.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useCurrentPlans } from '../../hooks/useFeedStock.js';
+import { useCurrentPlans } from '../../hooks/stable/useFeedStock.js';
 import { useSastToday } from '../../hooks/useToday.js';
 import { formatKilograms } from '../../utils/feedStockText.js';
 import { formatShortDate } from '../../utils/format.js';

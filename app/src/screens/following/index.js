@@ -3,7 +3,7 @@ import { FollowPanel } from '../../components/following/FollowPanel.js';
 import af from '../../i18n/af/following.json';
 import en from '../../i18n/en/following.json';
 import { i18n } from '../../i18n/i18n.js';
-import { followingModule } from '../../store/following.js';
+import { followingModule } from '../../store/rides/following.js';
 
 export const followingFeature = {
   name: 'following',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ImportActions } from '../../components/gpx/ImportActions.js';
 import { ImportPreview } from '../../components/gpx/ImportPreview.js';
 import { EmptyState, IconButton, Screen } from '../../components/index.js';
-import { useGpxPicker } from '../../hooks/useGpx.js';
+import { useGpxPicker } from '../../hooks/rides/useGpx.js';
 import { translateError } from '../../i18n/i18n.js';
 
 export const ImportGpxScreen = () => {

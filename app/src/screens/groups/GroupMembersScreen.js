@@ -19,9 +19,9 @@ import {
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { spacing } from '../../constants/theme.js';
-import { useGroupActions } from '../../hooks/useGroupActions.js';
-import { useGroupMembers } from '../../hooks/useGroups.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useGroupActions } from '../../hooks/groups/useGroupActions.js';
+import { useGroupMembers } from '../../hooks/groups/useGroups.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const GroupMembers = ({ group }) => {
   const { t } = useTranslation('groups');

@@ -3,11 +3,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, TextTabs } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useDisconnectedPolling } from '../../hooks/useDisconnectedPolling.js';
+import { useDisconnectedPolling } from '../../hooks/groups/useDisconnectedPolling.js';
 import { useExtensions } from '../../hooks/useExtensions.js';
-import { useGroupSubtitle } from '../../hooks/useGroups.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
+import { useGroupSubtitle } from '../../hooks/groups/useGroups.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
+import { useUnreadCounts } from '../../hooks/groups/useUnreadCounts.js';
 
 /**
  * A tab contributes either `Component({group})`, which is content for a scrolling

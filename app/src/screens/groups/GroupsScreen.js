@@ -17,10 +17,10 @@ import {
   Stack,
   TextButton,
 } from '../../components/index.js';
-import { useDisconnectedPolling } from '../../hooks/useDisconnectedPolling.js';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { useUnreadCounts } from '../../hooks/useUnreadCounts.js';
+import { useDisconnectedPolling } from '../../hooks/groups/useDisconnectedPolling.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
+import { useUnreadCounts } from '../../hooks/groups/useUnreadCounts.js';
 
 const GroupList = ({ onJoin, onCreate }) => {
   const { t } = useTranslation('groups');

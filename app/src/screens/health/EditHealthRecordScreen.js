@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { HealthFields } from '../../components/health/HealthFields.js';
 import { FormScreen } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useHealthForm } from '../../hooks/useHealthForm.js';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useHealthForm } from '../../hooks/health/useHealthForm.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 
 const EditHealthForm = ({ record, navigation }) => {
   const { t } = useTranslation('health');

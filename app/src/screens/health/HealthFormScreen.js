@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { NewHealthForm } from '../../components/health/NewHealthForm.js';
 import { LoadingState, Screen } from '../../components/index.js';
 import { LockedState } from '../../components/plans/LockedState.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useCareHorses } from '../../hooks/useHealthRecords.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useCareHorses } from '../../hooks/health/useHealthRecords.js';
 
 export const HealthFormScreen = ({ route }) => {
   const { t } = useTranslation('health');

@@ -20,9 +20,9 @@ import {
 } from '../../components/index.js';
 import { PhotoGrid } from '../../components/photos/PhotoGrid.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useReminders } from '../../hooks/useReminders.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useReminders } from '../../hooks/health/useReminders.js';
 import { formatCareName } from '../../utils/careText.js';
 import { formatDate } from '../../utils/format.js';
 

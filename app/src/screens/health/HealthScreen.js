@@ -21,10 +21,10 @@ import {
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useHealthTimeline } from '../../hooks/useHealthRecords.js';
-import { useShareDownload } from '../../hooks/useShareDownload.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useHealthTimeline } from '../../hooks/health/useHealthRecords.js';
+import { useShareDownload } from '../../hooks/data/useShareDownload.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatYear } from '../../utils/format.js';
 import { getGroupHeading } from '../../utils/groupHeading.js';
 

@@ -13,11 +13,11 @@ import {
 } from '../../components/index.js';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner.js';
 import { LockedState } from '../../components/plans/LockedState.js';
-import { useCareAlertsSetting } from '../../hooks/useCareAlerts.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useCareHorses } from '../../hooks/useHealthRecords.js';
-import { useDueCare } from '../../hooks/useReminders.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useCareAlertsSetting } from '../../hooks/health/useCareAlerts.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useCareHorses } from '../../hooks/health/useHealthRecords.js';
+import { useDueCare } from '../../hooks/health/useReminders.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const GROUP_NAMES = ['overdue', 'dueSoon', 'dueLater', 'closed'];
 

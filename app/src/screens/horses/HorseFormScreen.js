@@ -14,8 +14,8 @@ import {
 } from '../../components/index.js';
 import { PhotoField } from '../../components/photos/PhotoField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const HorseForm = ({ horse, navigation }) => {

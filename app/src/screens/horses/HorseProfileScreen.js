@@ -10,8 +10,8 @@ import { ReadOnlyHorseBanner } from '../../components/horses/ReadOnlyHorseBanner
 import { IconButton, PillButton, Screen } from '../../components/index.js';
 import { PhotoCarousel } from '../../components/photos/PhotoCarousel.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { joinDetails } from '../../utils/format.js';
 
 const HorseProfile = ({ horse, navigation }) => {

@@ -10,11 +10,11 @@ import {
   PillButton,
   SearchInput,
 } from '../../components/index.js';
-import { useAddHorse, useHorses } from '../../hooks/useHorses.js';
+import { useAddHorse, useHorses } from '../../hooks/horses/useHorses.js';
 import {
   useIsFirstSyncRunning,
   useRefresh,
-} from '../../hooks/useSyncStatus.js';
+} from '../../hooks/sync/useSyncStatus.js';
 import { matchesSearch } from '../../utils/search.js';
 
 const MIN_SEARCHABLE_COUNT = 8;

@@ -6,9 +6,9 @@ import { NoticeRow } from '../../components/inbox/NoticeRow.js';
 import { EmptyState, ListScreen } from '../../components/index.js';
 import { ShareInvitationCard } from '../../components/sharing/ShareInvitationCard.js';
 import { TransferInvitationCard } from '../../components/sharing/TransferInvitationCard.js';
-import { useInvitations } from '../../hooks/useInvitations.js';
+import { useInvitations } from '../../hooks/horses/useInvitations.js';
 import { useNotices } from '../../hooks/useNotices.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const InboxScreen = () => {
   const { t } = useTranslation('inbox');

@@ -8,10 +8,10 @@ import {
 } from '../../components/index.js';
 import { ExtraFields } from '../../components/invoices/ExtraFields.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useContractOptions } from '../../hooks/useContractOptions.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useContractOptions } from '../../hooks/stable/useContractOptions.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { useSastToday } from '../../hooks/useToday.js';
 
 const NewExtrasForm = ({ stableId, navigation }) => {

@@ -9,9 +9,9 @@ import {
   ListScreen,
   PillButton,
 } from '../../components/index.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useUnbilledExtras } from '../../hooks/useInvoices.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useUnbilledExtras } from '../../hooks/books/useInvoices.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { describeExtra } from '../../utils/booksText.js';
 import { formatShortDate, joinDetails } from '../../utils/format.js';
 

@@ -12,9 +12,9 @@ import {
   InvoiceLinesField,
 } from '../../components/invoices/InvoiceLinesField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useLiveryClients } from '../../hooks/useLivery.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
-import { useStable } from '../../hooks/useStables.js';
+import { useLiveryClients } from '../../hooks/stable/useLivery.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
+import { useStable } from '../../hooks/stable/useStables.js';
 
 const InvoiceForm = ({ draft, initialValues, navigation }) => {
   const { t } = useTranslation('invoices');

@@ -20,11 +20,11 @@ import { PaymentList } from '../../components/invoices/PaymentList.js';
 import { PaymentSheet } from '../../components/invoices/PaymentSheet.js';
 import { SendInvoiceButton } from '../../components/invoices/SendInvoiceButton.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useInvoiceActions } from '../../hooks/useInvoiceActions.js';
-import { useIssuePreview } from '../../hooks/useInvoices.js';
-import { useStable } from '../../hooks/useStables.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useInvoiceActions } from '../../hooks/books/useInvoiceActions.js';
+import { useIssuePreview } from '../../hooks/books/useInvoices.js';
+import { useStable } from '../../hooks/stable/useStables.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { getInvoiceTitle } from '../../utils/booksText.js';
 
 const InvoiceDetail = ({ invoice, navigation }) => {

@@ -14,11 +14,14 @@ import { MonthEndSummary } from '../../components/invoices/MonthEndSummary.js';
 import { MonthEndWarnings } from '../../components/invoices/MonthEndWarnings.js';
 import { MonthPager } from '../../components/invoices/MonthPager.js';
 import { SendAllButton } from '../../components/invoices/SendAllButton.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useLiveryClients } from '../../hooks/useLivery.js';
-import { useMonthEnd, useMonthEndActions } from '../../hooks/useMonthEnd.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useLiveryClients } from '../../hooks/stable/useLivery.js';
+import {
+  useMonthEnd,
+  useMonthEndActions,
+} from '../../hooks/books/useMonthEnd.js';
 import { useSastToday } from '../../hooks/useToday.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import {
   getCurrentStep,
   listPlannedDrafts,

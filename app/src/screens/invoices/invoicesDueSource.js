@@ -1,7 +1,7 @@
 import { invoiceType, sumBalances } from '@hoofspoor/shared/books/invoices.js';
 import { formatRand } from '@hoofspoor/shared/money.js';
 import { groups } from 'd3-array';
-import { defineStableSource } from '../../hooks/useStableAgenda.js';
+import { defineStableSource } from '../../hooks/stable/useStableAgenda.js';
 import { i18n } from '../../i18n/i18n.js';
 import { joinDetails } from '../../utils/format.js';
 

@@ -10,9 +10,9 @@ import {
 } from '../../components/index.js';
 import { OpenSlotPicker } from '../../components/lessons/OpenSlotPicker.js';
 import { LockedState } from '../../components/plans/LockedState.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useCoaches } from '../../hooks/useLessons.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useCoaches } from '../../hooks/lessons/useLessons.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const CoachSlots = ({ navigation }) => {
   const { t } = useTranslation('lessons');

@@ -9,11 +9,11 @@ import { GuestPupilSheet } from '../../components/lessons/GuestPupilSheet.js';
 import { PupilsTab } from '../../components/lessons/PupilsTab.js';
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useUnreportedLessons } from '../../hooks/useLessons.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useUnreportedLessons } from '../../hooks/lessons/useLessons.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
 import { useSelectedDate } from '../../hooks/useSelectedDate.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const TAB_COMPONENTS = {
   diary: DiaryTab,

@@ -12,7 +12,7 @@ import {
   Section,
 } from '../../components/index.js';
 import { useAgenda } from '../../hooks/useAgenda.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatMonth, formatMonthRange } from '../../utils/format.js';
 

@@ -10,9 +10,9 @@ import {
 import { HomeworkFields } from '../../components/lessons/HomeworkFields.js';
 import { PreviousReportCard } from '../../components/lessons/PreviousReportCard.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useReport } from '../../hooks/useLessons.js';
-import { useReportForm } from '../../hooks/useReportForm.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useReport } from '../../hooks/lessons/useLessons.js';
+import { useReportForm } from '../../hooks/lessons/useReportForm.js';
 import { formatDateTime, joinDetails } from '../../utils/format.js';
 
 const ReportForm = ({ booking, report, navigation }) => {

@@ -10,9 +10,9 @@ import { CancelBookingButton } from '../../components/lessons/CancelBookingButto
 import { LessonDetailRows } from '../../components/lessons/LessonDetailRows.js';
 import { ReportSection } from '../../components/lessons/ReportSection.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useReport } from '../../hooks/useLessons.js';
-import { useOpenReportForm } from '../../hooks/useOpenReportForm.js';
-import { useRefusedWrites } from '../../hooks/useSyncStatus.js';
+import { useReport } from '../../hooks/lessons/useLessons.js';
+import { useOpenReportForm } from '../../hooks/lessons/useOpenReportForm.js';
+import { useRefusedWrites } from '../../hooks/sync/useSyncStatus.js';
 import { useCurrentMinute } from '../../hooks/useToday.js';
 import { translateError } from '../../i18n/i18n.js';
 import { formatShortDate, joinDetails } from '../../utils/format.js';

@@ -20,9 +20,12 @@ import {
   TimeField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useBookablePupils, useLaterSlots } from '../../hooks/useLessons.js';
-import { useRecords } from '../../hooks/useRecords.js';
-import { useSlotForm } from '../../hooks/useSlotForm.js';
+import {
+  useBookablePupils,
+  useLaterSlots,
+} from '../../hooks/lessons/useLessons.js';
+import { useRecords } from '../../hooks/data/useRecords.js';
+import { useSlotForm } from '../../hooks/lessons/useSlotForm.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const WEEK_COUNTS = [1, 4, 8, 12, MAX_WEEK_COUNT];

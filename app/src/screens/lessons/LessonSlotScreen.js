@@ -19,9 +19,12 @@ import { BookPupilSheet } from '../../components/lessons/BookPupilSheet.js';
 import { CancelSlotButton } from '../../components/lessons/CancelSlotButton.js';
 import { SlotPupilRow } from '../../components/lessons/SlotPupilRow.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useLessonActions } from '../../hooks/useLessonActions.js';
-import { useLaterSlotCount, useLessons } from '../../hooks/useLessons.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useLessonActions } from '../../hooks/lessons/useLessonActions.js';
+import {
+  useLaterSlotCount,
+  useLessons,
+} from '../../hooks/lessons/useLessons.js';
 import { useCurrentMinute } from '../../hooks/useToday.js';
 import { formatShortDate } from '../../utils/format.js';
 import { formatLessonTimes, formatVacancies } from '../../utils/lessonText.js';

@@ -11,9 +11,9 @@ import {
 } from '../../components/index.js';
 import { GuestPupilActions } from '../../components/lessons/GuestPupilActions.js';
 import { LessonHistoryScreen } from '../../components/lessons/LessonHistoryScreen.js';
-import { usePupils } from '../../hooks/useLessons.js';
-import { useRecord } from '../../hooks/useRecords.js';
-import { useRidesSharedBy } from '../../hooks/useSharedRides.js';
+import { usePupils } from '../../hooks/lessons/useLessons.js';
+import { useRecord } from '../../hooks/data/useRecords.js';
+import { useRidesSharedBy } from '../../hooks/groups/useSharedRides.js';
 import { joinDetails } from '../../utils/format.js';
 
 const PupilLessons = ({ pupil, ...screenProps }) => {

@@ -13,7 +13,7 @@ import { HomeworkShortcut } from '../../components/lessons/HomeworkShortcut.js';
 import {
   coachLessonsSource,
   riderLessonsSource,
-} from '../../hooks/lessonAgendaSources.js';
+} from '../../hooks/lessons/lessonAgendaSources.js';
 import af from '../../i18n/af/lessons.json';
 import en from '../../i18n/en/lessons.json';
 import { i18n } from '../../i18n/i18n.js';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/index.js';
 import { ClientFields } from '../../components/livery/ClientFields.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const LiveryClientForm = ({ stableId, client, navigation }) => {
   const { t } = useTranslation('livery');

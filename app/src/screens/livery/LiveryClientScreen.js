@@ -15,12 +15,12 @@ import { ContractRow } from '../../components/livery/ContractRow.js';
 import { OnboardButton } from '../../components/livery/OnboardButton.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { ContactCard } from '../../components/stable/ContactCard.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHasInvoices } from '../../hooks/useInvoices.js';
-import { useClientContracts } from '../../hooks/useLivery.js';
-import { useStable } from '../../hooks/useStables.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useHasInvoices } from '../../hooks/books/useInvoices.js';
+import { useClientContracts } from '../../hooks/stable/useLivery.js';
+import { useStable } from '../../hooks/stable/useStables.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const LiveryClient = ({ client, navigation }) => {
   const { t } = useTranslation('livery');

@@ -11,7 +11,7 @@ import { ContractFields } from '../../components/livery/ContractFields.js';
 import { RateMonthField } from '../../components/livery/RateMonthField.js';
 import { VaccinationCheckField } from '../../components/livery/VaccinationCheckField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const LiveryContractForm = ({ contract, navigation }) => {
   const { t } = useTranslation('livery');

@@ -17,11 +17,11 @@ import { ContractManagerMenu } from '../../components/livery/ContractManagerMenu
 import { ContractSummary } from '../../components/livery/ContractSummary.js';
 import { HorseConsentBanner } from '../../components/livery/HorseConsentBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useOwnClients } from '../../hooks/useLivery.js';
-import { useShareDownload } from '../../hooks/useShareDownload.js';
-import { useStable } from '../../hooks/useStables.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useOwnClients } from '../../hooks/stable/useLivery.js';
+import { useShareDownload } from '../../hooks/data/useShareDownload.js';
+import { useStable } from '../../hooks/stable/useStables.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const LiveryContract = ({ contract, navigation }) => {
   const { t } = useTranslation('livery');

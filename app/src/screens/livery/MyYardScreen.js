@@ -13,10 +13,10 @@ import { OwnLiverySections } from '../../components/livery/OwnLiverySections.js'
 import { ContactCard } from '../../components/stable/ContactCard.js';
 import { UpcomingEventsSection } from '../../components/stable/UpcomingEventsSection.js';
 import { YardGroupRow } from '../../components/stable/YardGroupRow.js';
-import { useReceivedInvitations } from '../../hooks/useLivery.js';
-import { useOwnYards } from '../../hooks/useOwnYards.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
-import { useUnlinkClient } from '../../hooks/useUnlinkClient.js';
+import { useReceivedInvitations } from '../../hooks/stable/useLivery.js';
+import { useOwnYards } from '../../hooks/stable/useOwnYards.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
+import { useUnlinkClient } from '../../hooks/stable/useUnlinkClient.js';
 
 const YardSections = ({ yard: { stable, clients } }) => {
   const { t } = useTranslation('livery');

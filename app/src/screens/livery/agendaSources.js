@@ -1,5 +1,5 @@
 import { liveryContractType } from '@hoofspoor/shared/livery.js';
-import { defineStableSource } from '../../hooks/useStableAgenda.js';
+import { defineStableSource } from '../../hooks/stable/useStableAgenda.js';
 import { i18n } from '../../i18n/i18n.js';
 
 const defineContractSource = ({ index, dateField, titleKey }) =>

@@ -13,8 +13,8 @@ import {
   TextField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const LungeLogForm = ({ title, log, horses, defaultHorseId, onSaved }) => {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, PillButton, Screen } from '../../components/index.js';
 import { LungeLogCard } from '../../components/lunge/LungeLogCard.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
 
 const LungeLogDetail = ({ log, isNew, navigation }) => {
   const { t } = useTranslation('lunge');

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { HorseFilter } from '../../components/horses/HorseFilter.js';
 import { EmptyState, ListScreen, PillButton } from '../../components/index.js';
 import { LungeLogRow } from '../../components/lunge/LungeLogRow.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { usePagedRecords } from '../../hooks/useRecords.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { usePagedRecords } from '../../hooks/data/useRecords.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { buildHorseQuery } from '../../utils/horseQuery.js';
 
 export const LungeLogsScreen = ({ navigation, route }) => {

@@ -2,7 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { LungeCountdown } from '../../components/lunge/LungeCountdown.js';
 import { LungeSetup } from '../../components/lunge/LungeSetup.js';
-import { useLungeState, useLungeTimer } from '../../hooks/useLungeTimer.js';
+import {
+  useLungeState,
+  useLungeTimer,
+} from '../../hooks/training/useLungeTimer.js';
 
 export const LungeTimerScreen = ({ navigation, route }) => {
   const { dismissSummary } = useLungeTimer();

@@ -4,7 +4,7 @@ import { HorseField } from '../../components/horses/HorseField.js';
 import { FormScreen, TextField } from '../../components/index.js';
 import { NoteSharingFields } from '../../components/notes/NoteSharingFields.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useNoteForm } from '../../hooks/useNoteForm.js';
+import { useNoteForm } from '../../hooks/notes/useNoteForm.js';
 
 const NoteForm = ({ note, defaultHorseId = null, navigation }) => {
   const { t } = useTranslation('notes');

@@ -15,10 +15,10 @@ import {
 } from '../../components/index.js';
 import { NoteAudience } from '../../components/notes/NoteAudience.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useGroups } from '../../hooks/useGroups.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useGroups } from '../../hooks/groups/useGroups.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 import { formatDateTime, joinDetails } from '../../utils/format.js';
 
 const AuthorControls = ({ note, onEdit, onDeleted }) => {

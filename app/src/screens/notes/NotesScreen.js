@@ -12,9 +12,9 @@ import {
   SearchInput,
 } from '../../components/index.js';
 import { NoteCard } from '../../components/notes/NoteCard.js';
-import { useNotes } from '../../hooks/useNotes.js';
-import { useRecord } from '../../hooks/useRecords.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useNotes } from '../../hooks/notes/useNotes.js';
+import { useRecord } from '../../hooks/data/useRecords.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const NotesScreen = ({ navigation, route }) => {
   const { t } = useTranslation('notes');

@@ -11,8 +11,8 @@ import {
 } from '../../components/outings/OutingDetailFields.js';
 import { ReadinessFields } from '../../components/outings/ReadinessFields.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const STEPS = ['details', 'readiness'];
 

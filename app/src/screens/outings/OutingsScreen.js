@@ -11,9 +11,9 @@ import {
 import { OutingRow } from '../../components/outings/OutingRow.js';
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useOutings } from '../../hooks/useOutings.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useOutings } from '../../hooks/outings/useOutings.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatYear } from '../../utils/format.js';
 import { getGroupHeading } from '../../utils/groupHeading.js';
 

@@ -16,9 +16,9 @@ import { PackingItemSheet } from '../../components/outings/PackingItemSheet.js';
 import { PackingProgress } from '../../components/outings/PackingProgress.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { usePackingList } from '../../hooks/usePackingList.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { usePackingList } from '../../hooks/outings/usePackingList.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatOutingType } from '../../utils/outingText.js';
 
 const PackingList = ({ outing }) => {

@@ -15,8 +15,8 @@ import {
   useFormField,
   useSchemaForm,
 } from '../../components/index.js';
-import { useOwnedHorses } from '../../hooks/useHorses.js';
-import { useSaveActiveHorses } from '../../hooks/usePlans.js';
+import { useOwnedHorses } from '../../hooks/horses/useHorses.js';
+import { useSaveActiveHorses } from '../../hooks/plans/usePlans.js';
 import { describeHorse } from '../../utils/horseDetails.js';
 
 const ActiveHorsesField = ({ name, horses }) => {

@@ -18,13 +18,13 @@ import { BenefitsCard } from '../../components/plans/BenefitsCard.js';
 import { CurrentPlanRows } from '../../components/plans/CurrentPlanRows.js';
 import { PlanFooter } from '../../components/plans/PlanFooter.js';
 import { TierPicker } from '../../components/plans/TierPicker.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import {
   useAppStoreTier,
   useHasPendingReceipt,
   usePlanCatalog,
-} from '../../hooks/usePlans.js';
-import { usePurchaseActions } from '../../hooks/usePurchaseActions.js';
+} from '../../hooks/plans/usePlans.js';
+import { usePurchaseActions } from '../../hooks/plans/usePurchaseActions.js';
 
 const getInitialTier = (feature, currentTier) =>
   FEATURE_TIERS[feature] ?? (currentTier === 'free' ? 'basic' : currentTier);

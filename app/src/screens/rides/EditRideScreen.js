@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { ManualRideForm } from '../../components/rides/ManualRideForm.js';
 import { RideDetailsForm } from '../../components/rides/RideDetailsForm.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 
 const EditRideForm = ({ ride, onSaved }) => {
   const { t } = useTranslation('rides');

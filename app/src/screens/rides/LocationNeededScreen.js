@@ -12,8 +12,8 @@ import {
   Screen,
 } from '../../components/index.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useLocationPermission } from '../../hooks/useLocationPermission.js';
-import { useRecordingCommands } from '../../hooks/useRecorder.js';
+import { useLocationPermission } from '../../hooks/rides/useLocationPermission.js';
+import { useRecordingCommands } from '../../hooks/rides/useRecorder.js';
 
 export const LocationNeededScreen = ({ navigation, route }) => {
   const { t } = useTranslation('rides');

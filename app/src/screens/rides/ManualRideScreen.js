@@ -2,8 +2,8 @@ import { HOUR_MS } from '@hoofspoor/shared/dates.js';
 import { computeManualFigures, rideType } from '@hoofspoor/shared/rides.js';
 import { useTranslation } from 'react-i18next';
 import { ManualRideForm } from '../../components/rides/ManualRideForm.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 
 export const ManualRideScreen = ({ navigation, route }) => {
   const { t } = useTranslation('rides');

@@ -8,7 +8,7 @@ import { LiveRouteView } from '../../components/rides/LiveRouteView.js';
 import { RecordControls } from '../../components/rides/RecordControls.js';
 import { RecordingNotice } from '../../components/rides/RecordingNotice.js';
 import { spacing } from '../../constants/theme.js';
-import { useRecording } from '../../hooks/useRecorder.js';
+import { useRecording } from '../../hooks/rides/useRecorder.js';
 
 export const RecordScreen = () => {
   const { t } = useTranslation('rides');

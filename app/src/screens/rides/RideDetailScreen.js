@@ -16,10 +16,10 @@ import { PhotoCarousel } from '../../components/photos/PhotoCarousel.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { RideCard } from '../../components/rides/RideCard.js';
 import { RideFactsCard } from '../../components/rides/RideFactsCard.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useRideHorseName } from '../../hooks/useRides.js';
-import { useRideRoute } from '../../hooks/useRideTrack.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useRideHorseName } from '../../hooks/rides/useRides.js';
+import { useRideRoute } from '../../hooks/rides/useRideTrack.js';
 
 const RideDetail = ({ ride, navigation }) => {
   const { t } = useTranslation('rides');

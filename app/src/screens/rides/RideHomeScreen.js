@@ -6,8 +6,8 @@ import { MenuSlot } from '../../components/extensions/MenuSlot.js';
 import { ListGroup, ListRow, Screen } from '../../components/index.js';
 import { RecentRidesSection } from '../../components/rides/RecentRidesSection.js';
 import { RecordCard } from '../../components/rides/RecordCard.js';
-import { useRideDrafts } from '../../hooks/useRideDrafts.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRideDrafts } from '../../hooks/rides/useRideDrafts.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const RideHomeScreen = ({ navigation }) => {
   const { t } = useTranslation('rides');

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, ListScreen } from '../../components/index.js';
 import { RideFilters } from '../../components/rides/RideFilters.js';
 import { RideSummaryRow } from '../../components/rides/RideSummaryRow.js';
-import { useRecordingCommands } from '../../hooks/useRecorder.js';
-import { useFilteredRides } from '../../hooks/useRides.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useRecordingCommands } from '../../hooks/rides/useRecorder.js';
+import { useFilteredRides } from '../../hooks/rides/useRides.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const NO_FILTER = {
   horseId: null,

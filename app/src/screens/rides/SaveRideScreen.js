@@ -10,7 +10,7 @@ import {
   useRideDraft,
   useRideDraftActions,
   useRideDrafts,
-} from '../../hooks/useRideDrafts.js';
+} from '../../hooks/rides/useRideDrafts.js';
 import { formatRideStart, formatRideTotals } from '../../utils/rideText.js';
 
 const DRAFT_ROUTE_NAMES = ['UnsavedRides', 'SaveRide'];

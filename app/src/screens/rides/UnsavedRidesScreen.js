@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListScreen } from '../../components/index.js';
 import { DraftCard } from '../../components/rides/DraftCard.js';
-import { useRideDrafts } from '../../hooks/useRideDrafts.js';
+import { useRideDrafts } from '../../hooks/rides/useRideDrafts.js';
 
 const renderDraft = ({ item }) => <DraftCard draft={item} />;
 

@@ -11,7 +11,7 @@ import {
   showToast,
   useSchemaForm,
 } from '../../components/index.js';
-import { useSettingsActions } from '../../hooks/useSettingsActions.js';
+import { useSettingsActions } from '../../hooks/account/useSettingsActions.js';
 
 export const ChangePasswordScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');

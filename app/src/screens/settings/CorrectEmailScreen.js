@@ -12,8 +12,8 @@ import {
   showToast,
   useSchemaForm,
 } from '../../components/index.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useSettingsActions } from '../../hooks/useSettingsActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useSettingsActions } from '../../hooks/account/useSettingsActions.js';
 
 export const CorrectEmailScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');

@@ -13,9 +13,9 @@ import {
 } from '../../components/index.js';
 import { DeleteAccountSheet } from '../../components/settings/DeleteAccountSheet.js';
 import { ExportRow } from '../../components/settings/ExportRow.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useHorses } from '../../hooks/useHorses.js';
-import { useStables } from '../../hooks/useStables.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
+import { useStables } from '../../hooks/stable/useStables.js';
 
 export const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components/index.js';
 import { PhotoField } from '../../components/photos/PhotoField.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const ProfileForm = ({ profile, navigation }) => {
   const { t } = useTranslation('settings');

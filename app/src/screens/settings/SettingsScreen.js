@@ -16,7 +16,7 @@ import { NotificationRows } from '../../components/settings/NotificationRows.js'
 import { PreferenceRows } from '../../components/settings/PreferenceRows.js';
 import { SupportRows } from '../../components/settings/SupportRows.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useSettingsActions } from '../../hooks/useSettingsActions.js';
+import { useSettingsActions } from '../../hooks/account/useSettingsActions.js';
 
 export const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');

@@ -19,9 +19,9 @@ import { LeaveTeamButton } from '../../components/sharing/LeaveTeamButton.js';
 import { ShareSheet } from '../../components/sharing/ShareSheet.js';
 import { TeamList } from '../../components/sharing/TeamList.js';
 import { TransferBanner } from '../../components/sharing/TransferBanner.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useHorseTeam } from '../../hooks/useHorseTeam.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useHorseTeam } from '../../hooks/horses/useHorseTeam.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 const OwnerView = ({ horse, team, navigation }) => {
   const { t } = useTranslation('sharing');

@@ -11,13 +11,13 @@ import {
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { RoleField } from '../../components/sharing/RoleField.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
 import {
   buildInvitationFields,
   useHorseTeam,
   useInvitedEmails,
-} from '../../hooks/useHorseTeam.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+} from '../../hooks/horses/useHorseTeam.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 
 const ShareHorseForm = ({ horse, navigation }) => {
   const { t } = useTranslation('sharing');

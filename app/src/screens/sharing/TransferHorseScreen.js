@@ -17,9 +17,9 @@ import {
   useSchemaForm,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { buildInvitationFields } from '../../hooks/useHorseTeam.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { buildInvitationFields } from '../../hooks/horses/useHorseTeam.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
 
 const EFFECT_ICONS = { buyer: ArrowRightLeft, team: UserMinus, seller: Lock };
 

@@ -14,8 +14,8 @@ import {
 import { LockedState } from '../../components/plans/LockedState.js';
 import { AnalyticsOverview } from '../../components/shows/AnalyticsOverview.js';
 import { DisciplineAnalytics } from '../../components/shows/DisciplineAnalytics.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useShowAnalytics } from '../../hooks/useShows.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useShowAnalytics } from '../../hooks/training/useShows.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatMonthRange } from '../../utils/format.js';
 

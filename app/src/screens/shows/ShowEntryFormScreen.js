@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { EntryFields } from '../../components/shows/EntryFields.js';
 import { ResultFields } from '../../components/shows/ResultFields.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const ShowEntryForm = ({ title, entry, horses, defaultValues, onSaved }) => {
   const form = useRecordForm({

@@ -17,9 +17,9 @@ import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { ResultCard } from '../../components/shows/ResultCard.js';
 import { ResultSheet } from '../../components/shows/ResultSheet.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useHorses } from '../../hooks/useHorses.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useHorses } from '../../hooks/horses/useHorses.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatRelativeDay, joinDetails } from '../../utils/format.js';
 

@@ -15,9 +15,9 @@ import {
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { ShowEntryRow } from '../../components/shows/ShowEntryRow.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useShowEntries } from '../../hooks/useShows.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useShowEntries } from '../../hooks/training/useShows.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatMonth } from '../../utils/format.js';
 import { getGroupHeading } from '../../utils/groupHeading.js';
 

@@ -10,8 +10,8 @@ import {
   TextField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const BANK_NAMES = [
   'Absa',

@@ -11,9 +11,9 @@ import {
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { useExtensions } from '../../hooks/useExtensions.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useStables } from '../../hooks/useStables.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useStables } from '../../hooks/stable/useStables.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 /** A 'stable.tabs' entry is `{order, key, titleKey, Component, Footer?}`; both receive `stable`. */
 const StableHub = ({ stable, tabKey, navigation }) => {

@@ -13,10 +13,10 @@ import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { BankDetailRows } from '../../components/stable/BankDetailRows.js';
 import { ContactCard } from '../../components/stable/ContactCard.js';
 import { ManagersSection } from '../../components/stable/ManagersSection.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useStables } from '../../hooks/useStables.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useStables } from '../../hooks/stable/useStables.js';
 
 const StableSettings = ({ stable, navigation }) => {
   const { t } = useTranslation('stable');

@@ -8,7 +8,7 @@ import {
   TimeField,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/data/useRecordForm.js';
 
 const YardEventForm = ({ event, defaultValues, navigation }) => {
   const { t } = useTranslation('stable');

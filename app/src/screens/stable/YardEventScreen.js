@@ -11,9 +11,9 @@ import {
   TextCard,
 } from '../../components/index.js';
 import { RecordLoader } from '../../components/records/RecordLoader.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useStable } from '../../hooks/useStables.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useStable } from '../../hooks/stable/useStables.js';
 import { formatShortDate } from '../../utils/format.js';
 
 const YardEvent = ({ event, navigation }) => {

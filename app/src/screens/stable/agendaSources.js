@@ -1,5 +1,5 @@
 import { yardEventType } from '@hoofspoor/shared/yardEvents.js';
-import { defineStableSource } from '../../hooks/useStableAgenda.js';
+import { defineStableSource } from '../../hooks/stable/useStableAgenda.js';
 
 export const yardEventsSource = defineStableSource({
   topics: [yardEventType],

@@ -8,7 +8,7 @@ import { OverviewTab } from '../../components/stable/OverviewTab.js';
 import { StableShortcuts } from '../../components/stable/StableShortcuts.js';
 import { TodaySection } from '../../components/stable/TodaySection.js';
 import { YardGroupRow } from '../../components/stable/YardGroupRow.js';
-import { yardCareAgendaSource } from '../../hooks/yardCareAgendaSource.js';
+import { yardCareAgendaSource } from '../../hooks/stable/yardCareAgendaSource.js';
 import af from '../../i18n/af/stable.json';
 import en from '../../i18n/en/stable.json';
 import { i18n } from '../../i18n/i18n.js';

@@ -13,13 +13,13 @@ import {
 } from '../../components/index.js';
 import { QueuedWriteList } from '../../components/sync/QueuedWriteList.js';
 import { RefusedWriteCard } from '../../components/sync/RefusedWriteCard.js';
-import { usePhotoActions } from '../../hooks/usePhotos.js';
-import { useSetting } from '../../hooks/useSetting.js';
+import { usePhotoActions } from '../../hooks/data/usePhotos.js';
+import { useSetting } from '../../hooks/data/useSetting.js';
 import {
   useRefresh,
   useRefusedWrites,
   useSyncStatus,
-} from '../../hooks/useSyncStatus.js';
+} from '../../hooks/sync/useSyncStatus.js';
 import { translateError } from '../../i18n/i18n.js';
 import { formatDateTime } from '../../utils/format.js';
 

@@ -4,7 +4,7 @@ import { SyncProblemBanner } from '../../components/sync/SyncProblemBanner.js';
 import { SyncStrip } from '../../components/sync/SyncStrip.js';
 import af from '../../i18n/af/sync.json';
 import en from '../../i18n/en/sync.json';
-import { thumbnailPrefetchModule } from '../../store/prefetch.js';
+import { thumbnailPrefetchModule } from '../../store/sync/prefetch.js';
 import { SyncScreen } from './SyncScreen.js';
 
 export const syncFeature = {

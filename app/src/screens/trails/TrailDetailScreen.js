@@ -24,12 +24,12 @@ import { RecordLoader } from '../../components/records/RecordLoader.js';
 import { RouteCard } from '../../components/rides/RouteCard.js';
 import { TrailNameSheet } from '../../components/trails/TrailNameSheet.js';
 import { TrailRidesSection } from '../../components/trails/TrailRidesSection.js';
-import { useConfirmedDelete } from '../../hooks/useConfirmedDelete.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useGpxExport } from '../../hooks/useGpx.js';
-import { useRecordActions } from '../../hooks/useRecordActions.js';
-import { useRecording } from '../../hooks/useRecorder.js';
-import { useTrailCommands } from '../../hooks/useTrailGuide.js';
+import { useConfirmedDelete } from '../../hooks/data/useConfirmedDelete.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useGpxExport } from '../../hooks/rides/useGpx.js';
+import { useRecordActions } from '../../hooks/data/useRecordActions.js';
+import { useRecording } from '../../hooks/rides/useRecorder.js';
+import { useTrailCommands } from '../../hooks/rides/useTrailGuide.js';
 import { formatDate } from '../../utils/format.js';
 
 const MAP_HEIGHT_RATIO = 0.27;

@@ -12,10 +12,10 @@ import {
 import { LockedState } from '../../components/plans/LockedState.js';
 import { ReadOnlyBanner } from '../../components/plans/ReadOnlyBanner.js';
 import { RouteThumbnail } from '../../components/rides/RouteThumbnail.js';
-import { useFeatureGate } from '../../hooks/useFeatureGate.js';
-import { useRecording } from '../../hooks/useRecorder.js';
-import { usePagedRecords } from '../../hooks/useRecords.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useFeatureGate } from '../../hooks/plans/useFeatureGate.js';
+import { useRecording } from '../../hooks/rides/useRecorder.js';
+import { usePagedRecords } from '../../hooks/data/useRecords.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 import { formatDistance } from '../../utils/format.js';
 
 export const TrailsScreen = ({ navigation }) => {

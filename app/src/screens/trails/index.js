@@ -7,8 +7,8 @@ import { TrailProgressPanel } from '../../components/trails/TrailProgressPanel.j
 import af from '../../i18n/af/trails.json';
 import en from '../../i18n/en/trails.json';
 import { i18n } from '../../i18n/i18n.js';
-import { OFF_ROUTE_SETTING } from '../../store/offRouteAlarm.js';
-import { createTrailGuideModule } from '../../store/trailGuide.js';
+import { OFF_ROUTE_SETTING } from '../../store/rides/offRouteAlarm.js';
+import { createTrailGuideModule } from '../../store/rides/trailGuide.js';
 import { TrailDetailScreen } from './TrailDetailScreen.js';
 import { trailOverlay } from './trailOverlay.js';
 import { TrailsScreen } from './TrailsScreen.js';

@@ -10,9 +10,9 @@ import {
   Stack,
 } from '../../components/index.js';
 import { PhotoAvatar } from '../../components/photos/PhotoAvatar.js';
-import { useCurrentUser } from '../../hooks/useAccount.js';
-import { useOwnProfile } from '../../hooks/useOwnProfile.js';
-import { useRefresh } from '../../hooks/useSyncStatus.js';
+import { useCurrentUser } from '../../hooks/account/useAccount.js';
+import { useOwnProfile } from '../../hooks/account/useOwnProfile.js';
+import { useRefresh } from '../../hooks/sync/useSyncStatus.js';
 
 export const YouScreen = () => {
   const { t } = useTranslation('you');

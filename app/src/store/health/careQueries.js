@@ -5,7 +5,7 @@ import {
 import { buildReminders } from '@hoofspoor/shared/health/reminders.js';
 import { horseType } from '@hoofspoor/shared/horses.js';
 import { index } from 'd3-array';
-import { listLatestRecords } from '../latestRecords.js';
+import { listLatestRecords } from '../records/latestRecords.js';
 
 export const REMINDER_TOPICS = [healthRecordType, horseType];
 

@@ -1,5 +1,5 @@
 import { rideType } from '@hoofspoor/shared/rides.js';
-import { definePrefetchModule } from '../prefetch.js';
+import { definePrefetchModule } from '../sync/prefetch.js';
 
 const PREFETCHED_RIDE_COUNT = 30;
 
