@@ -23,6 +23,20 @@ const createPublicRouter = app =>
     ]),
   );
 
+// Headers are most of an empty sync response, so those that only concern
+// HTML pages or retired browsers and plug-ins are left out.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+});
+
 const disableCaching = (_request, response, next) => {
   response.set('Cache-Control', 'no-store');
   next();
@@ -37,8 +51,9 @@ export const createApp = context => {
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
+  app.disable('x-powered-by');
   app.use(createRequestLogger(context));
-  app.use(helmet(), compression(), disableCaching);
+  app.use(setSecurityHeaders, compression(), disableCaching);
 
   const publicRouter = createPublicRouter(app);
   for (const feature of features) {

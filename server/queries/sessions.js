@@ -6,12 +6,12 @@ export const insertSession = (database, userId, expiresAt) =>
     [userId, expiresAt],
   );
 
-export const findActiveSession = (database, sessionId, now) =>
-  database.queryOne(
-    `SELECT sessions.expires_at, ${USER_COLUMNS}
+export const listActiveSessions = (database, sessionIds, now) =>
+  database.query(
+    `SELECT sessions.id AS session_id, sessions.expires_at, ${USER_COLUMNS}
      FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.id = $2 AND sessions.expires_at > $1`,
-    [now, sessionId],
+     WHERE sessions.id = ANY ($2) AND sessions.expires_at > $1`,
+    [now, sessionIds],
   );
 
 export const updateSessionExpiry = (database, sessionId, expiresAt) =>
