@@ -150,7 +150,7 @@ test('the PDF gives the current fee, then a later one', async () => {
     `/api/livery-contracts/${contract.id}/pdf`,
   );
   assert.match(
-    extractPdfText(body),
+    await extractPdfText(body),
     /R6,200.*From 1 April 2030: Full livery at R6,650/s,
   );
 });
